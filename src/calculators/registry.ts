@@ -1,0 +1,21 @@
+import { cableCalculators } from './cables';
+import type { CalculatorDefinition } from './core/definition';
+import { powerQualityCalculators } from './power-factor-correction';
+import { threePhasePower } from './three-phase-power';
+
+/** Home lists the calculators of each group in this order. */
+export const CALCULATORS: readonly CalculatorDefinition[] = [
+  threePhasePower,
+  ...cableCalculators,
+  ...powerQualityCalculators,
+];
+
+export function findCalculator(calculatorId: string): CalculatorDefinition | undefined {
+  return CALCULATORS.find(({ id }) => id === calculatorId);
+}
+
+export function getCalculator(calculatorId: string): CalculatorDefinition {
+  const definition = findCalculator(calculatorId);
+  if (!definition) throw new Error(`Unknown calculatorId: "${calculatorId}"`);
+  return definition;
+}

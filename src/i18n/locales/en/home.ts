@@ -1,0 +1,9 @@
+export const home = {
+  savedWork: 'Saved work',
+  cablePacks: 'Cable packs',
+  searchLabel: 'Search calculators',
+  searchPlaceholder: 'Search: VD, xfmr, EVSE…',
+  noMatchTitle: 'No calculator matches',
+  noMatchMessage: 'Try a shorter word, or an abbreviation such as VD or PF.',
+  showAll: 'Show all calculators',
+};

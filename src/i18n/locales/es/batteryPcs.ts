@@ -1,0 +1,3 @@
+import type { batteryPcs as source } from '../en/batteryPcs';
+
+export const batteryPcs: typeof source = {};

@@ -1,0 +1,31 @@
+import type { calculator as source } from '../en/calculator';
+
+export const calculator: typeof source = {
+  calculate: 'Calcular',
+  calculated: 'Calculado',
+  previousField: 'Campo anterior',
+  nextField: 'Campo siguiente',
+  toggleSign: 'Cambiar signo',
+  reset: 'Restablecer',
+  formCleared: 'Formulario borrado',
+  savedInputsRestored: 'Datos guardados restaurados',
+  fillExample: 'Rellenar con un ejemplo',
+  optionalDetails: 'Datos opcionales',
+  add: 'Añadir',
+  added: 'Añadido',
+  addSection: 'Añadir {{section}}',
+  requiredSection: 'Necesario para esta carga',
+  shortcutsOf: 'Valores habituales de {{label}}',
+  remove: 'Quitar',
+  removeSection: 'Quitar {{section}}',
+  choose: 'Elegir',
+  swap: 'Intercambiar',
+  unitOf: 'Unidad de {{label}}',
+  labeledText: '{{label}}: {{text}}',
+  outdated: 'Desactualizado',
+  outdatedMessage: 'Los datos han cambiado. Vuelva a calcular para actualizar el resultado.',
+  showAllSteps: 'Ver los {{total}} pasos',
+  discardTitle: '¿Descartar los cambios?',
+  discardMessage:
+    'El cálculo guardado conserva sus datos originales. Para conservar los cambios, calcule y guarde antes.',
+};

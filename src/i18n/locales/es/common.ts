@@ -1,0 +1,89 @@
+import type { common as source } from '../en/common';
+
+export const common: typeof source = {
+  listSeparator: ', ',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  done: 'Listo',
+  save: 'Guardar',
+  delete: 'Eliminar',
+  undo: 'Deshacer',
+  retry: 'Reintentar',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
+  showMore: 'Ver más',
+  showLess: 'Ver menos',
+  clearSearch: 'Borrar búsqueda',
+  disclaimer: {
+    title: 'Aviso legal',
+    text: 'Este informe solo documenta datos y resultados. No es una aprobación, un visado, un acta de inspección ni una garantía de cumplimiento. Un profesional cualificado debe verificar toda obra real según la normativa y las condiciones aplicables.',
+  },
+  groups: {
+    power: 'Potencia',
+    cables: 'Cables',
+    transformers: 'Transformadores',
+    instrumentTransformers: 'Transformadores de medida',
+    powerQuality: 'Calidad de energía',
+    renewables: 'Renovables y almacenamiento',
+    units: 'Unidades',
+  },
+  status: {
+    pass: 'Dentro de límites',
+    warning: 'Requiere atención',
+    fail: 'No cumple',
+    notChecked: 'Sin comprobar',
+  },
+  dataSource: {
+    example: 'Datos de ejemplo',
+    unverified: 'Datos de usuario sin verificar',
+    none: 'Solo valores introducidos',
+  },
+  packDeleted: 'Catálogo eliminado',
+  materials: {
+    Cu: 'Cobre',
+    Al: 'Aluminio',
+  },
+  result: {
+    warnings: 'Advertencias',
+    checks: 'Comprobaciones',
+    steps: 'Cómo se calculó',
+    assumptions: 'Supuestos',
+    conductorOptions: 'Conductores',
+    limit: 'Límite {{limit}}',
+  },
+  triangle: {
+    title: 'Triángulo de potencias',
+    before: 'Antes',
+    after: 'Después',
+    capacitor: 'Capacitor',
+    remaining: 'Restante',
+    apparent: 'Aparente',
+    reactive: 'Reactiva',
+    description:
+      'Triángulo de potencias: {{active}} de activa, {{reactive}} de reactiva y {{apparent}} de aparente.',
+    correctedDescription:
+      'Triángulo de potencias con {{active}}: la compensación reduce la reactiva de {{reactive}} a {{correctedReactive}} y la aparente de {{apparent}} a {{correctedApparent}}.',
+  },
+  storageErrors: {
+    diskFull:
+      'El teléfono no tiene espacio. Libere espacio e inténtelo de nuevo. No se cambió nada.',
+    writeFailed: 'No se pudo guardar. No se cambió nada; inténtelo de nuevo.',
+  },
+
+  optional: '(opcional)',
+  launchErrors: {
+    newerDatabase: {
+      title: 'Actualice Kilovar para abrir su trabajo',
+      message:
+        'Su trabajo se guardó con una versión más reciente de la aplicación. No se ha modificado.',
+    },
+    databaseUnavailable: {
+      title: 'No se pudo abrir su trabajo guardado',
+      message:
+        'No se ha eliminado nada. Compruebe que el teléfono tiene espacio libre e inténtelo de nuevo.',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+import type { instrumentTransformer as source } from '../en/instrumentTransformer';
+
+export const instrumentTransformer: typeof source = {};

@@ -1,0 +1,3 @@
+import type { powerFactor as source } from '../en/powerFactor';
+
+export const powerFactor: typeof source = {};

@@ -1,0 +1,3 @@
+import type { pvString as source } from '../en/pvString';
+
+export const pvString: typeof source = {};

@@ -1,0 +1,3 @@
+import type { packs as source } from '../en/packs';
+
+export const packs: typeof source = {};

@@ -1,0 +1,3 @@
+import type { savedWork as source } from '../en/savedWork';
+
+export const savedWork: typeof source = {};

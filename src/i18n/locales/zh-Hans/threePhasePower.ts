@@ -1,0 +1,13 @@
+import type { threePhasePower as source } from '../en/threePhasePower';
+
+export const threePhasePower: typeof source = {
+  name: '三相功率',
+  summary: '求功率、电流或电压',
+  power: '功率',
+  caption: '{{system}} · {{voltage}} · 功率因数 {{powerFactor}}',
+  assumptions: {
+    balancedLoad: '三相电流平衡，电压为线电压。',
+    singlePhaseLoad: '负载为单相，电压为负载两端电压。',
+    sinusoidal: '电压和电流为稳态正弦波。功率指输入电功率，而非电动机轴功率。',
+  },
+};

@@ -1,0 +1,3 @@
+import type { unitConversion as source } from '../en/unitConversion';
+
+export const unitConversion: typeof source = {};

@@ -1,0 +1,3 @@
+import type { watch as source } from '../en/watch';
+
+export const watch: typeof source = {};
