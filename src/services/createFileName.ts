@@ -1,0 +1,15 @@
+/** At 4 bytes a character in UTF-8, this leaves room for a suffix within a 255-byte name. */
+const MAXIMUM_TITLE_LENGTH = 56;
+
+/** Makes a file name from user text. `suffix` holds the extension and is not altered. */
+export function createFileName(title: string, suffix: string): string {
+  const words = title
+    .normalize('NFC')
+    .replace(/[^\p{L}\p{M}\p{N}_.,()+-]+/gu, ' ')
+    .replace(/^[. ]+/, '');
+  const baseName = Array.from(words)
+    .slice(0, MAXIMUM_TITLE_LENGTH)
+    .join('')
+    .replace(/[. ]+$/, '');
+  return (baseName || 'Kilovar') + suffix;
+}

@@ -1,0 +1,4 @@
+export interface Haptics {
+  signalSuccess: () => void;
+  signalError: () => void;
+}

@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { Database } from './database';
+import type { FilePicker, FileSharer } from './files';
+import type { Haptics } from './haptics';
+import type { DeviceLocale } from './locale';
+import type { ReportPreviewProps, ReportPrinter } from './reports';
+
+/** Everything that the app needs from the device. Each entry point hands in its own set. */
+export interface Services {
+  openDatabase: () => Database;
+  createId: () => string;
+  getCurrentTime: () => Date;
+  getLocale: () => DeviceLocale;
+  haptics: Haptics;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+  reportPrinter: ReportPrinter;
+  ReportPreview: ComponentType<ReportPreviewProps>;
+}

@@ -1,0 +1,32 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Services } from '@/services';
+import { prepareDatabase } from '@/storage/prepareDatabase';
+
+import { createDraftStore } from './draftStore';
+import { createSettingsStore } from './settingsStore';
+import { createToastStore } from './toastStore';
+
+/** Opens the database and creates the stores of one app launch. */
+export function createAppEnvironment(services: Services) {
+  const database = services.openDatabase();
+  try {
+    prepareDatabase(database);
+    const locale = services.getLocale();
+    return {
+      services,
+      database,
+      locale,
+      settingsStore: createSettingsStore(database, locale),
+      draftStore: createDraftStore(database),
+      toastStore: createToastStore(),
+      /** Counts writes to saved work and packs, so that screens read them again. */
+      revisionStore: createStore(() => ({ revision: 0 })),
+    };
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}
+
+export type AppEnvironment = ReturnType<typeof createAppEnvironment>;
