@@ -1,0 +1,5 @@
+import type { ReportPreviewProps } from '@/services/reports';
+
+export function IframeReportPreview({ html, title }: ReportPreviewProps) {
+  return <iframe title={title} srcDoc={html} sandbox="" style={{ flex: 1, border: 0 }} />;
+}

@@ -1,0 +1,45 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppearanceProvider } from '@/components/app/AppearanceProvider';
+import { ToastHost } from '@/components/app/ToastHost';
+import { AppEnvironmentContext, useAppEnvironment, useSettings } from '@/hooks/useAppEnvironment';
+import { useAppLaunch } from '@/hooks/useAppLaunch';
+import { NavigationRoot } from '@/navigation/NavigationRoot';
+import { LaunchErrorScreen } from '@/screens/LaunchErrorScreen';
+import type { Services } from '@/services';
+
+function Workspace() {
+  const { locale } = useAppEnvironment();
+  const { theme } = useSettings();
+  return (
+    <AppearanceProvider theme={theme} separators={locale}>
+      <NavigationRoot />
+      <ToastHost />
+    </AppearanceProvider>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  const { isReady, launch, retryLaunch } = useAppLaunch(services);
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          {launch.ok ? (
+            <AppEnvironmentContext value={launch.environment}>
+              <Workspace />
+            </AppEnvironmentContext>
+          ) : (
+            <AppearanceProvider theme="system" separators={services.getLocale()}>
+              <LaunchErrorScreen code={launch.code} onRetry={retryLaunch} />
+            </AppearanceProvider>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,91 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useAppEnvironment } from '@/hooks/useAppEnvironment';
+import { useEntranceStyle } from '@/hooks/useEntranceStyle';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { Toast } from '@/stores/toastStore';
+import { durationsMs, radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { STATUS_APPEARANCES } from '@/theme/tones';
+
+import { Icon } from '../common/Icon';
+import { TextButton } from '../common/TextButton';
+import { ThemedText } from '../common/ThemedText';
+
+function ToastView({ toast, hideToast }: { toast: Toast; hideToast: () => void }) {
+  const styles = useStyles();
+  const entranceStyle = useEntranceStyle(spacing.sm);
+  const { text, status = 'pass', action } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.announcement ?? toast.text);
+    const needsReadingTime = toast.action !== undefined || toast.status !== undefined;
+    const timer = setTimeout(
+      hideToast,
+      needsReadingTime ? durationsMs.longToast : durationsMs.toast,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  return (
+    <Animated.View
+      role="status"
+      style={[styles.toast, !action && styles.untouchable, entranceStyle]}
+    >
+      <Icon name={STATUS_APPEARANCES[status].icon} size="medium" color="toastText" />
+      <ThemedText weight="semibold" color="toastText" style={styles.text}>
+        {text}
+      </ThemedText>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="toastAction"
+          style={styles.action}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { toast, hideToast } = useStore(useAppEnvironment().toastStore);
+  if (!toast) return null;
+  return (
+    <KeyboardStickyView
+      style={[styles.host, { bottom: insets.bottom + sizes.footer + spacing.md }]}
+    >
+      <View style={styles.centered}>
+        <ToastView toast={toast} hideToast={hideToast} />
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  centered: { flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  toast: {
+    flexShrink: 1,
+    maxWidth: sizes.sheetMaximumWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.panel,
+    backgroundColor: colors.toastBackground,
+    boxShadow: shadows.raised,
+  },
+  untouchable: { pointerEvents: 'none' },
+  text: { paddingVertical: spacing.md },
+  action: { marginLeft: spacing.sm },
+}));

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { DetailGroup } from '@/calculators/core/result';
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme/metrics';
+
+import { Card, DividedRows } from '../../common/Card';
+import { ThemedText } from '../../common/ThemedText';
+
+export function DetailsCard({ group: { title, entries } }: { group: DetailGroup }) {
+  const { formatValue } = useFormatter();
+  return (
+    <Card title={formatValue(title)} style={styles.card}>
+      <DividedRows>
+        {entries.map(({ label, value }, index) => (
+          <View key={index} accessible style={styles.row}>
+            <ThemedText color="textSecondary" style={styles.label}>
+              {formatValue(label)}
+            </ThemedText>
+            <ThemedText weight="semibold" isTabular align="right">
+              {formatValue(value)}
+            </ThemedText>
+          </View>
+        ))}
+      </DividedRows>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexGrow: 1, flexBasis: '45%' },
+});

@@ -1,0 +1,5 @@
+import type { ResultActionProps } from './ActionTile';
+
+export function ExportAction(_props: ResultActionProps) {
+  return null;
+}

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { BarFigure, Figure } from '@/calculators/core/figures';
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme/metrics';
+
+import { Card } from '../../common/Card';
+import { GaugeBar } from '../../common/GaugeBar';
+import { SplitRow } from '../../common/SplitRow';
+import { ThemedText } from '../../common/ThemedText';
+import { TriangleDrawing } from './TriangleDrawing';
+
+function BarsCard({ figure: { title, bars, axisLabels, note } }: { figure: BarFigure }) {
+  const { formatValue } = useFormatter();
+  return (
+    <Card title={formatValue(title)}>
+      {bars.map(({ label, value, gauge, status }, index) => (
+        <View key={index} accessible style={styles.bar}>
+          <SplitRow>
+            <ThemedText color="textSecondary">{formatValue(label)}</ThemedText>
+            <ThemedText weight="semibold">{formatValue(value)}</ThemedText>
+          </SplitRow>
+          <GaugeBar gauge={gauge} status={status} />
+        </View>
+      ))}
+      {axisLabels && (
+        <SplitRow style={styles.axis}>
+          {axisLabels.map((label, index) => (
+            <ThemedText key={index} variant="caption" color="textTertiary">
+              {formatValue(label)}
+            </ThemedText>
+          ))}
+        </SplitRow>
+      )}
+      {note && (
+        <ThemedText variant="caption" color="textTertiary">
+          {formatValue(note)}
+        </ThemedText>
+      )}
+    </Card>
+  );
+}
+
+export function FigureCard({ figure }: { figure: Figure }) {
+  const { t } = useFormatter();
+  if (figure.type === 'bars') return <BarsCard figure={figure} />;
+  return (
+    <Card title={t('common.triangle.title')}>
+      <TriangleDrawing figure={figure} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { gap: spacing.xs }, axis: { marginTop: -spacing.sm } });

@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { CalculationResult } from '@/calculators/core/result';
+import { useCalculatorController } from '@/hooks/calculator/useCalculatorController';
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme/metrics';
+
+import { Callout } from '../../common/Callout';
+import { ThemedText } from '../../common/ThemedText';
+import { AssumptionsCard } from './AssumptionsCard';
+import { ChecksCard } from './ChecksCard';
+import { ConductorOptionsCard } from './ConductorOptionsCard';
+import { DetailsCard } from './DetailsCard';
+import { ExportAction } from './ExportAction';
+import { FigureCard } from './FigureCard';
+import { HeadlineCard } from './HeadlineCard';
+import { SaveAction } from './SaveAction';
+import { StepsCard } from './StepsCard';
+import { TableCard } from './TableCard';
+import { WarningList } from './WarningList';
+import { WatchAction } from './WatchAction';
+
+const Findings = memo(function Findings({ result }: { result: CalculationResult }) {
+  return (
+    <>
+      <WarningList warnings={result.warnings} />
+      {result.checks.length > 0 && <ChecksCard checks={result.checks} />}
+      {result.conductorOptions && <ConductorOptionsCard options={result.conductorOptions} />}
+      {result.figures.map((figure, index) => (
+        <FigureCard key={index} figure={figure} />
+      ))}
+    </>
+  );
+});
+
+const Working = memo(function Working({ result }: { result: CalculationResult }) {
+  return (
+    <>
+      {result.tables.map((table) => (
+        <TableCard key={table.title.key} table={table} />
+      ))}
+      {result.details.map((group) => (
+        <DetailsCard key={group.title.key} group={group} />
+      ))}
+      <StepsCard steps={result.steps} />
+      {result.assumptions.length > 0 && <AssumptionsCard assumptions={result.assumptions} />}
+    </>
+  );
+});
+
+export function ResultView({ recordId }: { recordId?: string }) {
+  const { t } = useFormatter();
+  const { definition, resultStore } = useCalculatorController();
+  const result = useStore(resultStore, (state) => state.result);
+  const isOutdated = useStore(resultStore, (state) => state.isOutdated);
+  if (!result) return null;
+
+  const actionProps = { calculatorId: definition.id, result, recordId, isDisabled: isOutdated };
+  return (
+    <>
+      {isOutdated && (
+        <Callout tone="info" icon="time" title={t('calculator.outdated')}>
+          <ThemedText color="textSecondary">{t('calculator.outdatedMessage')}</ThemedText>
+        </Callout>
+      )}
+      <HeadlineCard result={result} isOutdated={isOutdated} />
+      <View style={styles.actions}>
+        <SaveAction {...actionProps} />
+        <ExportAction {...actionProps} />
+        <WatchAction {...actionProps} />
+      </View>
+      <Findings result={result} />
+      <Working result={result} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,5 @@
+import type { ResultActionProps } from './ActionTile';
+
+export function WatchAction(_props: ResultActionProps) {
+  return null;
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CheckStatus, DataSource } from '@/calculators/core/result';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { IconName } from '@/theme/icons';
+import { radii, spacing } from '@/theme/metrics';
+import { STATUS_APPEARANCES, TONES, type Tone } from '@/theme/tones';
+
+import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
+
+export function Badge({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size="small" color={foreground} />
+      <ThemedText variant="label" color={foreground}>
+        {label}
+      </ThemedText>
+    </View>
+  );
+}
+
+export function CheckStatusBadge({ status, label }: { status: CheckStatus; label?: string }) {
+  const { t } = useFormatter();
+  return <Badge {...STATUS_APPEARANCES[status]} label={label ?? t(`common.status.${status}`)} />;
+}
+
+const DATA_SOURCE_APPEARANCES = {
+  example: { tone: 'info', icon: 'information-circle' },
+  unverified: { tone: 'warning', icon: 'help-circle' },
+} as const;
+
+export function DataSourceBadge({ dataSource }: { dataSource: DataSource }) {
+  const { t } = useFormatter();
+  if (dataSource === 'none') return null;
+  return (
+    <Badge {...DATA_SOURCE_APPEARANCES[dataSource]} label={t(`common.dataSource.${dataSource}`)} />
+  );
+}
+
+export function PackDeletedBadge() {
+  const { t } = useFormatter();
+  return <Badge tone="neutral" icon="trash" label={t('common.packDeleted')} />;
+}
+
+export function BadgeRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { createStylesHook } from '@/hooks/useTheme';
+import { borderWidths, radii, sizes, spacing } from '@/theme/metrics';
+
+import { ThemedText } from './ThemedText';
+
+interface FieldLabelProps {
+  label: string;
+  isOptional?: boolean;
+  children: ReactNode;
+}
+
+/** Puts a label above a control. */
+export function LabeledControl({ label, isOptional = false, children }: FieldLabelProps) {
+  const { t } = useFormatter();
+  return (
+    <View style={useStyles().column}>
+      <ThemedText weight="semibold">
+        {label}
+        {isOptional && (
+          <ThemedText variant="caption" color="textTertiary">
+            {` ${t('common.optional')}`}
+          </ThemedText>
+        )}
+      </ThemedText>
+      {children}
+    </View>
+  );
+}
+
+interface FieldFrameProps {
+  isFocused?: boolean;
+  hasError?: boolean;
+  children: ReactNode;
+}
+
+/** The outlined box of an input or a picker. */
+export function FieldFrame({ isFocused = false, hasError = false, children }: FieldFrameProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  column: { gap: spacing.sm },
+  frame: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.control,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.cardBackground,
+  },
+  focused: {
+    borderColor: colors.accent,
+    boxShadow: `0 0 0 ${borderWidths.thin}px ${colors.accent}`,
+  },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 ${borderWidths.thin}px ${colors.danger}`,
+  },
+}));

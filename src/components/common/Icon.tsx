@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorName } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+import { iconSizes } from '@/theme/metrics';
+
+interface IconProps {
+  name: IconName;
+  size?: keyof typeof iconSizes;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ name, size = 'large', color = 'textPrimary' }: IconProps) {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={iconSizes[size]} color={colors[color]} />;
+}

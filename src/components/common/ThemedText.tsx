@@ -1,0 +1,50 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorName } from '@/theme/colors';
+import {
+  getFontStyle,
+  TEXT_VARIANTS,
+  type FontWeightName,
+  type TextVariant,
+} from '@/theme/typography';
+
+export interface ThemedTextProps extends TextProps {
+  variant?: TextVariant;
+  weight?: FontWeightName;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  isTabular?: boolean;
+}
+
+export function ThemedText({
+  variant = 'body',
+  weight = TEXT_VARIANTS[variant].weight,
+  color = 'textPrimary',
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: ThemedTextProps) {
+  const { colors } = useTheme();
+  const { language } = useFormatter();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        styles.text,
+        TEXT_VARIANTS[variant].style,
+        getFontStyle(weight, language),
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { UNITS, type UnitId } from '@/calculators/core/units';
+import { useFormatter } from '@/hooks/useFormatter';
+import { createStylesHook } from '@/hooks/useTheme';
+import { radii, spacing } from '@/theme/metrics';
+
+import { Icon } from './Icon';
+import { OptionSheet } from './OptionSheet';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+/** The fixed unit at the end of an input. */
+export function UnitLabel({ unit }: { unit: UnitId }) {
+  return (
+    <ThemedText color="textTertiary" style={useStyles().label}>
+      {UNITS[unit].symbol}
+    </ThemedText>
+  );
+}
+
+interface UnitPickerProps<Unit extends UnitId> {
+  fieldLabel: string;
+  units: readonly Unit[];
+  value: Unit;
+  onChange: (unit: Unit) => void;
+}
+
+/** The selectable unit at the end of an input. */
+export function UnitPicker<Unit extends UnitId>({
+  fieldLabel,
+  units,
+  value,
+  onChange,
+}: UnitPickerProps<Unit>) {
+  const styles = useStyles();
+  const { t } = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('calculator.unitOf', { label: fieldLabel });
+  const { symbol } = UNITS[value];
+  return (
+    <>
+      <Touchable
+        aria-label={t('calculator.labeledText', { label, text: symbol })}
+        style={styles.picker}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      >
+        <ThemedText variant="caption" weight="semibold" color="textSecondary">
+          {symbol}
+        </ThemedText>
+        <Icon name="chevron-down" size="small" color="textSecondary" />
+      </Touchable>
+      {isOpen && (
+        <OptionSheet
+          label={label}
+          options={units.map((unit) => ({ value: unit, label: UNITS[unit].symbol }))}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  label: { flexShrink: 0, paddingRight: spacing.md },
+  picker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    marginRight: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.insetBackground,
+  },
+}));

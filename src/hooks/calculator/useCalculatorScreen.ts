@@ -1,0 +1,122 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { AccessibilityInfo, Keyboard, type View } from 'react-native';
+
+import { describeHeadline } from '@/calculators/core/describeResult';
+import type { Section } from '@/calculators/core/fields';
+import { listActiveFields } from '@/calculators/core/formLayout';
+import type { CalculationResult } from '@/calculators/core/result';
+import type { Draft } from '@/stores/draftStore';
+import { getDraftFingerprint } from '@/stores/draftValues';
+
+import { useAppEnvironment, useShowToast } from '../useAppEnvironment';
+import { useFormatter } from '../useFormatter';
+import { useCalculatorForm, type CalculatorFormOptions } from './useCalculatorForm';
+import { useFieldFocus } from './useFieldFocus';
+import { useScrollToView } from './useScrollToView';
+
+/** A new object for each request, so that the same target can be requested twice. */
+type ScrollRequest = { type: 'result' } | { type: 'top' } | { type: 'field'; name: string };
+
+export function useCalculatorScreen(options: CalculatorFormOptions) {
+  const { definition, savedInputs } = options;
+  const { services } = useAppEnvironment();
+  const { t, formatValue } = useFormatter();
+  const showToast = useShowToast();
+  const { form, resultStore, changeValues, createDraft } = useCalculatorForm(options);
+  const fieldFocus = useFieldFocus();
+  const { scrollViewRef, contentRef, scrollToView } = useScrollToView();
+  const resultRef = useRef<View>(null);
+  const [openSections, setOpenSections] = useState<readonly Section[]>([]);
+  const [scrollRequest, setScrollRequest] = useState<ScrollRequest>();
+
+  const performScroll = useEffectEvent((request: ScrollRequest) => {
+    if (request.type === 'result') scrollToView(resultRef.current);
+    if (request.type === 'top') scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    if (request.type === 'field') {
+      fieldFocus.inputs.get(request.name)?.focus();
+      scrollToView(fieldFocus.containers.get(request.name));
+    }
+  });
+  // Runs after the render that mounts the result, or opens the section of the field.
+  useEffect(() => {
+    if (scrollRequest) performScroll(scrollRequest);
+  }, [scrollRequest]);
+
+  function setSectionOpen(section: Section, isOpen: boolean) {
+    setOpenSections((sections) => [
+      ...sections.filter((other) => other !== section),
+      ...(isOpen ? [section] : []),
+    ]);
+  }
+
+  function showResult(result: CalculationResult) {
+    resultStore
+      .getState()
+      .setResult(result, getDraftFingerprint(definition.sections, form.getValues()));
+    Keyboard.dismiss();
+    fieldFocus.focusStore.getState().clearFocus();
+    setScrollRequest({ type: 'result' });
+    services.haptics.signalSuccess();
+
+    const { headline, status } = result;
+    const summary = [
+      t('calculator.calculated'),
+      formatValue(headline.label),
+      formatValue(describeHeadline(headline)),
+      ...(status ? [t(`common.status.${status}`)] : []),
+    ];
+    showToast({ text: t('calculator.calculated'), announcement: summary.join('. ') });
+  }
+
+  function showErrors(errors: FieldErrors<Draft>) {
+    resultStore.getState().clearResult();
+    services.haptics.signalError();
+
+    const invalidFields = listActiveFields(definition.sections, form.getValues()).filter(
+      ({ name }) => errors[name],
+    );
+    for (const section of definition.sections) {
+      if (section.fields.some((field) => invalidFields.includes(field)))
+        setSectionOpen(section, true);
+    }
+    const [firstField] = invalidFields;
+    if (!firstField) return;
+    setScrollRequest({ type: 'field', name: firstField.name });
+    AccessibilityInfo.announceForAccessibility(errors[firstField.name]?.message ?? '');
+  }
+
+  function replaceDraft(draft: Draft) {
+    form.reset(draft);
+    resultStore.getState().clearResult();
+    setOpenSections([]);
+    setScrollRequest({ type: 'top' });
+  }
+
+  function resetForm() {
+    const previousDraft = form.getValues();
+    replaceDraft(createDraft(savedInputs ?? {}));
+    showToast({
+      text: t(savedInputs ? 'calculator.savedInputsRestored' : 'calculator.formCleared'),
+      action: { label: t('common.undo'), onPress: () => replaceDraft(previousDraft) },
+    });
+  }
+
+  return {
+    definition,
+    form,
+    resultStore,
+    fieldFocus,
+    refs: { scrollViewRef, contentRef, resultRef },
+    openSections,
+    setSectionOpen,
+    changeValues,
+    createDraft,
+    resetForm,
+    calculate: () => void form.handleSubmit(showResult, showErrors)(),
+    fillExample: () => replaceDraft(createDraft(definition.exampleValues)),
+    scrollToResult: () => setScrollRequest({ type: 'result' }),
+  };
+}
+
+export type CalculatorController = ReturnType<typeof useCalculatorScreen>;

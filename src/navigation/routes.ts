@@ -1,0 +1,27 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { FormValues } from '@/calculators/core/fields';
+
+export type ReportSource =
+  | { type: 'inputs'; calculatorId: string; formValues: FormValues; recordId?: string }
+  | { type: 'record'; recordId: string }
+  | { type: 'project'; projectId: string };
+
+// A type alias, because React Navigation needs the implicit index signature.
+export type RouteParameters = {
+  Home: undefined;
+  Calculator: { calculatorId: string };
+  SavedCalculation: { recordId: string };
+  SavedWork: undefined;
+  Project: { projectId: string };
+  ReportPreview: { source: ReportSource };
+  CablePacks: undefined;
+  /** Without `packId` the editor creates a pack. */
+  CablePackEditor: { packId?: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
+  RouteParameters,
+  Name
+>;
