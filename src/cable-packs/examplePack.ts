@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import {
+  calculateAwgAreaMm2,
+  calculateKcmilAreaMm2,
+  MATERIALS,
+  parseAwgNumber,
+  SIZE_SYSTEMS,
+  type Conductor,
+  type ConductorSnapshot,
+} from '@/calculators/core/conductor';
+import { createMessage, type DisplayValue } from '@/i18n/displayValue';
+
+import packFile from './examplePack.json';
+
+export const EXAMPLE_PACK_ID = 'example';
+
+type PackProvenance = Pick<ConductorSnapshot, 'verification' | 'packName' | 'sourceNote'>;
+
+const AREA_FORMULAS = {
+  AWG: (sizeLabel: string) => calculateAwgAreaMm2(z.number().parse(parseAwgNumber(sizeLabel))),
+  kcmil: (sizeLabel: string) => calculateKcmilAreaMm2(Number(sizeLabel)),
+  mm2: Number,
+};
+
+const sizeSystemSchema = z.enum(SIZE_SYSTEMS);
+const materialSchema = z.enum(MATERIALS);
+
+function createConductor(row: (typeof packFile.conductors)[number]): Conductor {
+  const sizeSystem = sizeSystemSchema.parse(row.sizeSystem);
+  const material = materialSchema.parse(row.material);
+  return {
+    ...row,
+    // Drafts store this id, so it must not depend on the row's index in the file.
+    id: [EXAMPLE_PACK_ID, material, row.sizeLabel, sizeSystem].join('-'),
+    packId: EXAMPLE_PACK_ID,
+    sizeSystem,
+    material,
+    areaMm2: AREA_FORMULAS[sizeSystem](row.sizeLabel),
+  };
+}
+
+export const EXAMPLE_PACK = {
+  id: EXAMPLE_PACK_ID,
+  name: packFile.name,
+  sourceNote: packFile.sourceNote,
+  verification: 'example' as const,
+  conductors: packFile.conductors.map(createConductor),
+};
+
+export const EXAMPLE_SNAPSHOTS: ConductorSnapshot[] = EXAMPLE_PACK.conductors.map((conductor) => ({
+  ...conductor,
+  packName: EXAMPLE_PACK.name,
+  sourceNote: EXAMPLE_PACK.sourceNote,
+  verification: EXAMPLE_PACK.verification,
+}));
+
+/** The example pack's name is translated; a user's own text is shown verbatim. */
+export function describePackName(pack: PackProvenance): DisplayValue {
+  return pack.verification === 'example' ? createMessage('cables.examplePack.name') : pack.packName;
+}
+
+export function describeSourceNote(pack: PackProvenance): DisplayValue {
+  return pack.verification === 'example'
+    ? createMessage('cables.examplePack.sourceNote')
+    : pack.sourceNote;
+}
