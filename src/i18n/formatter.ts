@@ -23,11 +23,15 @@ export interface Formatter {
 const NO_BREAK_SPACE = '\u00A0';
 const BOUND_SYMBOLS = { atLeast: '≥', atMost: '≤' };
 
-function selectSignificantDigits({ value, limits = [], style }: Quantity): number {
+function selectSignificantDigits(quantity: Quantity, separators: NumberSeparators): number {
+  const { value, limits = [], style } = quantity;
   if (style === 'exact') return MAXIMUM_SIGNIFICANT_DIGITS;
   const distinctLimits = limits.filter((limit) => !isNearlyEqual(value, limit));
   const hidesDifference = (digits: number) =>
-    distinctLimits.some((limit) => limit.toPrecision(digits) === value.toPrecision(digits));
+    distinctLimits.some(
+      (limit) =>
+        formatNumber(limit, separators, digits) === formatNumber(value, separators, digits),
+    );
 
   let significantDigits = RESULT_SIGNIFICANT_DIGITS;
   while (hidesDifference(significantDigits)) significantDigits += 1;
@@ -40,7 +44,7 @@ export function formatAmount(quantity: Quantity, separators: NumberSeparators): 
   const digits =
     style === 'money'
       ? formatMoney(value, separators)
-      : formatNumber(value, separators, selectSignificantDigits(quantity));
+      : formatNumber(value, separators, selectSignificantDigits(quantity, separators));
   const sign = style === 'signed' && value > 0 ? '+' : '';
   return (bound ? BOUND_SYMBOLS[bound] + NO_BREAK_SPACE : '') + sign + digits;
 }

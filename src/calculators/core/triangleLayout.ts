@@ -115,7 +115,10 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
   });
 
   const lowerHeight = corrected ? correctedHeight : initialHeight;
-  const lowerLabelY = baseline - Math.max((lowerHeight + LABEL_HEIGHT) / 2, LABEL_HEIGHT);
+  const lowerLabelY = Math.max(
+    baseline - Math.max((lowerHeight + LABEL_HEIGHT) / 2, LABEL_HEIGHT),
+    corrected ? LABEL_HEIGHT + MARGIN : 0,
+  );
   if (!corrected) {
     const lines = [createMessage('common.triangle.reactive'), toKvar(initial.reactivePowerKvar)];
     layout.labels.push({ x: sideX, y: lowerLabelY, anchor: 'start', role: 'axis', lines });
