@@ -1,3 +1,5 @@
+import { lightColors } from '@/theme/colors';
+
 export const PAPER_SIZES = ['A4', 'Letter'] as const;
 
 export type PaperSize = (typeof PAPER_SIZES)[number];
@@ -9,8 +11,12 @@ export const PAGE_SIZES_PT: Record<PaperSize, { width: number; height: number }>
 
 export const PAGE_MARGIN_PT = 42;
 
-/** Adds the page size and margins as CSS, for renderers that take them from nowhere else. */
+const PAGE_NUMBER_RULE = `@bottom-right {
+  content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; color: ${lightColors.textTertiary};
+}`;
+
+/** Adds the page size, margins and page numbers as CSS, which is where Chromium takes them from. */
 export function addPageRule(html: string, paperSize: PaperSize): string {
-  const pageRule = `<style>@page{size:${paperSize};margin:${PAGE_MARGIN_PT}pt}</style>`;
+  const pageRule = `<style>@page { size: ${paperSize}; margin: ${PAGE_MARGIN_PT}pt; ${PAGE_NUMBER_RULE} }</style>`;
   return html.replace('</head>', `${pageRule}</head>`);
 }

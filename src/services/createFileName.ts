@@ -5,6 +5,8 @@ const MAXIMUM_TITLE_LENGTH = 56;
 export function createFileName(title: string, suffix: string): string {
   const words = title
     .normalize('NFC')
+    // Keeps a size such as 4/0 or a ratio such as 600:5 in one piece.
+    .replace(/(\d)[/:](?=\d)/g, '$1-')
     .replace(/[^\p{L}\p{M}\p{N}_.,()+-]+/gu, ' ')
     .replace(/^[. ]+/, '');
   const baseName = Array.from(words)

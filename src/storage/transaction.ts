@@ -1,5 +1,10 @@
 import type { Database } from '@/services/database';
 
+// expo-sqlite gives every SQLite failure the same `code`. On both platforms its message contains
+// SQLite's own text inside a wrapper that differs, so failures are told apart by that text.
+const NO_TRANSACTION_TEXT = 'no transaction is active';
+const DISK_FULL_TEXT = 'database or disk is full';
+
 const connectionsInTransaction = new WeakSet<Database>();
 
 function rollBack(database: Database): void {
@@ -7,7 +12,7 @@ function rollBack(database: Database): void {
     database.execute('ROLLBACK');
   } catch (error) {
     // SQLite rolls back by itself after some failures, such as a full disk.
-    if (!String(error).includes('no transaction is active')) throw error;
+    if (!String(error).includes(NO_TRANSACTION_TEXT)) throw error;
   }
 }
 
@@ -32,5 +37,5 @@ export function runTransaction<Value>(database: Database, write: () => Value): V
 export type WriteErrorCode = 'diskFull' | 'writeFailed';
 
 export function getWriteErrorCode(error: unknown): WriteErrorCode {
-  return String(error).includes('database or disk is full') ? 'diskFull' : 'writeFailed';
+  return String(error).includes(DISK_FULL_TEXT) ? 'diskFull' : 'writeFailed';
 }
