@@ -1,0 +1,69 @@
+import {
+  describeCheck,
+  describeHeadline,
+  describeWarning,
+} from '@/calculators/core/describeResult';
+import type { CalculationResult, Check, Warning } from '@/calculators/core/result';
+import type { Formatter } from '@/i18n/formatter';
+import { STATUS_APPEARANCES } from '@/theme/tones';
+
+import {
+  renderCallout,
+  renderGauge,
+  renderSection,
+  renderStatusBadge,
+  renderStatusIcon,
+} from '../elements';
+import { markup, type Content, type Markup } from '../markup';
+
+export function renderHeadline(
+  { headline, highlights, status }: CalculationResult,
+  formatter: Formatter,
+): Markup {
+  const { formatValue } = formatter;
+  const values = [{ label: headline.label, value: describeHeadline(headline) }, ...highlights].map(
+    ({ label, value }) =>
+      markup`<div><dt>${formatValue(label)}</dt><dd>${formatValue(value)}</dd></div>`,
+  );
+  return markup`
+    <div class="headline ${STATUS_APPEARANCES[status ?? 'pass'].tone}">
+      <dl>${values}</dl>
+      <div class="split">
+        <p>${formatValue(headline.caption)}</p>
+        ${status && renderStatusBadge(status, formatter)}
+      </div>
+    </div>`;
+}
+
+export function renderChecks(checks: Check[], formatter: Formatter): Content {
+  const { t, formatValue } = formatter;
+  const rows = checks.map((check) => {
+    const { value, caption } = describeCheck(check);
+    return markup`
+      <div class="check">
+        <div class="split">
+          <span>${formatValue(check.label)}</span>
+          ${renderStatusBadge(check.status, formatter)}
+        </div>
+        ${check.gauge && renderGauge(check.gauge, check.status)}
+        <div class="split">
+          ${value !== undefined && markup`<strong>${formatValue(value)}</strong>`}
+          ${caption && markup`<span class="note">${formatValue(caption)}</span>`}
+        </div>
+      </div>`;
+  });
+  return renderSection(t('common.result.checks'), rows);
+}
+
+export function renderWarnings(warnings: Warning[], { t, formatValue }: Formatter): Content {
+  const callouts = warnings
+    .map(describeWarning)
+    .map(({ title, body }) =>
+      renderCallout(
+        'warning',
+        [renderStatusIcon('warning'), formatValue(title)],
+        formatValue(body),
+      ),
+    );
+  return renderSection(t('common.result.warnings'), callouts);
+}
