@@ -1,6 +1,7 @@
 import { Text } from 'react-native';
 
 import { openMemoryDatabase } from '../dev/database/openMemoryDatabase';
+import { createFakeIncomingLinks } from '../dev/services/createFakeIncomingLinks';
 
 export const TEST_TIME = new Date(2027, 0, 11, 9, 12);
 
@@ -33,6 +34,12 @@ export async function createTestServices({ locale = {}, ...overrides } = {}) {
       printReport: jest.fn().mockResolvedValue(undefined),
     },
     ReportPreview: FakeReportPreview,
+    incomingLinks: createFakeIncomingLinks(null),
+    shortcutPublisher: {
+      publishQuickActions: jest.fn().mockResolvedValue(undefined),
+      publishSearchItems: jest.fn().mockResolvedValue(undefined),
+    },
+    watchLink: { send: jest.fn().mockResolvedValue('sent') },
     ...overrides,
   };
 }

@@ -4,6 +4,8 @@ import type { DeviceLocale } from '@/services/locale';
 import { createPreviewDatabaseOpener } from '../database/createPreviewDatabaseOpener';
 import { browserFilePicker, browserFileSharer } from './browserFiles';
 import { browserReportPrinter } from './browserReportPrinter';
+import { createFakeIncomingLinks } from './createFakeIncomingLinks';
+import { createFakeWatchLink } from './createFakeWatchLink';
 import { IframeReportPreview } from './IframeReportPreview';
 
 function getBrowserLocale(): DeviceLocale {
@@ -17,6 +19,15 @@ function getBrowserLocale(): DeviceLocale {
   };
 }
 
+/** Removes `link` from the address, so that a reload acts as a plain relaunch. */
+function takeLinkParameter(): string | null {
+  const address = new URL(location.href);
+  const link = address.searchParams.get('link');
+  address.searchParams.delete('link');
+  history.replaceState(null, '', address);
+  return link;
+}
+
 export async function createPreviewServices(urlParameters: URLSearchParams): Promise<Services> {
   return {
     openDatabase: await createPreviewDatabaseOpener(urlParameters),
@@ -28,5 +39,11 @@ export async function createPreviewServices(urlParameters: URLSearchParams): Pro
     fileSharer: browserFileSharer,
     reportPrinter: browserReportPrinter,
     ReportPreview: IframeReportPreview,
+    incomingLinks: createFakeIncomingLinks(takeLinkParameter()),
+    shortcutPublisher: {
+      publishQuickActions: () => Promise.resolve(),
+      publishSearchItems: () => Promise.resolve(),
+    },
+    watchLink: createFakeWatchLink(urlParameters.get('watch') ?? 'sent'),
   };
 }

@@ -11,12 +11,20 @@ import { SavedWorkScreen } from '@/screens/SavedWorkScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import type { RouteParameters } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
-export function ScreenStack() {
+export function ScreenStack({ onScreenError }: { onScreenError: (routeKey: string) => void }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, title: 'Kilovar' }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, title: 'Kilovar' }}
+      screenLayout={({ route, children }) => (
+        <ScreenErrorBoundary onError={() => onScreenError(route.key)}>
+          {children}
+        </ScreenErrorBoundary>
+      )}
+    >
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Calculator" component={CalculatorScreen} />
       <Stack.Screen name="SavedCalculation" component={SavedCalculationScreen} />

@@ -25,3 +25,11 @@ export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenP
   RouteParameters,
   Name
 >;
+
+export type StackRoute = {
+  [Name in keyof RouteParameters]: RouteParameters[Name] extends undefined
+    ? { name: Name; params?: undefined }
+    : { name: Name; params: RouteParameters[Name] };
+}[keyof RouteParameters];
+
+export const HOME_ROUTE: StackRoute = { name: 'Home' };

@@ -3,8 +3,11 @@ import type { ComponentType } from 'react';
 import type { Database } from './database';
 import type { FilePicker, FileSharer } from './files';
 import type { Haptics } from './haptics';
+import type { IncomingLinks } from './links';
 import type { DeviceLocale } from './locale';
 import type { ReportPreviewProps, ReportPrinter } from './reports';
+import type { ShortcutPublisher } from './shortcuts';
+import type { WatchLink } from './watch';
 
 /** Everything that the app needs from the device. Each entry point hands in its own set. */
 export interface Services {
@@ -17,4 +20,7 @@ export interface Services {
   fileSharer: FileSharer;
   reportPrinter: ReportPrinter;
   ReportPreview: ComponentType<ReportPreviewProps>;
+  incomingLinks: IncomingLinks;
+  shortcutPublisher: ShortcutPublisher;
+  watchLink: WatchLink;
 }

@@ -4,8 +4,11 @@ import type { Services } from '..';
 import { openDeviceDatabase } from './database';
 import { deviceFilePicker, deviceFileSharer } from './files';
 import { deviceHaptics } from './haptics';
+import { deviceIncomingLinks } from './links';
 import { getDeviceLocale } from './locale';
 import { deviceReportPrinter } from './reportPrinter';
+import { deviceShortcutPublisher } from './shortcuts';
+import { deviceWatchLink } from './watchLink';
 import { WebViewReportPreview } from './WebViewReportPreview';
 
 export function createDeviceServices(): Services {
@@ -19,5 +22,8 @@ export function createDeviceServices(): Services {
     fileSharer: deviceFileSharer,
     reportPrinter: deviceReportPrinter,
     ReportPreview: WebViewReportPreview,
+    incomingLinks: deviceIncomingLinks,
+    shortcutPublisher: deviceShortcutPublisher,
+    watchLink: deviceWatchLink,
   };
 }

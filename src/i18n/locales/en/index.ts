@@ -5,6 +5,7 @@ import { common } from './common';
 import { form } from './form';
 import { home } from './home';
 import { instrumentTransformer } from './instrumentTransformer';
+import { navigation } from './navigation';
 import { packs } from './packs';
 import { powerFactor } from './powerFactor';
 import { pvString } from './pvString';
@@ -25,6 +26,7 @@ export const en = {
   form,
   home,
   instrumentTransformer,
+  navigation,
   packs,
   powerFactor,
   pvString,
