@@ -1,13 +1,18 @@
 import { cableCalculators } from './cables';
 import type { CalculatorDefinition } from './core/definition';
+import { ctRatio, ptRatio } from './instrument-transformers';
 import { powerQualityCalculators } from './power-factor-correction';
+import { pvString } from './pv-string';
 import { threePhasePower } from './three-phase-power';
 
 /** Home lists the calculators of each group in this order. */
 export const CALCULATORS: readonly CalculatorDefinition[] = [
   threePhasePower,
   ...cableCalculators,
+  ctRatio,
+  ptRatio,
   ...powerQualityCalculators,
+  pvString,
 ];
 
 export function findCalculator(calculatorId: string): CalculatorDefinition | undefined {

@@ -1,3 +1,72 @@
 import type { instrumentTransformer as source } from '../en/instrumentTransformer';
 
-export const instrumentTransformer: typeof source = {};
+export const instrumentTransformer: typeof source = {
+  primary: 'Primario',
+  secondary: 'Secundario',
+  ratedPrimary: 'Primario nominal',
+  ratedSecondary: 'Secundario nominal',
+  measuredSecondary: 'Secundario medido',
+  tolerance: 'Tolerancia',
+  ratio: 'Relación',
+  ratioError: 'Error de relación',
+  shareOfRating: 'Del nominal',
+  toleranceCaption: 'Tolerancia ±{{tolerance}}',
+  figureTitle: 'Respecto a la placa',
+  figureNote: 'La marca es el valor nominal.',
+  valueOfRating: '{{value}} de {{rating}}',
+  captions: {
+    primary: '{{nameplate}} con {{value}} en el primario',
+    secondary: '{{nameplate}} con {{value}} en el secundario',
+  },
+  failedCaption: 'El secundario medido se desvía {{error}} de este valor y excede ±{{tolerance}}',
+  ratingsSwapped: {
+    title: 'Los valores nominales parecen invertidos',
+    body: '{{nameplate}} tiene un secundario mayor que el primario, algo poco común. Si la placa indica {{swapped}}, intercambie los valores y vuelva a calcular.',
+  },
+  assumptions: {
+    fieldCheck:
+      'El error de relación incluye el de ambos instrumentos y requiere lecturas simultáneas. Es una comprobación de campo, no un ensayo de clase de precisión.',
+  },
+  ct: {
+    name: 'Relación de TC',
+    summary: 'Corriente primaria y secundaria',
+    primaryValue: 'Corriente primaria',
+    secondaryValue: 'Corriente secundaria',
+    ratingHint: 'En un TC de varias relaciones, use la toma conectada.',
+    idealTransformer:
+      'El TC es ideal, con las espiras primarias de placa: sin saturación y con una carga dentro de la nominal.',
+    ctOpenSecondary: {
+      title: 'Nunca abra el secundario de un TC energizado',
+      body: 'El secundario de un TC energizado nunca debe quedar en circuito abierto. Con corriente en el primario, un secundario abierto puede alcanzar miles de voltios, capaces de causar la muerte, iniciar un arco y destruir el TC. Cortocircuite el secundario en la bornera de pruebas antes de desconectar un medidor o un relé. No le instale fusibles y manténgalo a tierra en un solo punto.',
+    },
+    aboveRating: {
+      title: '{{value}} supera el valor nominal de {{rating}}',
+      body: 'La corriente primaria es el {{share}} de la nominal. El TC puede sobrecalentarse, o saturarse y medir de menos. Revise su factor térmico continuo o use una relación mayor.',
+    },
+    ratioErrorExceeded: {
+      title: 'El error de relación de {{error}} excede ±{{tolerance}}',
+      body: 'Se midió {{measured}} en el secundario y se esperaba {{expected}}. Revise la toma, el número de espiras primarias, la carga y que no quede puesto un puente de cortocircuito.',
+    },
+  },
+  pt: {
+    name: 'Relación de TP',
+    summary: 'Tensión primaria y secundaria',
+    primaryValue: 'Tensión primaria',
+    secondaryValue: 'Tensión secundaria',
+    ratingHint: 'Si la placa divide por √3, aplíquelo a ambos valores o a ninguno.',
+    idealTransformer:
+      'El TP es ideal, con una carga dentro de la nominal. Los valores nominales y las lecturas tienen la misma base: todos entre fases o todos fase-neutro.',
+    ptShortedSecondary: {
+      title: 'Nunca cortocircuite el secundario de un TP',
+      body: 'El secundario de un TP energizado nunca debe cortocircuitarse. La corriente de falla puede quemarlo o hacerlo estallar en segundos. Mantenga el secundario protegido con fusibles y a tierra en un solo punto. Aíslelo antes de aplicar una tensión de prueba, porque alimentar el secundario genera la tensión plena en el primario.',
+    },
+    aboveRating: {
+      title: '{{value}} supera el valor nominal de {{rating}}',
+      body: 'La tensión primaria es el {{share}} de la nominal. Compruebe que ambas sean entre fases o ambas fase-neutro, y compárela con el factor de tensión continuo de la placa.',
+    },
+    ratioErrorExceeded: {
+      title: 'El error de relación de {{error}} excede ±{{tolerance}}',
+      body: 'Se midió {{measured}} en el secundario y se esperaba {{expected}}. Revise la toma, los fusibles, la carga y que ambas lecturas sean entre fases o ambas fase-neutro.',
+    },
+  },
+};

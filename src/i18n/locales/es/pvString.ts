@@ -1,3 +1,113 @@
 import type { pvString as source } from '../en/pvString';
 
-export const pvString: typeof source = {};
+export const pvString: typeof source = {
+  name: 'Cadena fotovoltaica',
+  summary: 'Módulos y límites del inversor',
+  preCheck: 'Comprobación previa de placa',
+  layout_one: '{{count}} módulo',
+  layout_other: '{{count}} módulos en serie',
+  fields: {
+    moduleVoc: 'Voc del módulo',
+    moduleImp: 'Imp del módulo',
+    moduleCount: 'Módulos en serie',
+    stringCount: 'Cadenas por MPPT',
+    temperatureCorrectionMode: 'Corrección por frío',
+    coefficientMode: 'Coeficiente',
+    factorMode: 'Factor',
+    vocCoefficient: 'Coeficiente de Voc',
+    minimumTemperature: 'Temperatura mínima',
+    coldFactor: 'Factor de corrección por frío',
+    inverterMaximumVoltage: 'Tensión CC máx. del inversor',
+    mpptMaximumCurrent: 'Corriente máx. por MPPT',
+    moduleIsc: 'Isc del módulo',
+    mpptMaximumShortCircuitCurrent: 'Isc máx. por MPPT',
+    iscFactor: 'Factor de irradiancia',
+    moduleVmp: 'Vmp del módulo',
+    mpptMinimumVoltage: 'Tensión MPPT mín.',
+    vmpCoefficient: 'Coeficiente de Vmp',
+    maximumCellTemperature: 'Temperatura máx. de celda',
+  },
+  hints: {
+    vocCoefficient: 'El coeficiente es negativo. La tecla ± cambia el signo.',
+    coldFactor: 'Según el fabricante o su normativa, para la temperatura mínima del sitio.',
+    iscFactor: 'Un 25 % adicional es la pauta habitual para un sol más intenso que el de ensayo.',
+    vmpCoefficient: 'Si no figura el coeficiente de Vmp, el de Pmax es parecido.',
+    maximumCellTemperature: 'A pleno sol, las celdas superan con mucho la temperatura del aire.',
+    shortCircuitSection: 'Compare Isc con el límite de la entrada',
+    hotVoltageSection: 'Compare Vmp con el mínimo del MPPT',
+  },
+  checks: {
+    coldVoltage: 'Tensión de cadena en frío',
+    inputCurrent: 'Corriente de entrada',
+    shortCircuitCurrent: 'Corriente de cortocircuito',
+    hotVoltage: 'Tensión de cadena en caliente',
+  },
+  limits: {
+    maximum: 'Máximo {{limit}}',
+    minimum: 'Mínimo {{limit}}',
+  },
+  highlights: {
+    maximumModuleCount: 'Máx. módulos',
+    coldModuleVoc: 'Por módulo',
+  },
+  steps: {
+    coldModuleVoc: 'Voc del módulo en frío',
+    maximumModuleCount: 'Máximo de módulos en serie',
+    hotModuleVmp: 'Vmp del módulo en caliente',
+    minimumModuleCount: 'Mínimo de módulos en serie',
+  },
+  warnings: {
+    coldVoltageExceeded: {
+      title: 'La tensión en frío supera los {{limit}} del inversor',
+      body: '{{remedy}} En una mañana fría esta cadena alcanza {{value}}, lo que puede destruir el inversor.',
+    },
+    inputCurrentExceeded: {
+      title: 'La corriente de entrada supera los {{limit}} del MPPT',
+      body: 'La entrada recibiría {{value}}, por lo que el inversor recorta la producción o se desconecta. Conecte menos cadenas a esta entrada o elija un inversor con más corriente de entrada.',
+    },
+    shortCircuitCurrentExceeded: {
+      title: 'La corriente de cortocircuito supera los {{limit}} de la entrada',
+      body: 'El campo puede aportar {{value}} a una falla, lo que puede dañar la entrada. Conecte menos cadenas o elija un inversor que admita más corriente de cortocircuito.',
+    },
+    hotVoltageTooLow: {
+      title: 'La tensión en caliente no llega a los {{limit}} del MPPT',
+      body: '{{remedy}} En un día caluroso esta cadena baja a {{value}} y el inversor pierde producción o se detiene.',
+    },
+  },
+  remedies: {
+    shortenString_one: 'Use solo {{count}} módulo por cadena.',
+    shortenString_other: 'Use como máximo {{count}} módulos en serie.',
+    changeInverter: 'Incluso un solo módulo es demasiado: elija otro módulo u otro inversor.',
+    lengthenString: 'Use al menos {{minimum}} módulos en serie y como máximo {{maximum}}.',
+    noCountFits:
+      'Ninguna longitud de cadena sirve: el calor exige {{minimum}} en serie y el frío permite {{maximum}}. Elija otro módulo u otro inversor.',
+  },
+  errors: {
+    coefficientPositive:
+      'El coeficiente es negativo, porque la tensión sube con el frío. ¿Quiso decir {{suggestion}}?',
+    coefficientAsFraction: 'Parece una fracción, no %/°C. ¿Quiso decir {{suggestion}}?',
+    coefficientOfCurrent:
+      'Parece el coeficiente de Isc. Introduzca el de tensión, que es negativo.',
+    coefficientInMillivolts:
+      'Parece estar en mV/°C. Divídalo por 10 veces la tensión del módulo para obtener %/°C.',
+    coefficientRange: 'Introduzca un valor entre {{minimum}} y {{maximum}} %/°C.',
+    temperatureAboveReference:
+      'Introduzca la mínima del sitio, como máximo 25 °C (77 °F). Revise el signo y la unidad.',
+    iscBelowImp: 'Isc no puede ser menor que Imp. Compruebe que no estén invertidas.',
+    vmpAboveVoc: 'Vmp no puede ser mayor que Voc. Compruebe que no estén invertidas.',
+    minimumAboveMaximum: 'El mínimo del MPPT no puede superar la tensión CC máxima del inversor.',
+  },
+  assumptions: {
+    nameplatePreCheck:
+      'Es una comprobación previa con datos de placa, no un diseño. No considera la tensión máxima de sistema del módulo, fusibles, cables, sombras ni ganancia bifacial.',
+    linearCoefficient:
+      'Voc varía linealmente desde su valor a 25 °C, y al amanecer las celdas están tan frías como el aire.',
+    enteredFactor:
+      'El factor de corrección por frío se usa tal como se introdujo y debe cubrir la temperatura mínima del sitio.',
+    identicalStrings:
+      'Todas las cadenas son iguales y comparten una entrada MPPT. La corriente es la de condiciones estándar de ensayo.',
+    iscFactor: 'Isc se multiplica por {{factor}} para un sol más intenso que el de ensayo.',
+    shortCircuitNotChecked: 'No se comprobó la corriente de cortocircuito.',
+    hotVoltageNotChecked: 'No se comprobó la tensión mínima del MPPT.',
+  },
+};

@@ -1,3 +1,106 @@
 import type { pvString as source } from '../en/pvString';
 
-export const pvString: typeof source = {};
+export const pvString: typeof source = {
+  name: '光伏组串',
+  summary: '核对组件与逆变器限值',
+  preCheck: '铭牌参数预校核',
+  layout_one: '{{count}} 块组件',
+  layout_other: '{{count}} 块组件串联',
+  fields: {
+    moduleVoc: '组件开路电压 Voc',
+    moduleImp: '组件工作电流 Imp',
+    moduleCount: '串联组件数',
+    stringCount: '每路 MPPT 组串数',
+    temperatureCorrectionMode: '低温修正',
+    coefficientMode: '温度系数',
+    factorMode: '修正系数',
+    vocCoefficient: 'Voc 温度系数',
+    minimumTemperature: '最低温度',
+    coldFactor: '低温修正系数',
+    inverterMaximumVoltage: '逆变器最大直流电压',
+    mpptMaximumCurrent: 'MPPT 最大输入电流',
+    moduleIsc: '组件短路电流 Isc',
+    mpptMaximumShortCircuitCurrent: 'MPPT 最大短路电流',
+    iscFactor: '辐照度系数',
+    moduleVmp: '组件工作电压 Vmp',
+    mpptMinimumVoltage: 'MPPT 最低电压',
+    vmpCoefficient: 'Vmp 温度系数',
+    maximumCellTemperature: '电池片最高温度',
+  },
+  hints: {
+    vocCoefficient: '温度系数为负值，可用 ± 键切换正负号。',
+    coldFactor: '按现场最低温度，取自组件厂家资料或适用规范。',
+    iscFactor: '1.25 为常用参考值，用于考虑高于测试条件的辐照度。',
+    vmpCoefficient: '未给出 Vmp 温度系数时，可用 Pmax 温度系数近似。',
+    maximumCellTemperature: '强日照下电池片温度远高于气温。',
+    shortCircuitSection: '核对 Isc 与输入端限值',
+    hotVoltageSection: '核对 Vmp 与 MPPT 最低电压',
+  },
+  checks: {
+    coldVoltage: '低温组串电压',
+    inputCurrent: '输入电流',
+    shortCircuitCurrent: '短路电流',
+    hotVoltage: '高温组串电压',
+  },
+  limits: {
+    maximum: '上限 {{limit}}',
+    minimum: '下限 {{limit}}',
+  },
+  highlights: {
+    maximumModuleCount: '最多组件数',
+    coldModuleVoc: '单块电压',
+  },
+  steps: {
+    coldModuleVoc: '低温下组件开路电压',
+    maximumModuleCount: '最多串联组件数',
+    hotModuleVmp: '高温下组件工作电压',
+    minimumModuleCount: '最少串联组件数',
+  },
+  warnings: {
+    coldVoltageExceeded: {
+      title: '低温电压超过逆变器上限 {{limit}}',
+      body: '{{remedy}}寒冷的早晨该组串电压可达 {{value}}，可能损坏逆变器。',
+    },
+    inputCurrentExceeded: {
+      title: '输入电流超过 MPPT 上限 {{limit}}',
+      body: '该路输入电流为 {{value}}，逆变器会限功率或停机。请减少该路的组串数，或改用输入电流更大的逆变器。',
+    },
+    shortCircuitCurrentExceeded: {
+      title: '短路电流超过输入端上限 {{limit}}',
+      body: '故障时方阵电流可达 {{value}}，可能损坏输入端。请减少该路的组串数，或改用短路电流限值更高的逆变器。',
+    },
+    hotVoltageTooLow: {
+      title: '高温电压低于 MPPT 下限 {{limit}}',
+      body: '{{remedy}}炎热天气下该组串电压降至 {{value}}，逆变器会降低出力或停机。',
+    },
+  },
+  remedies: {
+    shortenString_one: '每串只能接 {{count}} 块组件。',
+    shortenString_other: '串联组件不得超过 {{count}} 块。',
+    changeInverter: '单块组件已超限，请更换组件或逆变器。',
+    lengthenString: '串联组件应不少于 {{minimum}} 块，且不超过 {{maximum}} 块。',
+    noCountFits:
+      '没有合适的串联数：高温要求 {{minimum}} 块，低温只允许 {{maximum}} 块。请更换组件或逆变器。',
+  },
+  errors: {
+    coefficientPositive: '温度越低电压越高，系数应为负值。是否应为 {{suggestion}}？',
+    coefficientAsFraction: '该值像是小数而非 %/°C。是否应为 {{suggestion}}？',
+    coefficientOfCurrent: '该值像是 Isc 温度系数。请输入电压温度系数，其值为负。',
+    coefficientInMillivolts: '该值像是 mV/°C。将其除以组件电压的 10 倍即得 %/°C。',
+    coefficientRange: '请输入 {{minimum}} 至 {{maximum}} %/°C 之间的值。',
+    temperatureAboveReference: '请输入现场最低温度，不高于 25 °C（77 °F）。请检查正负号和单位。',
+    iscBelowImp: 'Isc 不能小于 Imp，请检查两者是否填反。',
+    vmpAboveVoc: 'Vmp 不能大于 Voc，请检查两者是否填反。',
+    minimumAboveMaximum: 'MPPT 最低电压不能高于逆变器最大直流电压。',
+  },
+  assumptions: {
+    nameplatePreCheck:
+      '本结果仅为铭牌参数预校核，不是系统设计。未考虑组件最大系统电压、熔断器、电缆、遮挡和双面增益。',
+    linearCoefficient: 'Voc 以 25 °C 额定值为基准线性变化，日出时电池片温度等于气温。',
+    enteredFactor: '低温修正系数按输入值采用，须涵盖现场最低温度。',
+    identicalStrings: '各组串相同并接入同一路 MPPT，电流取标准测试条件下的值。',
+    iscFactor: 'Isc 乘以 {{factor}}，以考虑高于测试条件的辐照度。',
+    shortCircuitNotChecked: '未校核短路电流。',
+    hotVoltageNotChecked: '未校核 MPPT 最低电压。',
+  },
+};
