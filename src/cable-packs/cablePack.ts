@@ -1,4 +1,7 @@
 import type { Conductor, ConductorSnapshot, Verification } from '@/calculators/core/conductor';
+import type { Formatter } from '@/i18n/formatter';
+
+import { describePackName, describeSourceNote } from './examplePack';
 
 export const MAXIMUM_CONDUCTOR_COUNT = 5000;
 
@@ -36,7 +39,7 @@ export function createCablePack(content: CablePackContent, createId: () => strin
   };
 }
 
-export function getProvenance(pack: Omit<CablePack, 'conductors'>) {
+function getProvenance(pack: Omit<CablePack, 'conductors'>) {
   return { packName: pack.name, sourceNote: pack.sourceNote, verification: pack.verification };
 }
 
@@ -48,4 +51,16 @@ export function createSnapshots(pack: CablePack): ConductorSnapshot[] {
 /** Rows of equal area keep their order. */
 export function sortByArea<Row extends ConductorValues>(conductors: readonly Row[]): Row[] {
   return [...conductors].sort((first, second) => first.areaMm2 - second.areaMm2);
+}
+
+/** The name and source note of `pack` as the user reads them; the example's are translated. */
+export function formatPackDetails(
+  pack: Omit<CablePack, 'conductors'>,
+  { formatValue }: Formatter,
+): CablePackDetails {
+  const provenance = getProvenance(pack);
+  return {
+    name: formatValue(describePackName(provenance)),
+    sourceNote: formatValue(describeSourceNote(provenance)),
+  };
 }

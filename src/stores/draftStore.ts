@@ -6,7 +6,7 @@ import { deleteAppState, readAppState, writeAppState } from '@/storage/appStateR
 
 const draftSchema = z.record(z.string(), z.union([z.string(), z.boolean()]).optional());
 
-/** The values of a calculator form, exactly as typed. */
+/** The values of a calculator form, exactly as typed. Conductors are references, not snapshots. */
 export type Draft = z.infer<typeof draftSchema>;
 
 interface DraftState {

@@ -9,6 +9,12 @@ import {
 import { listActiveFields } from '@/calculators/core/formLayout';
 import type { DecimalSeparator } from '@/i18n/formatNumber';
 
+import {
+  createReferences,
+  listConductorFields,
+  parseReferences,
+  serializeReferences,
+} from './draftConductors';
 import type { Draft } from './draftStore';
 import type { Settings } from './settings';
 
@@ -30,6 +36,9 @@ export function convertToDraft(
     if (typeof value !== 'string') continue;
     const isNumber = numberFields.some((field) => field.name === name);
     draft[name] = isNumber ? value.replace('.', decimalSeparator) : value;
+  }
+  for (const field of listConductorFields(sections)) {
+    draft[field.name] = serializeReferences(createReferences(field, formValues[field.name]));
   }
   return draft;
 }
@@ -81,7 +90,9 @@ export function getDraftFingerprint(sections: readonly Section[], draft: Draft):
   return JSON.stringify(
     listActiveFields(sections, draft).map((field) => [
       field.name,
-      draft[field.name] ?? '',
+      field.type === 'conductor'
+        ? parseReferences(draft[field.name]).map(({ digest }) => digest)
+        : (draft[field.name] ?? ''),
       field.type === 'number' && draft[field.name] ? draft[getUnitFieldName(field)] : undefined,
     ]),
   );

@@ -1,10 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, type ResolverResult } from 'react-hook-form';
 
 import { runCalculator } from '@/calculators';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import type { FormValues } from '@/calculators/core/fields';
 import type { CalculationResult } from '@/calculators/core/result';
+import {
+  createSnapshotReader,
+  listConductorFields,
+  refreshReferences,
+  takeSnapshots,
+} from '@/stores/draftConductors';
 import type { Draft } from '@/stores/draftStore';
 import {
   applyPreferredUnits,
@@ -15,7 +21,7 @@ import {
 import { createResultStore } from '@/stores/resultStore';
 
 import { useAppEnvironment, useSettings } from '../useAppEnvironment';
-import { useAppStateWrite } from '../useDatabase';
+import { useAppStateWrite, useDatabaseQuery } from '../useDatabase';
 import { useFormatter } from '../useFormatter';
 
 export interface CalculatorFormOptions {
@@ -30,15 +36,26 @@ export interface CalculatorFormOptions {
 export function useCalculatorForm({ definition, draftId, savedInputs }: CalculatorFormOptions) {
   const { sections } = definition;
   const { draftStore } = useAppEnvironment();
-  const { formatValue, separators } = useFormatter();
+  const { t, formatValue, separators } = useFormatter();
   const settings = useSettings();
   const writeAppState = useAppStateWrite();
+  const readSnapshots = useDatabaseQuery(createSnapshotReader);
+  const conductorSources = useMemo(
+    () => ({ savedInputs, readSnapshots }),
+    [savedInputs, readSnapshots],
+  );
 
-  const calculate = (draft: Draft) => runCalculator(definition.id, draft, separators);
+  function calculate(draft: Draft) {
+    const { formValues, brokenFieldNames } = takeSnapshots(sections, draft, conductorSources);
+    return { ...runCalculator(definition.id, formValues, separators), brokenFieldNames };
+  }
+
+  const refreshDraft = (draft: Draft) => refreshReferences(sections, draft, conductorSources);
   const complete = (draft: Draft) => completeDraft(sections, draft, separators.decimalSeparator);
   const createDraft = (formValues: FormValues) =>
     convertToDraft(sections, formValues, separators.decimalSeparator);
-  const prepareDraft = (draft: Draft) => complete(applyPreferredUnits(sections, draft, settings));
+  const prepareDraft = (draft: Draft) =>
+    refreshDraft(complete(applyPreferredUnits(sections, draft, settings)));
 
   const [{ initialDraft, resultStore }] = useState(() => {
     const draft = prepareDraft(
@@ -54,9 +71,11 @@ export function useCalculatorForm({ definition, draftId, savedInputs }: Calculat
   function resolveDraft(draft: Draft): ResolverResult<Draft, CalculationResult> {
     const outcome = calculate(draft);
     if (outcome.ok) return { values: outcome.result, errors: {} };
-    const errors = outcome.errors.map(
-      (error) => [error.field, { type: error.code, message: formatValue(error) }] as const,
-    );
+    const errors = outcome.errors.map((error) => {
+      const isBroken = outcome.brokenFieldNames.includes(error.field);
+      const message = isBroken ? t('packs.field.replaceDeleted') : formatValue(error);
+      return [error.field, { type: error.code, message }] as const;
+    });
     return { values: {}, errors: Object.fromEntries(errors) };
   }
 
@@ -82,9 +101,19 @@ export function useCalculatorForm({ definition, draftId, savedInputs }: Calculat
     [form, sections, resultStore, draftStore, draftId, writeAppState],
   );
 
+  // An edit to a pack is an edit to every form that follows it.
+  useEffect(() => {
+    const draft = refreshReferences(sections, form.getValues(), conductorSources);
+    for (const { name } of listConductorFields(sections)) {
+      if (draft[name] !== form.getValues(name)) form.setValue(name, draft[name]);
+    }
+  }, [form, sections, conductorSources]);
+
   return {
     form,
     resultStore,
+    conductorSources,
+    refreshDraft,
     /** Applies changes that may reveal other fields. */
     changeValues: (changes: Draft) => {
       const currentDraft = form.getValues();

@@ -23,7 +23,8 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
   const { services } = useAppEnvironment();
   const { t, formatValue } = useFormatter();
   const showToast = useShowToast();
-  const { form, resultStore, changeValues, createDraft } = useCalculatorForm(options);
+  const { form, resultStore, conductorSources, changeValues, createDraft, refreshDraft } =
+    useCalculatorForm(options);
   const fieldFocus = useFieldFocus();
   const { scrollViewRef, contentRef, scrollToView } = useScrollToView();
   const resultRef = useRef<View>(null);
@@ -87,7 +88,7 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
   }
 
   function replaceDraft(draft: Draft) {
-    form.reset(draft);
+    form.reset(refreshDraft(draft));
     resultStore.getState().clearResult();
     setOpenSections([]);
     setScrollRequest({ type: 'top' });
@@ -106,6 +107,7 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
     definition,
     form,
     resultStore,
+    conductorSources,
     fieldFocus,
     refs: { scrollViewRef, contentRef, resultRef },
     openSections,

@@ -1,6 +1,7 @@
 import type { Field } from '@/calculators/core/fields';
 
 import { ChoiceControl } from './ChoiceControl';
+import { ConductorControl } from './ConductorControl';
 import { InputControl } from './InputControl';
 
 export function FieldControl({ field }: { field: Field }) {
@@ -11,6 +12,6 @@ export function FieldControl({ field }: { field: Field }) {
     case 'choice':
       return <ChoiceControl field={field} />;
     case 'conductor':
-      return null;
+      return <ConductorControl field={field} />;
   }
 }

@@ -1,0 +1,55 @@
+import { describeRowValues } from '@/cable-packs/describeRow';
+import { describePackName } from '@/cable-packs/examplePack';
+import { describeConductor } from '@/calculators/core/conductor';
+import type { ConductorField } from '@/calculators/core/fields';
+import { useFieldError, useFieldLabel } from '@/hooks/calculator/useCalculatorController';
+import { useConductorField, type ConductorSelection } from '@/hooks/packs/useConductorField';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Formatter } from '@/i18n/formatter';
+
+import { LabeledControl } from '../../common/FieldFrame';
+import { PickerField } from '../../common/PickerField';
+import { ConductorSheet } from '../../packs/ConductorSheet';
+import { SelectionNotes } from '../../packs/SelectionNotes';
+
+function formatSelection(
+  selections: readonly ConductorSelection[],
+  { t, formatValue }: Formatter,
+): { valueText: string | undefined; description?: string } {
+  const rows = selections.flatMap(({ snapshots }) => snapshots);
+  const [firstRow] = rows;
+  const reference = selections[0]?.reference;
+  if (!firstRow || !reference) return { valueText: undefined };
+
+  if ('filter' in reference) {
+    const { material, size } = reference.filter;
+    const items = [
+      t('packs.conductorCount', { count: rows.length, total: formatValue(rows.length) }),
+      ...(material === 'all' ? [] : [t(`common.materials.${material}`)]),
+      ...(size === 'all' ? [] : [t(`packs.sizes.${size}`)]),
+    ];
+    return { valueText: formatValue(describePackName(firstRow)), description: items.join(' · ') };
+  }
+  return {
+    valueText: formatValue({ items: rows.map(describeConductor) }),
+    description: rows.length === 1 ? formatValue(describeRowValues(firstRow)) : undefined,
+  };
+}
+
+export function ConductorControl({ field }: { field: ConductorField }) {
+  const formatter = useFormatter();
+  const label = useFieldLabel(field);
+  const controller = useConductorField(field);
+  return (
+    <LabeledControl label={label}>
+      <PickerField
+        label={label}
+        {...formatSelection(controller.selections, formatter)}
+        hasError={useFieldError(field.name) !== undefined}
+        onPress={controller.openSheet}
+      />
+      <SelectionNotes controller={controller} />
+      {controller.sheet && <ConductorSheet label={label} fieldController={controller} />}
+    </LabeledControl>
+  );
+}
