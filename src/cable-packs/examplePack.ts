@@ -11,6 +11,7 @@ import {
 } from '@/calculators/core/conductor';
 import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
+import { createSnapshots, type CablePack } from './cablePack';
 import packFile from './examplePack.json';
 
 export const EXAMPLE_PACK_ID = 'example';
@@ -40,20 +41,15 @@ function createConductor(row: (typeof packFile.conductors)[number]): Conductor {
   };
 }
 
-export const EXAMPLE_PACK = {
+export const EXAMPLE_PACK: CablePack = {
   id: EXAMPLE_PACK_ID,
   name: packFile.name,
   sourceNote: packFile.sourceNote,
-  verification: 'example' as const,
+  verification: 'example',
   conductors: packFile.conductors.map(createConductor),
 };
 
-export const EXAMPLE_SNAPSHOTS: ConductorSnapshot[] = EXAMPLE_PACK.conductors.map((conductor) => ({
-  ...conductor,
-  packName: EXAMPLE_PACK.name,
-  sourceNote: EXAMPLE_PACK.sourceNote,
-  verification: EXAMPLE_PACK.verification,
-}));
+export const EXAMPLE_SNAPSHOTS: ConductorSnapshot[] = createSnapshots(EXAMPLE_PACK);
 
 /** The example pack's name is translated; a user's own text is shown verbatim. */
 export function describePackName(pack: PackProvenance): DisplayValue {

@@ -6,4 +6,175 @@ export const cables: typeof source = {
     sourceNote:
       'Solo ilustrativo; no procede de ninguna tabla normativa. La resistencia se calcula con la resistividad a 75 °C más un 2 % por cableado. La reactancia es un valor nominal de 0,1 Ω/km. La ampacidad es una estimación deliberadamente baja. Use sus propios datos en trabajos reales.',
   },
+  voltageDrop: {
+    name: 'Caída de tensión',
+    summary: 'Caída, pérdidas y longitud máxima',
+    run: 'Este tramo',
+    atLoad: 'En la carga',
+    loadVoltage: 'Tensión en la carga',
+    powerLoss: 'Pérdidas',
+    longestRun: 'Longitud máxima',
+    longestRunWithinLimits: 'Longitud máxima dentro de ambos límites de caída',
+  },
+  cableSizing: {
+    name: 'Selección de cable',
+    summary: 'Sección mínima por ampacidad y caída',
+    criteria: {
+      ampacity: 'Manda la ampacidad',
+      drop: 'Manda la caída de tensión',
+      both: 'Mandan la ampacidad y la caída',
+      missingData: 'Faltan datos de una sección menor',
+      smallestListed: 'No hay una sección menor en la lista',
+    },
+  },
+  evFeeder: {
+    name: 'Alimentador de VE',
+    summary: 'Compare conductores para cargadores',
+    chargerCurrent: 'Corriente por cargador',
+    chargerCurrentHint:
+      'La corriente de entrada de CA en la placa de un cargador, no la del interruptor ni la salida de CC.',
+    chargerCount: 'Cargadores',
+    conductors: 'Conductores que comparar',
+    loadCurrent: 'Corriente de carga',
+    chargers_one: 'Cargador de {{current}}',
+    chargers_other: '{{count}} cargadores de {{current}}',
+  },
+  installationSection: 'Instalación y límites',
+  fields: {
+    length: 'Longitud (solo ida)',
+    parallelSetCount: 'Juegos en paralelo',
+    deratingFactor: 'Factor de corrección',
+    upstreamDropPercent: 'Caída aguas arriba',
+    branchLimitPercent: 'Límite del tramo',
+    totalLimitPercent: 'Límite total',
+    continuousLoadFactor: 'Factor de carga continua',
+  },
+  hints: {
+    deratingFactor:
+      'El factor multiplica la ampacidad, por temperatura ambiente y agrupamiento a la vez.',
+    upstreamDropPercent: 'La que ya se produce entre la fuente y el inicio de este tramo.',
+    limits:
+      '3 % en el tramo y 5 % en total son valores orientativos habituales. Use los límites de su proyecto.',
+    continuousLoadFactor:
+      'Es un supuesto que puede cambiar; 1,25 es habitual en cargas continuas. Se aplica a la ampacidad, no a la caída.',
+  },
+  errors: {
+    factorAsPercent: 'Introduzca un factor, no un porcentaje. ¿Quiso decir {{suggestion}}?',
+    dropExceedsSupply:
+      'La caída sería el {{totalDrop}} de la tensión y no quedaría nada en la carga. Revise la longitud, la corriente y el conductor.',
+  },
+  conductor: 'Conductor',
+  pack: 'Catálogo de cables',
+  sourceNote: 'Fuente',
+  area: 'Sección',
+  resistance: 'Resistencia',
+  reactance: 'Reactancia',
+  ampacity: 'Ampacidad',
+  usableAmpacity: 'Ampacidad corregida',
+  ampacityMargin: 'Margen de ampacidad',
+  designCurrent: 'Corriente de diseño',
+  drop: 'Caída de tensión',
+  totalDrop: 'Caída total',
+  shortDrop: 'Caída',
+  shortMargin: 'Margen',
+  notGiven: 'No se indica',
+  unknown: 'Sin dato',
+  oneWay: '{{length}} de ida',
+  parallelSets: '{{setCount}} juegos en paralelo',
+  labelWithConductor: '{{label}} · {{conductor}}',
+  smallestToPass: 'Sección mínima',
+  verdict: {
+    nonePasses: 'Ninguna pasa',
+    noneConfirmed: 'Ninguna confirmada',
+    nearest:
+      'Todas las opciones superan algún límite. Estas cifras son de la más próxima, {{conductor}}.',
+    ampacityMissing:
+      '{{conductor}} podría bastar, pero su catálogo no indica la ampacidad. Añádala y calcule de nuevo.',
+    reactanceMissing:
+      '{{conductor}} podría bastar, pero su catálogo no indica la reactancia. Añádala y calcule de nuevo.',
+  },
+  load: {
+    title: 'Carga',
+    loadCurrent: 'Corriente de carga, para la caída',
+    designCurrent: 'Corriente de diseño, para la ampacidad',
+  },
+  options: {
+    gaugeNote: 'Las marcas indican el límite de caída y la corriente de diseño.',
+    showAll: 'Ver los {{total}} conductores',
+    all: 'Todos los conductores',
+  },
+  status: {
+    failsAmpacity: 'Ampacidad insuficiente',
+    dropExceedsSupply: 'Caída mayor que la tensión',
+    branchDropExceeded: 'Caída mayor del {{limit}}',
+    totalDropExceeded: 'Total mayor del {{limit}}',
+    ampacityMissing: 'Falta la ampacidad',
+    reactanceMissing: 'Falta la reactancia',
+  },
+  checks: {
+    branchDrop: 'Caída del tramo',
+    guidanceLimit: 'Límite orientativo {{limit}}',
+    ampacityLimit: 'Ampacidad corregida {{limit}}',
+    ampacityMissing: 'El catálogo no indica la ampacidad',
+  },
+  steps: {
+    resistiveDrop: 'Caída sin reactancia (como mínimo)',
+    dropPercent: 'Caída en porcentaje',
+    allowedDrop: 'Caída que ambos límites dejan a este tramo',
+    requiredSetCount: 'Juegos en paralelo necesarios',
+  },
+  warnings: {
+    ampacityExceeded: {
+      title: 'Ampacidad superada en {{excess}}',
+      body: '{{conductor}} tiene una ampacidad corregida de {{ampacity}}, pero necesita {{current}} y podría sobrecalentarse. Elija un conductor mayor o añada un juego en paralelo.',
+    },
+    branchDropExceeded: {
+      title: 'La caída de tensión supera el {{limit}}',
+      body: 'Con {{conductor}} la caída del tramo es {{drop}}, frente a un límite orientativo del {{limit}}. Elija un conductor mayor, acorte el tramo o añada un juego en paralelo.',
+    },
+    totalDropExceeded: {
+      title: 'La caída total supera el {{limit}}',
+      body: '{{upstreamDrop}} aguas arriba y {{drop}} en este tramo suman {{totalDrop}}, frente a un límite orientativo del {{limit}}. Reduzca la caída con conductores mayores o tramos más cortos.',
+    },
+    approximationInvalid: {
+      title: 'La fórmula no es fiable por encima del {{limit}}',
+      body: 'Con una caída de {{drop}} la aproximación deja de valer y la carga no tomará la corriente indicada. Revise la longitud y su unidad, o elija un conductor mayor.',
+    },
+    dropExceedsSupply: {
+      title: 'No llegaría tensión a la carga',
+      body: 'Con {{conductor}} la caída sería el {{totalDrop}} de la tensión. Revise la longitud, la corriente y sus unidades.',
+    },
+    reactanceMissing: {
+      title: 'La caída real es mayor',
+      body: 'El catálogo no indica la reactancia de {{conductor}}. Con un factor de potencia de {{powerFactor}} la caída es {{drop}}, y puede ser mucho mayor en un conductor grueso. Añada la reactancia y calcule de nuevo.',
+    },
+    noConductorPasses: {
+      title: 'Ningún conductor pasa',
+      body: 'Pruebe un conductor mayor, o al menos {{setCount}} juegos en paralelo de {{conductor}} con un factor de corrección por agrupamiento.',
+    },
+    noDropAllowance: {
+      title: 'La caída aguas arriba agota el límite',
+      body: '{{upstreamDrop}} aguas arriba no deja nada del límite total del {{limit}}, así que ningún conductor puede pasar. Reduzca primero esa caída.',
+    },
+  },
+  assumptions: {
+    continuousLoad:
+      'La ampacidad se comprueba con {{designCurrent}}, la corriente de carga × {{factor}}. Ese factor es un supuesto que puede cambiar. La caída se calcula con la corriente de carga, {{loadCurrent}}.',
+    simultaneousCharging:
+      'Todos los cargadores toman su corriente plena a la vez, al final del tramo y en las mismas fases, sin gestión de carga.',
+    balancedLoad:
+      'La carga es equilibrada e inductiva y está al final del tramo. La tensión y la caída son entre fases.',
+    twoWireCircuit:
+      'La carga es inductiva y está al final del tramo. El factor 2 incluye un conductor de retorno de igual sección.',
+    packValues:
+      'La resistencia y la reactancia se usan tal como figuran en el catálogo, sin corrección por temperatura.',
+    guidanceLimits:
+      'Los límites del {{branchLimit}} en el tramo y del {{totalLimit}} en total son solo orientativos; la normativa aplicable puede diferir.',
+    upstreamDrop:
+      'La tensión indicada es la de la fuente, antes de la caída aguas arriba. Todos los porcentajes se refieren a ella.',
+    equalSets:
+      'Los juegos en paralelo son idénticos y se reparten la corriente por igual. Su agrupamiento solo cuenta a través del factor de corrección.',
+    screeningOnly:
+      'No se comprueban el cortocircuito, la protección contra sobrecorriente, los bornes ni el arranque de motores.',
+  },
 };

@@ -1,0 +1,140 @@
+import { createMessage, type DisplayValue } from '@/i18n/displayValue';
+
+import { roundUpCount } from '../core/comparison';
+import { describeConductor, describeSize } from '../core/conductor';
+import type { CalculationResult, Headline, LabeledValue } from '../core/result';
+import type { ResultBuilder } from '../core/ResultBuilder';
+import type { Circuit } from './circuit';
+import { createConductorOption } from './createConductorOption';
+import {
+  createLabel,
+  describeConductorData,
+  describeDropPercent,
+  describeEnteredPercent,
+  describeMargin,
+  joinFacts,
+  listCircuitFacts,
+  listRatingFacts,
+} from './descriptions';
+import { addChecks, addCircuitAssumptions, addWarnings } from './findings';
+import { getScreeningOutputs, type Screening } from './screenConductor';
+import { calculateUtilization } from './selectConductor';
+import { addAllowedDropStep, addScreeningSteps } from './steps';
+
+interface Comparison {
+  circuit: Circuit;
+  screenings: Screening[];
+  /** The row that the checks, warnings and details describe. */
+  leading: Screening;
+  /** The rows that are listed at once and explained in the steps. */
+  unfolded: Screening[];
+  /** Opens the caption of a passing result. */
+  captionFacts: DisplayValue[];
+}
+
+/** `4 AWG Cu`, followed by its ratings if another of `rows` has the same size and material. */
+function describeRow({ conductor }: Screening, rows: Screening[]): DisplayValue {
+  const sameSizeRows = rows.filter(
+    (row) =>
+      row.conductor.areaMm2 === conductor.areaMm2 && row.conductor.material === conductor.material,
+  );
+  const name = describeConductor(conductor);
+  return sameSizeRows.length > 1 ? joinFacts([name, ...listRatingFacts(conductor)]) : name;
+}
+
+function addRequiredSetCountStep(builder: ResultBuilder, comparison: Comparison): number {
+  const { circuit, leading, unfolded } = comparison;
+  const { parallelSetCount, allowedDropPercent, designCurrentA } = circuit;
+  const { dropPercent, ampacity } = leading;
+  addAllowedDropStep(builder, circuit);
+  return builder.addStep({
+    label: createLabel('cables.steps.requiredSetCount', describeRow(leading, unfolded)),
+    symbol: 'n_min',
+    formula: ampacity ? 'ceil(n × max(u ÷ u_max, I_d ÷ I_z))' : 'ceil(n × u ÷ u_max)',
+    operands: {
+      n: parallelSetCount,
+      u: dropPercent,
+      u_max: allowedDropPercent,
+      ...(ampacity && { I_d: designCurrentA, I_z: ampacity.usableA }),
+    },
+    value: roundUpCount(parallelSetCount * calculateUtilization(circuit, leading)),
+  });
+}
+
+/** Says what would help where every row exceeds a limit. */
+function addNonePassesWarning(builder: ResultBuilder, comparison: Comparison): void {
+  const { circuit, leading } = comparison;
+  if (circuit.allowedDropPercent === 0) {
+    builder.addWarning('cables.warnings.noDropAllowance', {
+      upstreamDrop: describeEnteredPercent(circuit.upstreamDropPercent),
+      limit: describeEnteredPercent(circuit.totalLimitPercent),
+    });
+    return;
+  }
+  builder.addWarning('cables.warnings.noConductorPasses', {
+    conductor: describeConductor(leading.conductor),
+    setCount: addRequiredSetCountStep(builder, comparison),
+  });
+}
+
+function getVerdictCaptionKey({ status, ampacity }: Screening) {
+  if (status !== 'notChecked') return 'cables.verdict.nearest';
+  return ampacity ? 'cables.verdict.reactanceMissing' : 'cables.verdict.ampacityMissing';
+}
+
+function createHeadline({ circuit, leading, captionFacts }: Comparison): Headline {
+  const { conductor, status } = leading;
+  const label = createMessage('cables.smallestToPass');
+  if (status === 'pass') {
+    const caption = joinFacts([...captionFacts, ...listCircuitFacts(circuit)]);
+    return { label, value: describeSize(conductor), suffix: conductor.material, caption };
+  }
+  return {
+    label,
+    value: createMessage(
+      status === 'notChecked' ? 'cables.verdict.noneConfirmed' : 'cables.verdict.nonePasses',
+    ),
+    caption: createMessage(getVerdictCaptionKey(leading), {
+      conductor: describeConductor(conductor),
+    }),
+  };
+}
+
+function listHighlights({ circuit, leading }: Comparison): LabeledValue[] {
+  const designCurrent = { value: circuit.designCurrentA, unit: 'A' } as const;
+  return [
+    { label: createMessage('cables.designCurrent'), value: designCurrent },
+    { label: createMessage('cables.drop'), value: describeDropPercent(circuit, leading) },
+    { label: createMessage('cables.shortMargin'), value: describeMargin(leading) },
+  ];
+}
+
+/** Completes the result of a calculator that compares conductors. */
+export function buildComparisonResult(
+  builder: ResultBuilder,
+  comparison: Comparison,
+): CalculationResult {
+  const { circuit, screenings, leading, unfolded } = comparison;
+  const hasPassingRow = leading.status === 'pass';
+
+  for (const row of [leading, ...unfolded.filter((other) => other !== leading)]) {
+    addScreeningSteps(builder, circuit, row, describeRow(row, unfolded));
+  }
+  if (hasPassingRow) builder.addOutputs(getScreeningOutputs(leading));
+  else if (leading.status !== 'notChecked') addNonePassesWarning(builder, comparison);
+  addWarnings(builder, circuit, leading);
+  addChecks(builder, circuit, leading, describeConductor(leading.conductor));
+  builder.addDetails(describeConductorData(leading.conductor));
+  addCircuitAssumptions(builder, circuit);
+
+  return builder.build({
+    headline: createHeadline(comparison),
+    highlights: listHighlights(comparison),
+    conductorOptions: screenings.map((screening) =>
+      createConductorOption(circuit, screening, {
+        isHeadline: hasPassingRow && screening === leading,
+        isFolded: !unfolded.includes(screening),
+      }),
+    ),
+  });
+}

@@ -1,0 +1,100 @@
+import { describePackName, describeSourceNote } from '@/cable-packs/examplePack';
+import { createMessage, type DisplayValue, type Message, type Quantity } from '@/i18n/displayValue';
+import type { TranslationKey } from '@/i18n/translationKeys';
+
+import { describeConductor, type Conductor, type ConductorSnapshot } from '../core/conductor';
+import { convertUnit } from '../core/convertUnit';
+import type { DetailGroup } from '../core/result';
+import type { UnitId } from '../core/units';
+import type { Circuit } from './circuit';
+import type { Screening } from './screenConductor';
+
+export function joinFacts(items: DisplayValue[]): DisplayValue {
+  return { items, separator: ' · ' };
+}
+
+/** Returns a label, followed by `conductorName` where a result covers several conductors. */
+export function createLabel(key: TranslationKey, conductorName?: DisplayValue): Message {
+  const label = createMessage(key);
+  return conductorName === undefined
+    ? label
+    : createMessage('cables.labelWithConductor', { label, conductor: conductorName });
+}
+
+export function getDropBound({ isLowerBound }: Screening): Quantity['bound'] {
+  return isLowerBound ? 'atLeast' : undefined;
+}
+
+export function describeDropPercent(circuit: Circuit, screening: Screening): Quantity {
+  return {
+    value: screening.dropPercent,
+    unit: 'percent',
+    bound: getDropBound(screening),
+    limits: [circuit.branchLimitPercent, circuit.allowedDropPercent],
+  };
+}
+
+export function describeTotalDropPercent(circuit: Circuit, screening: Screening): Quantity {
+  return {
+    value: screening.totalDropPercent,
+    unit: 'percent',
+    bound: getDropBound(screening),
+    limits: [circuit.totalLimitPercent],
+  };
+}
+
+export function describeEnteredPercent(value: number): Quantity {
+  return { value, unit: 'percent', style: 'exact' };
+}
+
+export function describeMargin({ ampacity }: Screening): DisplayValue {
+  return ampacity
+    ? { value: ampacity.marginA, unit: 'A', style: 'signed' }
+    : createMessage('cables.unknown');
+}
+
+/** `240 V`, `180 ft one way` and, if there are several, `2 parallel sets`. */
+export function listCircuitFacts(circuit: Circuit): DisplayValue[] {
+  const { voltageV, lengthM, lengthUnit, parallelSetCount } = circuit;
+  const length = { value: convertUnit(lengthM, 'm', lengthUnit), unit: lengthUnit };
+  const facts: DisplayValue[] = [
+    { value: voltageV, unit: 'V' },
+    createMessage('cables.oneWay', { length }),
+  ];
+  if (parallelSetCount > 1) {
+    facts.push(createMessage('cables.parallelSets', { setCount: parallelSetCount }));
+  }
+  return facts;
+}
+
+/** The mm² equivalent of an AWG or kcmil size; nothing for a metric size. */
+export function listAreaFacts({ sizeSystem, areaMm2 }: Conductor): DisplayValue[] {
+  return sizeSystem === 'mm2' ? [] : [{ value: areaMm2, unit: 'mm2' }];
+}
+
+/** The resistance and ampacity, which distinguish rows that share a size. */
+export function listRatingFacts({ resistanceOhmPerKm, ampacityA }: Conductor): DisplayValue[] {
+  const facts: DisplayValue[] = [{ value: resistanceOhmPerKm, unit: 'ohmPerKm' }];
+  if (ampacityA !== null) facts.push({ value: ampacityA, unit: 'A' });
+  return facts;
+}
+
+function describeOptionalValue(value: number | null, unit: UnitId): DisplayValue {
+  return value === null ? createMessage('cables.notGiven') : { value, unit };
+}
+
+export function describeConductorData(conductor: ConductorSnapshot): DetailGroup {
+  const { areaMm2, resistanceOhmPerKm, reactanceOhmPerKm, ampacityA } = conductor;
+  const entries: [TranslationKey, DisplayValue][] = [
+    ['cables.area', { value: areaMm2, unit: 'mm2' }],
+    ['cables.resistance', { value: resistanceOhmPerKm, unit: 'ohmPerKm' }],
+    ['cables.reactance', describeOptionalValue(reactanceOhmPerKm, 'ohmPerKm')],
+    ['cables.ampacity', describeOptionalValue(ampacityA, 'A')],
+    ['cables.pack', describePackName(conductor)],
+    ['cables.sourceNote', describeSourceNote(conductor) || createMessage('cables.notGiven')],
+  ];
+  return {
+    title: createLabel('cables.conductor', describeConductor(conductor)),
+    entries: entries.map(([key, value]) => ({ label: createMessage(key), value })),
+  };
+}

@@ -1,0 +1,137 @@
+import { createMessage, type DisplayValue } from '@/i18n/displayValue';
+
+import { isAbove } from '../core/comparison';
+import { describeConductor } from '../core/conductor';
+import { warnOfLineToNeutralVoltage } from '../core/electricalFields';
+import { createGauge } from '../core/figures';
+import type { Check } from '../core/result';
+import type { ResultBuilder } from '../core/ResultBuilder';
+import type { Circuit } from './circuit';
+import {
+  createLabel,
+  describeDropPercent,
+  describeEnteredPercent,
+  describeTotalDropPercent,
+  getDropBound,
+} from './descriptions';
+import type { Screening } from './screenConductor';
+
+/** Above this drop, the constant-current approximation is no longer reliable. */
+const APPROXIMATION_LIMIT_PERCENT = 10;
+
+function describeDropAgainstLimit(screening: Screening, value: number, limit: number) {
+  return {
+    value,
+    limit,
+    unit: 'percent',
+    bound: getDropBound(screening),
+    caption: createMessage('cables.checks.guidanceLimit', { limit: describeEnteredPercent(limit) }),
+    gauge: createGauge(value, [limit]),
+  } satisfies Partial<Check>;
+}
+
+function describeCurrentAgainstAmpacity({ designCurrentA }: Circuit, { ampacity }: Screening) {
+  const current = { value: designCurrentA, unit: 'A' } as const;
+  if (!ampacity) {
+    return { ...current, limit: null, caption: createMessage('cables.checks.ampacityMissing') };
+  }
+  return {
+    ...current,
+    limit: ampacity.usableA,
+    caption: createMessage('cables.checks.ampacityLimit', {
+      limit: { value: ampacity.usableA, unit: 'A', limits: [designCurrentA] },
+    }),
+    gauge: createGauge(designCurrentA, [ampacity.usableA]),
+  };
+}
+
+export function addChecks(
+  builder: ResultBuilder,
+  circuit: Circuit,
+  screening: Screening,
+  conductorName?: DisplayValue,
+): void {
+  builder.addCheck({
+    id: 'branchDrop',
+    label: createLabel('cables.checks.branchDrop', conductorName),
+    status: screening.branchDropStatus,
+    ...describeDropAgainstLimit(screening, screening.dropPercent, circuit.branchLimitPercent),
+  });
+  builder.addCheck({
+    id: 'totalDrop',
+    label: createLabel('cables.totalDrop', conductorName),
+    status: screening.totalDropStatus,
+    ...describeDropAgainstLimit(screening, screening.totalDropPercent, circuit.totalLimitPercent),
+  });
+  builder.addCheck({
+    id: 'ampacity',
+    label: createLabel('cables.ampacity', conductorName),
+    status: screening.ampacityStatus,
+    ...describeCurrentAgainstAmpacity(circuit, screening),
+  });
+}
+
+function addDropWarnings(builder: ResultBuilder, circuit: Circuit, screening: Screening): void {
+  const conductor = describeConductor(screening.conductor);
+  const drop = describeDropPercent(circuit, screening);
+  const totalDrop = describeTotalDropPercent(circuit, screening);
+
+  if (isAbove(screening.dropPercent, circuit.branchLimitPercent)) {
+    const limit = describeEnteredPercent(circuit.branchLimitPercent);
+    builder.addWarning('cables.warnings.branchDropExceeded', { conductor, drop, limit });
+  }
+  if (isAbove(screening.totalDropPercent, circuit.totalLimitPercent)) {
+    builder.addWarning('cables.warnings.totalDropExceeded', {
+      drop,
+      totalDrop,
+      upstreamDrop: describeEnteredPercent(circuit.upstreamDropPercent),
+      limit: describeEnteredPercent(circuit.totalLimitPercent),
+    });
+  }
+  if (screening.exceedsSupply) {
+    builder.addWarning('cables.warnings.dropExceedsSupply', { conductor, totalDrop });
+  } else if (isAbove(screening.dropPercent, APPROXIMATION_LIMIT_PERCENT)) {
+    builder.addWarning('cables.warnings.approximationInvalid', {
+      drop: { ...drop, limits: [APPROXIMATION_LIMIT_PERCENT] },
+      limit: describeEnteredPercent(APPROXIMATION_LIMIT_PERCENT),
+    });
+  }
+  if (screening.isLowerBound) {
+    const { powerFactor } = circuit;
+    builder.addWarning('cables.warnings.reactanceMissing', {
+      conductor,
+      drop,
+      powerFactor: { value: powerFactor, limits: [1] },
+    });
+  }
+}
+
+export function addWarnings(builder: ResultBuilder, circuit: Circuit, screening: Screening): void {
+  const { conductor, ampacity, ampacityStatus } = screening;
+  if (ampacity && ampacityStatus === 'fail') {
+    builder.addWarning('cables.warnings.ampacityExceeded', {
+      conductor: describeConductor(conductor),
+      current: { value: circuit.designCurrentA, unit: 'A', limits: [ampacity.usableA] },
+      ampacity: { value: ampacity.usableA, unit: 'A', limits: [circuit.designCurrentA] },
+      excess: { value: -ampacity.marginA, unit: 'A' },
+    });
+  }
+  addDropWarnings(builder, circuit, screening);
+  warnOfLineToNeutralVoltage(builder, circuit.phaseCount, circuit.voltageV);
+}
+
+export function addCircuitAssumptions(builder: ResultBuilder, circuit: Circuit): void {
+  builder.addAssumption(
+    circuit.phaseCount === '3'
+      ? 'cables.assumptions.balancedLoad'
+      : 'cables.assumptions.twoWireCircuit',
+  );
+  builder.addAssumption('cables.assumptions.packValues');
+  builder.addAssumption('cables.assumptions.guidanceLimits', {
+    branchLimit: describeEnteredPercent(circuit.branchLimitPercent),
+    totalLimit: describeEnteredPercent(circuit.totalLimitPercent),
+  });
+  if (circuit.upstreamDropPercent > 0) builder.addAssumption('cables.assumptions.upstreamDrop');
+  if (circuit.parallelSetCount > 1) builder.addAssumption('cables.assumptions.equalSets');
+  builder.addAssumption('cables.assumptions.screeningOnly');
+}

@@ -1,0 +1,129 @@
+import { createMessage, type DisplayValue } from '@/i18n/displayValue';
+
+import { calculateAwgAreaMm2, parseAwgNumber, type Conductor } from '../core/conductor';
+import { explainConversion } from '../core/convertUnit';
+import type { Step } from '../core/result';
+import type { ResultBuilder } from '../core/ResultBuilder';
+import type { Circuit } from './circuit';
+import { createLabel } from './descriptions';
+import type { Screening } from './screenConductor';
+
+type Working = Pick<Step, 'formula' | 'operands' | 'value'>;
+
+/** Completes a product of L in m and Ω/km: divides it by 1000, and by the set count if above 1. */
+export function divideByLengthScale(circuit: Circuit, working: Working): Working {
+  const { formula, operands, value } = working;
+  const { parallelSetCount } = circuit;
+  return parallelSetCount === 1
+    ? { formula: `${formula} ÷ 1000`, operands, value }
+    : { formula: `${formula} ÷ (1000 × n)`, operands: { ...operands, n: parallelSetCount }, value };
+}
+
+function explainDrop(circuit: Circuit, { conductor, dropV }: Screening): Working {
+  const { resistanceOhmPerKm: R, reactanceOhmPerKm: X } = conductor;
+  const impedance = X === null ? 'R × PF' : '(R × PF + X × sin(acos(PF)))';
+  const operands = { I: circuit.loadCurrentA, L: circuit.lengthM, R, PF: circuit.powerFactor };
+  return divideByLengthScale(circuit, {
+    formula: `${circuit.phaseCount === '3' ? '√3' : '2'} × I × L × ${impedance}`,
+    operands: X === null ? operands : { ...operands, X },
+    value: dropV,
+  });
+}
+
+function explainArea({ sizeLabel, sizeSystem }: Conductor): Working | undefined {
+  if (sizeSystem === 'kcmil') return explainConversion(Number(sizeLabel), 'kcmil', 'mm2');
+  const awgNumber = sizeSystem === 'AWG' ? parseAwgNumber(sizeLabel) : undefined;
+  if (awgNumber === undefined) return undefined;
+  return {
+    formula: 'π ÷ 4 × (0.127 × 92^((36 − AWG) ÷ 39))²',
+    operands: { AWG: awgNumber },
+    value: calculateAwgAreaMm2(awgNumber),
+  };
+}
+
+function listDropSteps(circuit: Circuit, screening: Screening, name?: DisplayValue): Step[] {
+  const { dropV, dropPercent, totalDropPercent, isLowerBound } = screening;
+  const steps: Step[] = [
+    {
+      label: createLabel(isLowerBound ? 'cables.steps.resistiveDrop' : 'cables.drop', name),
+      symbol: 'ΔV',
+      ...explainDrop(circuit, screening),
+      unit: 'V',
+    },
+    {
+      label: createLabel('cables.steps.dropPercent', name),
+      symbol: 'u',
+      formula: '100 × ΔV ÷ V',
+      operands: { ΔV: dropV, V: circuit.voltageV },
+      value: dropPercent,
+      unit: 'percent',
+    },
+  ];
+  if (circuit.upstreamDropPercent > 0) {
+    steps.push({
+      label: createLabel('cables.totalDrop', name),
+      symbol: 'u_tot',
+      formula: 'u_up + u',
+      operands: { u_up: circuit.upstreamDropPercent, u: dropPercent },
+      value: totalDropPercent,
+      unit: 'percent',
+    });
+  }
+  return steps;
+}
+
+function listAmpacitySteps(circuit: Circuit, { ampacity }: Screening, name?: DisplayValue): Step[] {
+  if (!ampacity) return [];
+  return [
+    {
+      label: createLabel('cables.usableAmpacity', name),
+      symbol: 'I_z',
+      formula: 'I_r × k × n',
+      operands: { I_r: ampacity.ratedA, k: circuit.deratingFactor, n: circuit.parallelSetCount },
+      value: ampacity.usableA,
+      unit: 'A',
+    },
+    {
+      label: createLabel('cables.ampacityMargin', name),
+      symbol: 'ΔI',
+      formula: 'I_z − I_d',
+      operands: { I_z: ampacity.usableA, I_d: circuit.designCurrentA },
+      value: ampacity.marginA,
+      unit: 'A',
+    },
+  ];
+}
+
+/** Adds the working of `screenConductor`, and of the conductor's mm² equivalent. */
+export function addScreeningSteps(
+  builder: ResultBuilder,
+  circuit: Circuit,
+  screening: Screening,
+  conductorName?: DisplayValue,
+): void {
+  const steps = [
+    ...listDropSteps(circuit, screening, conductorName),
+    ...listAmpacitySteps(circuit, screening, conductorName),
+  ];
+  for (const step of steps) builder.addStep(step);
+
+  const areaWorking = explainArea(screening.conductor);
+  if (!areaWorking) return;
+  const label = createLabel('cables.area', conductorName);
+  builder.addStep({ label, symbol: 'A', ...areaWorking, unit: 'mm2' });
+}
+
+export function addAllowedDropStep(builder: ResultBuilder, circuit: Circuit): void {
+  builder.addStep({
+    label: createMessage('cables.steps.allowedDrop'),
+    symbol: 'u_max',
+    formula: 'max(0, min(u_1, u_2 − u_up))',
+    operands: {
+      u_1: circuit.branchLimitPercent,
+      u_2: circuit.totalLimitPercent,
+      u_up: circuit.upstreamDropPercent,
+    },
+    value: circuit.allowedDropPercent,
+    unit: 'percent',
+  });
+}
