@@ -49,7 +49,7 @@ export const EXAMPLE_PACK: CablePack = {
   conductors: packFile.conductors.map(createConductor),
 };
 
-export const EXAMPLE_SNAPSHOTS: ConductorSnapshot[] = createSnapshots(EXAMPLE_PACK);
+export const EXAMPLE_SNAPSHOTS = createSnapshots(EXAMPLE_PACK);
 
 /** The example pack's name is translated; a user's own text is shown verbatim. */
 export function describePackName(pack: PackProvenance): DisplayValue {

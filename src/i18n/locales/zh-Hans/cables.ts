@@ -35,7 +35,7 @@ export const cables: typeof source = {
     chargerCount: '充电桩数量',
     conductors: '要比较的导线',
     loadCurrent: '负载电流',
-    chargers_one: '{{count}} 台 {{current}} 充电桩',
+    chargers_one: '{{current}} 充电桩',
     chargers_other: '{{count}} 台 {{current}} 充电桩',
   },
   installationSection: '敷设条件与限值',
