@@ -6,7 +6,8 @@ import type {
   ConductorOption,
 } from '@/calculators/core/result';
 import type { UnitId } from '@/calculators/core/units';
-import type { Formatter } from '@/i18n/formatter';
+import { formatNumber, STEP_SIGNIFICANT_DIGITS } from '@/i18n/formatNumber';
+import { appendUnit, type Formatter } from '@/i18n/formatter';
 
 import {
   renderBadge,
@@ -75,9 +76,13 @@ export function renderConductorOptions(
   ]);
 }
 
-function listDataCells(conductor: ConductorSnapshot, { t, formatValue }: Formatter): Content[] {
+/** The values have the precision with which the steps quote them. */
+function listDataCells(conductor: ConductorSnapshot, formatter: Formatter): Content[] {
+  const { t, formatValue, separators } = formatter;
   const formatOptional = (value: number | null, unit: UnitId) =>
-    value === null ? t('report.notGiven') : formatValue({ value, unit });
+    value === null
+      ? t('report.notGiven')
+      : appendUnit(formatNumber(value, separators, STEP_SIGNIFICANT_DIGITS), unit);
   return [
     formatValue(describeConductor(conductor)),
     formatValue({ value: conductor.areaMm2, unit: 'mm2' }),

@@ -49,10 +49,8 @@ export const report = {
   exportPdf: 'Export PDF',
   preview: {
     title: 'Report preview',
-    format: 'PDF · {{paperSize}}',
     share: 'Share',
     print: 'Print',
-    addTitle: 'Add a title',
     changeTitle: 'Change the title',
     reportTitle: 'Report title',
     titleLabel: 'Title',

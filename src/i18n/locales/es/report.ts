@@ -51,10 +51,8 @@ export const report: typeof source = {
   exportPdf: 'Exportar PDF',
   preview: {
     title: 'Vista previa',
-    format: 'PDF · {{paperSize}}',
     share: 'Compartir',
     print: 'Imprimir',
-    addTitle: 'Añadir un título',
     changeTitle: 'Cambiar el título',
     reportTitle: 'Título del informe',
     titleLabel: 'Título',

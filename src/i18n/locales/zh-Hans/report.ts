@@ -51,10 +51,8 @@ export const report: typeof source = {
   exportPdf: '导出 PDF',
   preview: {
     title: '报告预览',
-    format: 'PDF · {{paperSize}}',
     share: '分享',
     print: '打印',
-    addTitle: '添加标题',
     changeTitle: '修改标题',
     reportTitle: '报告标题',
     titleLabel: '标题',
