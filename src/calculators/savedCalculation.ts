@@ -54,6 +54,7 @@ export interface UnreadableCalculation {
   isReadable: false;
   id: string;
   title: string;
+  updatedAt?: Date;
 }
 
 export type Recalculation =

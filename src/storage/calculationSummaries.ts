@@ -29,7 +29,9 @@ const summaryRowSchema = identitySchema.extend({
 function parseSummary(row: unknown): ListedCalculation {
   const columns = summaryRowSchema.safeParse(row).data;
   const headline = columns && parseStoredJson(columns.headline, headlineSchema);
-  if (!columns || !headline) return { isReadable: false, ...identitySchema.parse(row) };
+  if (!columns || !headline) {
+    return { isReadable: false, ...identitySchema.parse(row), updatedAt: columns?.updatedAt };
+  }
 
   const { projectId, projectName, deletedPackIds, ...summary } = columns;
   return {

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { describePackName } from '@/cable-packs/examplePack';
 import { describeConductor } from '@/calculators/core/conductor';
 import type { CalculationResult, LabeledValue } from '@/calculators/core/result';
 import type { SavedResult } from '@/calculators/savedCalculation';
+import { createMessage } from '@/i18n/displayValue';
 import type { Database } from '@/services/database';
 
 import { serializeInputs } from './savedInputs';
@@ -44,9 +46,12 @@ function listLabeledValues(result: CalculationResult): LabeledValue[] {
     ...conductorOptions
       .filter(({ isFolded }) => !isFolded)
       .map((option) => ({ label: describeConductor(option.conductor), value: option.statusLabel })),
-    ...[...packs.values()].map(({ packName, sourceNote, verification }) => ({
-      label: packName,
-      value: verification === 'unverified' ? sourceNote : '',
+    ...[...packs.values()].map((pack) => ({
+      label: describePackName(pack),
+      value:
+        pack.verification === 'example'
+          ? createMessage('common.dataSource.example')
+          : pack.sourceNote,
     })),
   ];
 }

@@ -1,1 +1,149 @@
-export const savedWork = {};
+export const savedWork = {
+  searchLabel: 'Search saved work',
+  searchPlaceholder: 'Title, project, value, warning…',
+  projectSearchPlaceholder: 'Project name or notes…',
+  segments: {
+    history: 'History',
+    favorites: 'Favorites',
+    projects: 'Projects',
+  },
+  empty: {
+    history: {
+      title: 'Save a calculation to see it here',
+      message: 'It reopens with every input you entered.',
+    },
+    favorites: {
+      title: 'No favorites yet',
+      message: 'Turn on Favorite when you save, or use the menu of a calculation in History.',
+    },
+    projects: {
+      title: 'Keep each job together',
+      message: 'A project collects calculations and exports them as one PDF.',
+    },
+    project: {
+      title: 'No calculations yet',
+      message: 'Choose this project when you save, or move a calculation here from History.',
+    },
+  },
+  noMatch: {
+    history: {
+      title: 'No calculation matches',
+      message: 'Try fewer words, a value such as 480, or a word from a warning.',
+    },
+    favorites: {
+      title: 'No favorite matches',
+      message: 'Only favorites were searched. History may have a match.',
+    },
+    projects: {
+      title: 'No project matches',
+      message: 'Projects are found by their name and notes.',
+    },
+  },
+  showAll: 'Show all',
+  searchHistory: 'Search History',
+  openCalculator: 'Open a calculator',
+  lastSaved: 'Last saved',
+  dayAndTime: '{{day}}, {{time}}',
+  noProject: 'No project',
+  favorite: 'Favorite',
+  warningCount_one: '{{count}} warning',
+  warningCount_other: '{{count}} warnings',
+  failedCheckCount_one: '{{count}} failed check',
+  failedCheckCount_other: '{{count}} failed checks',
+  calculationCount_one: '{{count}} calculation',
+  calculationCount_other: '{{count}} calculations',
+  form: {
+    title: 'Title',
+    project: 'Project',
+    none: 'None',
+    newProject: 'New project',
+    findProject: 'Find a project',
+    projectName: 'Project name',
+    notes: 'Notes',
+    titleRequired: 'Enter a title.',
+    nameRequired: 'Enter a name for the project.',
+    nameTaken: 'Another project has this name.',
+    tooLong: 'Use at most {{maximum}} characters.',
+    discardQuestion: 'Discard what you typed?',
+  },
+  save: {
+    title: 'Save calculation',
+    update: 'Update',
+    saveAsNew: 'Save as new',
+    saveAgain: 'Save another copy',
+    alreadySaved: 'These inputs are already saved as “{{title}}”.',
+    saved: 'Saved to History',
+    savedToProject: 'Saved to {{project}}',
+    updated: 'Calculation updated',
+  },
+  actions: {
+    of: 'Actions for {{title}}',
+    rename: 'Rename',
+    move: 'Move to a project',
+    confirmMove: 'Move',
+    addFavorite: 'Add to favorites',
+    removeFavorite: 'Remove from favorites',
+    duplicate: 'Duplicate',
+    export: 'Export PDF',
+    copySuffix: ' (copy)',
+    renamed: 'Renamed',
+    moved: 'Moved',
+    favoriteAdded: 'Added to favorites',
+    favoriteRemoved: 'Removed from favorites',
+    duplicated: 'Copy saved',
+    deleted: 'Calculation deleted',
+  },
+  record: {
+    title: 'Saved calculation',
+    saved: 'Saved',
+    goToResult: 'Go to the result',
+    edited: 'Edited',
+    changed: {
+      title: 'The result has changed since it was saved',
+      message:
+        'This version of Kilovar calculates these inputs differently. Review the result, then choose Save and Update to keep it.',
+      savedValue: 'When saved: {{value}}',
+      currentValue: 'Now: {{value}}',
+    },
+    invalidInputs: {
+      title: 'These inputs are no longer accepted',
+      message: 'The saved result is unchanged. Tap Calculate to see which input needs attention.',
+    },
+    missing: {
+      title: 'This calculation was deleted',
+      message: 'Your other saved work is unchanged.',
+    },
+    unreadable: {
+      badge: 'Unreadable',
+      title: 'This calculation cannot be read',
+      message:
+        'The stored data of “{{title}}” is damaged. You can delete it; your other saved work is not affected.',
+    },
+    unknownCalculator: {
+      badge: 'Needs a newer version',
+      title: 'Update Kilovar to open this calculation',
+      message:
+        '“{{title}}” was made with a calculator that this version does not have. Its saved result is {{value}}.',
+    },
+  },
+  project: {
+    edit: 'Edit project',
+    create: 'Create project',
+    addNotes: 'Add notes',
+    calculations: 'Calculations',
+    failedChecks: 'Failed checks',
+    exportAll: 'Export all as one PDF',
+    delete: 'Delete project',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteEmptyMessage: 'The project has no calculations. Its name and notes are deleted.',
+    deleteMessage_one:
+      'Its name and notes are deleted. Its {{count}} calculation stays in History, without a project.',
+    deleteMessage_other:
+      'Its name and notes are deleted. Its {{count}} calculations stay in History, without a project.',
+    deleted: 'Project deleted',
+    missing: {
+      title: 'This project was deleted',
+      message: 'Its calculations are still in History.',
+    },
+  },
+};

@@ -1,3 +1,151 @@
 import type { savedWork as source } from '../en/savedWork';
 
-export const savedWork: typeof source = {};
+export const savedWork: typeof source = {
+  searchLabel: 'Buscar en el trabajo guardado',
+  searchPlaceholder: 'Título, proyecto, valor…',
+  projectSearchPlaceholder: 'Nombre o notas del proyecto…',
+  segments: {
+    history: 'Historial',
+    favorites: 'Favoritos',
+    projects: 'Proyectos',
+  },
+  empty: {
+    history: {
+      title: 'Guarde un cálculo para verlo aquí',
+      message: 'Se vuelve a abrir con todos los datos que introdujo.',
+    },
+    favorites: {
+      title: 'Aún no hay favoritos',
+      message: 'Active Favorito al guardar o use el menú de un cálculo en el historial.',
+    },
+    projects: {
+      title: 'Reúna los cálculos de cada obra',
+      message: 'Un proyecto agrupa cálculos y los exporta en un solo PDF.',
+    },
+    project: {
+      title: 'Aún no hay cálculos',
+      message: 'Elija este proyecto al guardar o mueva aquí un cálculo desde el historial.',
+    },
+  },
+  noMatch: {
+    history: {
+      title: 'Ningún cálculo coincide',
+      message: 'Pruebe con menos palabras, un valor como 480 o una palabra de una advertencia.',
+    },
+    favorites: {
+      title: 'Ningún favorito coincide',
+      message: 'Solo se buscó en los favoritos. Puede haber coincidencias en el historial.',
+    },
+    projects: {
+      title: 'Ningún proyecto coincide',
+      message: 'Los proyectos se buscan por su nombre y sus notas.',
+    },
+  },
+  showAll: 'Mostrar todo',
+  searchHistory: 'Buscar en el historial',
+  openCalculator: 'Abrir una calculadora',
+  lastSaved: 'Último guardado',
+  dayAndTime: '{{day}}, {{time}}',
+  noProject: 'Sin proyecto',
+  favorite: 'Favorito',
+  warningCount_one: '{{count}} advertencia',
+  warningCount_other: '{{count}} advertencias',
+  failedCheckCount_one: '{{count}} comprobación fallida',
+  failedCheckCount_other: '{{count}} comprobaciones fallidas',
+  calculationCount_one: '{{count}} cálculo',
+  calculationCount_other: '{{count}} cálculos',
+  form: {
+    title: 'Título',
+    project: 'Proyecto',
+    none: 'Ninguno',
+    newProject: 'Nuevo proyecto',
+    findProject: 'Buscar un proyecto',
+    projectName: 'Nombre del proyecto',
+    notes: 'Notas',
+    titleRequired: 'Escriba un título.',
+    nameRequired: 'Escriba un nombre para el proyecto.',
+    nameTaken: 'Ya hay otro proyecto con este nombre.',
+    tooLong: 'Use como máximo {{maximum}} caracteres.',
+    discardQuestion: '¿Descartar lo que escribió?',
+  },
+  save: {
+    title: 'Guardar cálculo',
+    update: 'Actualizar',
+    saveAsNew: 'Guardar como nuevo',
+    saveAgain: 'Guardar otra copia',
+    alreadySaved: 'Estos datos ya están guardados como «{{title}}».',
+    saved: 'Guardado en el historial',
+    savedToProject: 'Guardado en {{project}}',
+    updated: 'Cálculo actualizado',
+  },
+  actions: {
+    of: 'Acciones de {{title}}',
+    rename: 'Cambiar el nombre',
+    move: 'Mover a un proyecto',
+    confirmMove: 'Mover',
+    addFavorite: 'Añadir a favoritos',
+    removeFavorite: 'Quitar de favoritos',
+    duplicate: 'Duplicar',
+    export: 'Exportar PDF',
+    copySuffix: ' (copia)',
+    renamed: 'Nombre cambiado',
+    moved: 'Cálculo movido',
+    favoriteAdded: 'Añadido a favoritos',
+    favoriteRemoved: 'Quitado de favoritos',
+    duplicated: 'Copia guardada',
+    deleted: 'Cálculo eliminado',
+  },
+  record: {
+    title: 'Cálculo guardado',
+    saved: 'Guardado',
+    goToResult: 'Ir al resultado',
+    edited: 'Editado',
+    changed: {
+      title: 'El resultado cambió desde que se guardó',
+      message:
+        'Esta versión de Kilovar calcula estos datos de otra forma. Revise el resultado y elija Guardar y Actualizar para conservarlo.',
+      savedValue: 'Al guardar: {{value}}',
+      currentValue: 'Ahora: {{value}}',
+    },
+    invalidInputs: {
+      title: 'Estos datos ya no se aceptan',
+      message: 'El resultado guardado no cambia. Toque Calcular para ver qué dato debe revisar.',
+    },
+    missing: {
+      title: 'Este cálculo se eliminó',
+      message: 'El resto de su trabajo guardado no cambia.',
+    },
+    unreadable: {
+      badge: 'Ilegible',
+      title: 'No se puede leer este cálculo',
+      message:
+        'Los datos guardados de «{{title}}» están dañados. Puede eliminarlo; el resto de su trabajo no se ve afectado.',
+    },
+    unknownCalculator: {
+      badge: 'Requiere una versión más reciente',
+      title: 'Actualice Kilovar para abrir este cálculo',
+      message:
+        '«{{title}}» se hizo con una calculadora que esta versión no tiene. Su resultado guardado es {{value}}.',
+    },
+  },
+  project: {
+    edit: 'Editar proyecto',
+    create: 'Crear proyecto',
+    addNotes: 'Añadir notas',
+    calculations: 'Cálculos',
+    failedChecks: 'Comprobaciones fallidas',
+    exportAll: 'Exportar todo en un PDF',
+    delete: 'Eliminar proyecto',
+    deleteTitle: '¿Eliminar «{{name}}»?',
+    deleteEmptyMessage: 'El proyecto no tiene cálculos. Se eliminan su nombre y sus notas.',
+    deleteMessage_one:
+      'Se eliminan su nombre y sus notas. Su {{count}} cálculo queda en el historial, sin proyecto.',
+    deleteMessage_other:
+      'Se eliminan su nombre y sus notas. Sus {{count}} cálculos quedan en el historial, sin proyecto.',
+    deleted: 'Proyecto eliminado',
+    missing: {
+      title: 'Este proyecto se eliminó',
+      message: 'Sus cálculos siguen en el historial.',
+    },
+  },
+};

@@ -1,3 +1,149 @@
 import type { savedWork as source } from '../en/savedWork';
 
-export const savedWork: typeof source = {};
+export const savedWork: typeof source = {
+  searchLabel: '搜索已保存内容',
+  searchPlaceholder: '标题、项目、数值、警告…',
+  projectSearchPlaceholder: '项目名称或备注…',
+  segments: {
+    history: '历史',
+    favorites: '收藏',
+    projects: '项目',
+  },
+  empty: {
+    history: {
+      title: '保存计算后即可在此查看',
+      message: '再次打开时，所有输入都会恢复。',
+    },
+    favorites: {
+      title: '还没有收藏',
+      message: '保存时打开“收藏”，或在历史中使用计算的菜单。',
+    },
+    projects: {
+      title: '按工程整理计算',
+      message: '项目可汇集多项计算，并导出为一份 PDF。',
+    },
+    project: {
+      title: '还没有计算',
+      message: '保存时选择此项目，或从历史中移入计算。',
+    },
+  },
+  noMatch: {
+    history: {
+      title: '没有匹配的计算',
+      message: '请减少关键词，或输入数值（如 480）、警告中的词语。',
+    },
+    favorites: {
+      title: '没有匹配的收藏',
+      message: '仅搜索了收藏，历史中可能有匹配项。',
+    },
+    projects: {
+      title: '没有匹配的项目',
+      message: '可按名称和备注查找项目。',
+    },
+  },
+  showAll: '显示全部',
+  searchHistory: '在历史中搜索',
+  openCalculator: '打开计算器',
+  lastSaved: '最近保存',
+  dayAndTime: '{{day}} {{time}}',
+  noProject: '无项目',
+  favorite: '收藏',
+  warningCount_one: '{{count}} 条警告',
+  warningCount_other: '{{count}} 条警告',
+  failedCheckCount_one: '{{count}} 项校验未通过',
+  failedCheckCount_other: '{{count}} 项校验未通过',
+  calculationCount_one: '{{count}} 项计算',
+  calculationCount_other: '{{count}} 项计算',
+  form: {
+    title: '标题',
+    project: '项目',
+    none: '无',
+    newProject: '新建项目',
+    findProject: '查找项目',
+    projectName: '项目名称',
+    notes: '备注',
+    titleRequired: '请输入标题。',
+    nameRequired: '请输入项目名称。',
+    nameTaken: '已有同名项目。',
+    tooLong: '最多 {{maximum}} 个字符。',
+    discardQuestion: '放弃已输入的内容？',
+  },
+  save: {
+    title: '保存计算',
+    update: '更新',
+    saveAsNew: '另存为新记录',
+    saveAgain: '再保存一份',
+    alreadySaved: '这些输入已保存为“{{title}}”。',
+    saved: '已保存到历史',
+    savedToProject: '已保存到“{{project}}”',
+    updated: '计算已更新',
+  },
+  actions: {
+    of: '“{{title}}”的操作',
+    rename: '重命名',
+    move: '移至项目',
+    confirmMove: '移动',
+    addFavorite: '加入收藏',
+    removeFavorite: '取消收藏',
+    duplicate: '创建副本',
+    export: '导出 PDF',
+    copySuffix: '（副本）',
+    renamed: '已重命名',
+    moved: '已移动',
+    favoriteAdded: '已加入收藏',
+    favoriteRemoved: '已取消收藏',
+    duplicated: '副本已保存',
+    deleted: '计算已删除',
+  },
+  record: {
+    title: '已保存的计算',
+    saved: '已保存',
+    goToResult: '查看结果',
+    edited: '已修改',
+    changed: {
+      title: '结果与保存时不同',
+      message:
+        '当前版本的 Kilovar 对这些输入的计算方式有所不同。请核对结果，再选择“保存”和“更新”予以保留。',
+      savedValue: '保存时：{{value}}',
+      currentValue: '现在：{{value}}',
+    },
+    invalidInputs: {
+      title: '这些输入已不再有效',
+      message: '已保存的结果不变。点按“计算”查看需要修改的输入。',
+    },
+    missing: {
+      title: '此计算已删除',
+      message: '其他已保存内容不受影响。',
+    },
+    unreadable: {
+      badge: '无法读取',
+      title: '无法读取此计算',
+      message: '“{{title}}”的数据已损坏。可以将其删除，其他已保存内容不受影响。',
+    },
+    unknownCalculator: {
+      badge: '需要更新版本',
+      title: '请更新 Kilovar 以打开此计算',
+      message: '“{{title}}”使用了当前版本没有的计算器，保存的结果为 {{value}}。',
+    },
+  },
+  project: {
+    edit: '编辑项目',
+    create: '创建项目',
+    addNotes: '添加备注',
+    calculations: '计算',
+    failedChecks: '未通过校验',
+    exportAll: '全部导出为一份 PDF',
+    delete: '删除项目',
+    deleteTitle: '删除“{{name}}”？',
+    deleteEmptyMessage: '此项目没有计算。项目名称和备注将被删除。',
+    deleteMessage_one:
+      '项目名称和备注将被删除。其中 {{count}} 项计算仍保留在历史中，不属于任何项目。',
+    deleteMessage_other:
+      '项目名称和备注将被删除。其中 {{count}} 项计算仍保留在历史中，不属于任何项目。',
+    deleted: '项目已删除',
+    missing: {
+      title: '此项目已删除',
+      message: '其中的计算仍在历史中。',
+    },
+  },
+};

@@ -1,0 +1,112 @@
+import { createContext, use, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { describeHeadline } from '@/calculators/core/describeResult';
+import { findCalculator } from '@/calculators/registry';
+import type { CalculationSummary } from '@/calculators/savedCalculation';
+import { useAppEnvironment } from '@/hooks/useAppEnvironment';
+import { useFormatter } from '@/hooks/useFormatter';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { ListedCalculation } from '@/storage/calculationSummaries';
+import { findRecordMatch } from '@/storage/search/matchingLine';
+import { radii, shadows, spacing } from '@/theme/metrics';
+
+import { Badge, BadgeRow } from '../common/Badge';
+import { IconButton } from '../common/IconButton';
+import { IconTile } from '../common/IconTile';
+import { ThemedText } from '../common/ThemedText';
+import { Touchable } from '../common/Touchable';
+import { MatchText } from './MatchText';
+import { listBadgeLabels, RecordBadges } from './RecordBadges';
+
+/** Only the matching line reads the query, so a keystroke leaves the rest of a card alone. */
+export const SearchQueryContext = createContext('');
+
+function RecordMatch({ record }: { record: CalculationSummary }) {
+  const { database } = useAppEnvironment();
+  const formatter = useFormatter();
+  const query = use(SearchQueryContext);
+  const line = useMemo(
+    () => findRecordMatch(database, record, query, formatter),
+    [database, record, query, formatter],
+  );
+  return line ? <MatchText line={line} /> : null;
+}
+
+export interface RecordCardProps {
+  record: ListedCalculation;
+  caption: string;
+  onOpen: (recordId: string) => void;
+  onShowActions: (record: ListedCalculation) => void;
+}
+
+export function RecordCard({ record, caption, onOpen, onShowActions }: RecordCardProps) {
+  const styles = useStyles();
+  const { t, formatValue } = useFormatter();
+  const { title, isReadable } = record;
+  const value = isReadable ? formatValue(describeHeadline(record.headline)) : '';
+  const unreadableLabel = t('savedWork.record.unreadable.badge');
+  const details = isReadable ? [value, caption, ...listBadgeLabels(record, t)] : [unreadableLabel];
+  const icon = isReadable ? findCalculator(record.calculatorId)?.icon : undefined;
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={[title, ...details].join(', ')}
+        style={styles.content}
+        onPress={() => onOpen(record.id)}
+        onLongPress={() => onShowActions(record)}
+      >
+        <IconTile icon={icon ?? 'help-outline'} tone={icon ? 'accent' : 'neutral'} />
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <ThemedText weight="semibold" style={styles.title}>
+              {title}
+            </ThemedText>
+            <ThemedText variant="heading" align="right" style={styles.value}>
+              {value}
+            </ThemedText>
+          </View>
+          <View style={styles.details}>
+            {isReadable ? (
+              <>
+                <ThemedText variant="caption" color="textTertiary">
+                  {caption}
+                </ThemedText>
+                <RecordMatch record={record} />
+                <RecordBadges record={record} />
+              </>
+            ) : (
+              <BadgeRow>
+                <Badge tone="danger" icon="alert-circle" label={unreadableLabel} />
+              </BadgeRow>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('savedWork.actions.of', { title })}
+        color="textTertiary"
+        background={null}
+        style={styles.actionsButton}
+        onPress={() => onShowActions(record)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    borderRadius: radii.card,
+    backgroundColor: colors.cardBackground,
+    boxShadow: shadows.card,
+  },
+  content: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
+  texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
+  value: { flexShrink: 0, maxWidth: '50%' },
+  details: { gap: spacing.sm, paddingRight: spacing.xxl },
+  actionsButton: { position: 'absolute', right: spacing.xs, bottom: 0 },
+}));

@@ -1,0 +1,91 @@
+import { View } from 'react-native';
+
+import { describeHeadline, splitHeadline } from '@/calculators/core/describeResult';
+import type { CalculationSummary } from '@/calculators/savedCalculation';
+import { useDateLabels } from '@/hooks/saved-work/useDateLabels';
+import { useFormatter } from '@/hooks/useFormatter';
+import { createStylesHook } from '@/hooks/useTheme';
+import { radii, sizes, spacing } from '@/theme/metrics';
+
+import { SplitRow } from '../common/SplitRow';
+import { ThemedText } from '../common/ThemedText';
+import { Touchable } from '../common/Touchable';
+import { listBadgeLabels, RecordBadges } from './RecordBadges';
+
+interface RecordHeroProps {
+  overline: string;
+  record: CalculationSummary;
+  hint?: string;
+  onPress: () => void;
+}
+
+/** A saved calculation on the dark card of a result. */
+export function RecordHero({ overline, record, hint, onPress }: RecordHeroProps) {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { t, formatValue } = formatter;
+  const date = useDateLabels().formatDayAndTime(record.updatedAt);
+  const { amount, suffix } = splitHeadline(record.headline, formatter);
+  const projectName = record.project?.name ?? t('savedWork.noProject');
+  const value = formatValue(describeHeadline(record.headline));
+  const isFailed = record.failedCheckCount > 0;
+  const captionColor = isFailed ? 'failedResultCaption' : 'resultCaption';
+
+  return (
+    <Touchable
+      aria-label={[
+        overline,
+        record.title,
+        value,
+        projectName,
+        date,
+        ...listBadgeLabels(record, t),
+      ].join(', ')}
+      accessibilityHint={hint}
+      style={[styles.card, isFailed && styles.failed]}
+      onPress={onPress}
+    >
+      <SplitRow>
+        <ThemedText variant="overline" color={isFailed ? 'failedResultLabel' : 'resultLabel'}>
+          {overline}
+        </ThemedText>
+        <ThemedText variant="caption" color={captionColor}>
+          {date}
+        </ThemedText>
+      </SplitRow>
+      <SplitRow>
+        <View style={styles.names}>
+          <ThemedText variant="heading" color="resultText">
+            {record.title}
+          </ThemedText>
+          <ThemedText variant="caption" color={captionColor}>
+            {projectName}
+          </ThemedText>
+        </View>
+        <ThemedText variant="title" color="resultText">
+          {amount}
+          {suffix !== undefined && (
+            <ThemedText weight="semibold" color={captionColor} style={styles.suffix}>
+              {` ${suffix}`}
+            </ThemedText>
+          )}
+        </ThemedText>
+      </SplitRow>
+      <RecordBadges record={record} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingVertical: spacing.lg,
+    borderRadius: radii.panel,
+    backgroundColor: colors.resultBackground,
+  },
+  failed: { backgroundColor: colors.failedResultBackground },
+  names: { flexGrow: 1, flexBasis: sizes.labelMinimumWidth },
+  // A nested line height would replace that of the whole line on Android.
+  suffix: { lineHeight: undefined },
+}));

@@ -1,0 +1,110 @@
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { useSaveSheet, type SaveSheetOptions } from '@/hooks/saved-work/useSaveSheet';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { RecordFields } from '@/storage/savedWorkFields';
+import { spacing } from '@/theme/metrics';
+
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { Icon } from '../common/Icon';
+import { ThemedText } from '../common/ThemedText';
+import { Touchable } from '../common/Touchable';
+import { FormInput } from './FormInput';
+import { FormSheet } from './FormSheet';
+import { ProjectSelector } from './ProjectSelector';
+
+/** The whole row is the control, since a switch alone is too small for a gloved thumb. */
+function FavoriteSwitch({ control }: { control: Control<RecordFields> }) {
+  const { t } = useFormatter();
+  const { colors } = useTheme();
+  const { value: isFavorite, onChange } = useController({ control, name: 'isFavorite' }).field;
+  return (
+    <Touchable
+      role="switch"
+      aria-label={t('savedWork.favorite')}
+      aria-checked={isFavorite}
+      style={styles.switchRow}
+      onPress={() => onChange(!isFavorite)}
+    >
+      <Icon
+        name={isFavorite ? 'star' : 'star-outline'}
+        color={isFavorite ? 'accent' : 'textPrimary'}
+      />
+      <ThemedText weight="semibold" style={styles.switchLabel}>
+        {t('savedWork.favorite')}
+      </ThemedText>
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={isFavorite}
+          thumbColor={colors.switchThumb}
+          trackColor={{ false: colors.inputBorder, true: colors.accent }}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+interface SaveSheetProps extends SaveSheetOptions {
+  /** The title of a record that already has these inputs. */
+  duplicateTitle?: string;
+}
+
+export function SaveSheet({ duplicateTitle, ...options }: SaveSheetProps) {
+  const { t } = useFormatter();
+  const { form, errorText, hasTypedText, saveAsNew, updateRecord } = useSaveSheet(options);
+  const isDuplicate = duplicateTitle !== undefined && !updateRecord;
+
+  const buttons = updateRecord ? (
+    <>
+      <Button label={t('savedWork.save.update')} onPress={updateRecord} />
+      <Button variant="secondary" label={t('savedWork.save.saveAsNew')} onPress={saveAsNew} />
+    </>
+  ) : (
+    <Button
+      label={t(isDuplicate ? 'savedWork.save.saveAgain' : 'common.save')}
+      onPress={saveAsNew}
+    />
+  );
+
+  return (
+    <FormSheet
+      title={t('savedWork.save.title')}
+      hasTypedText={hasTypedText}
+      errorText={errorText}
+      buttons={buttons}
+      onClose={options.onClose}
+    >
+      {isDuplicate && (
+        <Callout
+          tone="info"
+          icon="bookmark"
+          title={t('savedWork.save.alreadySaved', { title: duplicateTitle })}
+        />
+      )}
+      <FormInput
+        selectTextOnFocus
+        enterKeyHint="done"
+        control={form.control}
+        name="title"
+        label={t('savedWork.form.title')}
+        requiredText={t('savedWork.form.titleRequired')}
+      />
+      <ProjectSelector form={form} />
+      <FavoriteSwitch control={form.control} />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  switchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+  switchLabel: { flex: 1 },
+  switch: { pointerEvents: 'none' },
+});

@@ -1,0 +1,15 @@
+import { formatRelativeDay, formatTime } from '@/i18n/formatDate';
+
+import { useAppEnvironment } from '../useAppEnvironment';
+import { useFormatter } from '../useFormatter';
+
+export function useDateLabels() {
+  const { services } = useAppEnvironment();
+  const { t, language } = useFormatter();
+  const formatDay = (date: Date) => formatRelativeDay(date, services.getCurrentTime(), language);
+  return {
+    formatDay,
+    formatDayAndTime: (date: Date) =>
+      t('savedWork.dayAndTime', { day: formatDay(date), time: formatTime(date) }),
+  };
+}

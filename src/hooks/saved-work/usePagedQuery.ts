@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { Database } from '@/services/database';
+import type { PageRange } from '@/storage/projectRepository';
+
+import { useAppEnvironment } from '../useAppEnvironment';
+
+const PAGE_SIZE = 50;
+
+export type PageReader<Row> = (database: Database, range: PageRange) => Row[];
+
+/**
+ * Reads a list one page at a time. A new `readPage` starts again from the first page. After a
+ * write the loaded rows are read again, but only once the screen is in front.
+ */
+export function usePagedQuery<Row>(readPage: PageReader<Row>) {
+  const { database, revisionStore } = useAppEnvironment();
+  const isFocused = useIsFocused();
+  const revision = useStore(revisionStore, (state) => (isFocused ? state.revision : undefined));
+
+  function loadRows(limit: number) {
+    const rows = readPage(database, { offset: 0, limit });
+    return { readPage, revision, rows, limit };
+  }
+
+  const [storedList, setList] = useState(() => loadRows(PAGE_SIZE));
+  let list = storedList;
+  if (list.readPage !== readPage) list = loadRows(PAGE_SIZE);
+  else if (revision !== undefined && list.revision !== revision) list = loadRows(list.limit);
+  if (list !== storedList) setList(list);
+
+  function loadNextPage() {
+    if (list.rows.length < list.limit) return;
+    const page = readPage(database, { offset: list.limit, limit: PAGE_SIZE });
+    setList({ ...list, rows: [...list.rows, ...page], limit: list.limit + PAGE_SIZE });
+  }
+
+  return { rows: list.rows, loadNextPage };
+}

@@ -1,0 +1,33 @@
+import { useCallback } from 'react';
+
+import { useAppEnvironment } from '../useAppEnvironment';
+import { useAppNavigation } from '../useAppNavigation';
+import { useAppStateWrite } from '../useDatabase';
+
+/** Edits to a reopened record are stored apart from the draft of its calculator. */
+export function getRecordDraftId(recordId: string): string {
+  return `record:${recordId}`;
+}
+
+export function useDeleteRecordDraft(): (recordId: string) => void {
+  const { draftStore } = useAppEnvironment();
+  const writeAppState = useAppStateWrite();
+  return useCallback(
+    (recordId) =>
+      writeAppState(() => draftStore.getState().setDraft(getRecordDraftId(recordId), undefined)),
+    [draftStore, writeAppState],
+  );
+}
+
+/** Opens a record with its saved inputs, even if an interrupted launch left edits behind. */
+export function useOpenRecord(): (recordId: string) => void {
+  const navigation = useAppNavigation();
+  const deleteDraft = useDeleteRecordDraft();
+  return useCallback(
+    (recordId) => {
+      deleteDraft(recordId);
+      navigation.navigate('SavedCalculation', { recordId });
+    },
+    [navigation, deleteDraft],
+  );
+}
