@@ -1,0 +1,58 @@
+import { createMessage, type Message } from '@/i18n/displayValue';
+
+import { apparentPowerField, createPositiveRange, POWER_RANGE } from '../../core/electricalFields';
+import type { Field, Section } from '../../core/fields';
+
+const IMPEDANCE_PERCENT_RANGE = { minimum: 0.5, maximum: 30 };
+
+function explainImpedanceError(value: number): Message | undefined {
+  const percent = value * 100;
+  const { minimum, maximum } = IMPEDANCE_PERCENT_RANGE;
+  if (percent < minimum || percent > maximum) return undefined;
+  return createMessage('powerFactor.errors.impedanceAsFraction', { suggestion: percent });
+}
+
+export const transformerFields = {
+  transformerRating: {
+    ...apparentPowerField,
+    name: 'transformerRating',
+    labelKey: 'powerFactor.harmonics.rating',
+    unitPicker: { units: ['kVA', 'MVA'], symbol: 'S_t' },
+  },
+  transformerImpedancePercent: {
+    type: 'number',
+    name: 'transformerImpedancePercent',
+    labelKey: 'powerFactor.harmonics.impedance',
+    unit: 'percent',
+    range: IMPEDANCE_PERCENT_RANGE,
+    explainRangeError: explainImpedanceError,
+  },
+  upstreamShortCircuitPower: {
+    type: 'number',
+    name: 'upstreamShortCircuitPower',
+    labelKey: 'powerFactor.harmonics.upstreamPower',
+    hintKey: 'powerFactor.harmonics.upstreamPowerHint',
+    unit: 'MVA',
+    unitPicker: { units: ['kVA', 'MVA'], symbol: 'S_up' },
+    range: createPositiveRange(1_000_000),
+    isOptional: true,
+  },
+  nonlinearLoad: {
+    ...apparentPowerField,
+    name: 'nonlinearLoad',
+    labelKey: 'powerFactor.harmonics.nonlinearLoad',
+    hintKey: 'powerFactor.harmonics.nonlinearLoadHint',
+    unitPicker: { units: ['kVA', 'MVA'], symbol: 'S_nl' },
+    range: { ...POWER_RANGE, minimum: 0 },
+    isOptional: true,
+  },
+} satisfies Record<string, Field>;
+
+export const transformerSection: Section = {
+  heading: {
+    titleKey: 'powerFactor.harmonics.title',
+    icon: 'pulse-outline',
+    switch: { name: 'hasTransformer', descriptionKey: 'powerFactor.harmonics.description' },
+  },
+  fields: Object.values(transformerFields),
+};

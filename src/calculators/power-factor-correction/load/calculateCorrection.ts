@@ -1,0 +1,76 @@
+import { createMessage } from '@/i18n/displayValue';
+
+import { calculateReactivePowerKvar } from '../../core/acFormulas';
+import { isAbove } from '../../core/comparison';
+import { InvalidInputError } from '../../core/fieldError';
+import type { Correction, Load, LoadContext } from '../types';
+import { loadFields } from './fields';
+import { calculateLossReductionPercent } from './formulas';
+
+/** Qc = P × (tan φ1 − tan φ2), and what reaching the target gains. */
+export function calculateCorrection({ inputs, builder }: LoadContext, load: Load): Correction {
+  const { activePowerKw, initial } = load;
+  const powerFactor = inputs.getNumber(loadFields.targetPowerFactor);
+  if (!isAbove(powerFactor, initial.powerFactor)) {
+    throw new InvalidInputError(
+      loadFields.targetPowerFactor,
+      createMessage('powerFactor.errors.noCorrectionNeeded', {
+        powerFactor: { value: initial.powerFactor, limits: [powerFactor] },
+      }),
+    );
+  }
+
+  const operands = { P: activePowerKw, PF_2: powerFactor };
+  const reactivePowerKvar = builder.addStep({
+    label: createMessage('powerFactor.load.targetReactivePower'),
+    symbol: 'Q_2',
+    formula: 'P × tan(acos(PF_2))',
+    operands,
+    value: calculateReactivePowerKvar(activePowerKw, powerFactor),
+    unit: 'kvar',
+  });
+  const compensationKvar = builder.addStep({
+    label: createMessage('powerFactor.load.compensation'),
+    symbol: 'Q_c',
+    formula: 'Q_1 − Q_2',
+    operands: { Q_1: initial.reactivePowerKvar, Q_2: reactivePowerKvar },
+    value: initial.reactivePowerKvar - reactivePowerKvar,
+    unit: 'kvar',
+  });
+  const apparentPowerKva = builder.addStep({
+    label: createMessage('powerFactor.load.targetApparentPower'),
+    symbol: 'S_2',
+    formula: 'P ÷ PF_2',
+    operands,
+    value: activePowerKw / powerFactor,
+    unit: 'kVA',
+  });
+  const releasedCapacityKva = builder.addStep({
+    label: createMessage('powerFactor.load.releasedCapacity'),
+    symbol: 'ΔS',
+    formula: 'S_1 − S_2',
+    operands: { S_1: initial.apparentPowerKva, S_2: apparentPowerKva },
+    value: initial.apparentPowerKva - apparentPowerKva,
+    unit: 'kVA',
+  });
+  const lossReductionPercent = builder.addStep({
+    label: createMessage('powerFactor.load.lossReduction'),
+    symbol: 'ΔP_loss',
+    formula: '100 × (1 − (PF_1 ÷ PF_2)²)',
+    operands: { PF_1: initial.powerFactor, PF_2: powerFactor },
+    value: calculateLossReductionPercent(initial.powerFactor, powerFactor),
+    unit: 'percent',
+  });
+
+  const benefits = { compensationKvar, releasedCapacityKva, lossReductionPercent };
+  builder.addOutputs({
+    ...benefits,
+    activePowerKw,
+    initialPowerFactor: initial.powerFactor,
+    initialReactivePowerKvar: initial.reactivePowerKvar,
+    initialApparentPowerKva: initial.apparentPowerKva,
+    targetReactivePowerKvar: reactivePowerKvar,
+    targetApparentPowerKva: apparentPowerKva,
+  });
+  return { ...load, ...benefits, target: { powerFactor, reactivePowerKvar, apparentPowerKva } };
+}
