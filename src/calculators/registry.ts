@@ -1,18 +1,24 @@
+import { batteryPcs } from './battery-pcs';
 import { cableCalculators } from './cables';
 import type { CalculatorDefinition } from './core/definition';
 import { ctRatio, ptRatio } from './instrument-transformers';
 import { powerQualityCalculators } from './power-factor-correction';
 import { pvString } from './pv-string';
 import { threePhasePower } from './three-phase-power';
+import { transformer } from './transformer';
+import { unitConversion } from './unit-conversion';
 
 /** Home lists the calculators of each group in this order. */
 export const CALCULATORS: readonly CalculatorDefinition[] = [
   threePhasePower,
   ...cableCalculators,
+  transformer,
   ctRatio,
   ptRatio,
   ...powerQualityCalculators,
   pvString,
+  batteryPcs,
+  unitConversion,
 ];
 
 export function findCalculator(calculatorId: string): CalculatorDefinition | undefined {

@@ -1,3 +1,73 @@
 import type { batteryPcs as source } from '../en/batteryPcs';
 
-export const batteryPcs: typeof source = {};
+export const batteryPcs: typeof source = {
+  name: 'Batería y PCS',
+  summary: 'Ventana de tensión y potencia',
+  preCheck: 'Comprobación previa de placa',
+  usableWindow: 'Ventana de CC útil',
+  voltageWindow: 'Ventana de tensión',
+  mismatch: 'Incompatible',
+  usableMinimum: 'Tensión mínima común',
+  usableMaximum: 'Tensión máxima común',
+  dcPower: 'Potencia de CC necesaria',
+  peakCurrent: 'Corriente de CC máxima',
+  fields: {
+    batteryMinimumVoltage: 'Tensión mín. de la batería',
+    batteryMaximumVoltage: 'Tensión máx. de la batería',
+    batteryPower: 'Potencia de la batería',
+    batteryPowerHint: 'Potencia de descarga continua, no la capacidad en kWh.',
+    pcsMinimumVoltage: 'Tensión CC mín. del PCS',
+    pcsMaximumVoltage: 'Tensión CC máx. del PCS',
+    pcsPower: 'Potencia CA del PCS',
+    efficiency: 'Eficiencia del PCS',
+  },
+  checks: {
+    battery: {
+      minimum: 'Tensión mínima de la batería',
+      maximum: 'Tensión máxima de la batería',
+    },
+    pcs: {
+      minimum: 'Mínimo del PCS: {{limit}}',
+      maximum: 'Máximo del PCS: {{limit}}',
+    },
+    batteryRating: 'Batería: {{limit}}',
+  },
+  figure: {
+    title: 'Rangos de tensión de CC',
+    battery: 'Batería',
+    pcs: 'PCS',
+    note: 'Las marcas son los límites del PCS. La batería debe quedar entre ellas.',
+  },
+  errors: {
+    minimumAboveMaximum:
+      'El mínimo supera el máximo de {{limit}}. Compruebe que no estén invertidos.',
+    efficiencyAsFraction: 'Introduzca la eficiencia en porcentaje. ¿Quiso decir {{suggestion}}?',
+  },
+  warnings: {
+    noVoltageOverlap: {
+      title: 'Los rangos de tensión no se solapan',
+      body: 'La batería trabaja a {{batteryRange}} y el PCS a {{pcsRange}}. No los conecte. Cambie el número de módulos en serie o elija otro PCS.',
+    },
+    batteryVoltageTooHigh: {
+      title: 'Los {{value}} de la batería superan los {{limit}} del PCS',
+      body: 'La batería a plena carga puede dañar el PCS. Use menos módulos en serie o elija un PCS que admita al menos {{value}}.',
+    },
+    capacityOutOfReach: {
+      title: 'La capacidad por debajo de {{limit}} no se aprovecha',
+      body: 'El PCS se detiene a {{limit}}, pero la batería se descarga hasta {{value}}. Consulte la capacidad perdida en su curva de descarga o elija un PCS con un mínimo más bajo.',
+    },
+    batteryPowerExceeded: {
+      title: 'El PCS necesita más que los {{limit}} de la batería',
+      body: 'A plena potencia el PCS consume {{value}}, lo que puede disparar la protección de la batería. Limite su potencia en los ajustes o añada cadenas de baterías en paralelo.',
+    },
+  },
+  assumptions: {
+    nameplatePreCheck:
+      'Es una comprobación previa con datos de placa, no un diseño. No considera límites de corriente de CC, carga, reducción por temperatura, protecciones ni comunicación con el BMS.',
+    lossless:
+      'Se supone una eficiencia del {{efficiency}}. Las pérdidas reales aumentan la potencia y la corriente de CC; introduzca el valor de la ficha técnica.',
+    efficiency: 'El PCS descarga con una eficiencia constante del {{efficiency}}.',
+    fullPower:
+      'La corriente máxima corresponde a la plena potencia del PCS y a la tensión mínima común. Algunos convertidores reducen ahí su potencia.',
+  },
+};

@@ -1,3 +1,46 @@
 import type { transformer as source } from '../en/transformer';
 
-export const transformer: typeof source = {};
+export const transformer: typeof source = {
+  name: '变压器',
+  summary: '容量、电流与负载率',
+  rating: '容量',
+  ratedPower: '额定容量',
+  ratedSecondaryCurrent: '二次额定电流',
+  secondaryVoltage: '二次电压',
+  secondaryLineVoltage: '二次线电压',
+  primaryVoltage: '一次电压',
+  primaryLineVoltage: '一次线电压',
+  impedance: '阻抗电压',
+  impedanceHint: '即铭牌上的 Uk%，用于计算短路电流。',
+  load: '负载',
+  loadModes: {
+    none: '不填',
+    activePower: 'kW 和功率因数',
+  },
+  loadCurrent: '二次侧负载电流',
+  secondaryFullLoadCurrent: '二次侧满载电流',
+  primaryFullLoadCurrent: '一次侧满载电流',
+  primaryCurrent: '一次额定电流',
+  faultCurrent: '短路电流',
+  loading: '负载率',
+  spareCapacity: '剩余容量',
+  loadOfRating: '{{load}} / {{rating}}',
+  allResults: '全部结果',
+  errors: {
+    impedancePerUnit: '该值像是标幺值，请按百分数输入。是否应为 {{suggestion}}？',
+  },
+  warnings: {
+    transformerOverloaded: {
+      title: '过载，负载率 {{loading}}',
+      body: '负载 {{load}} 比额定容量 {{rating}} 高出 {{excess}}，会使绝缘过热。请减少负载、进行无功补偿或改用更大容量的变压器。',
+    },
+  },
+  assumptions: {
+    ratedVoltage: '变压器在额定电压、额定分接下运行，忽略损耗和励磁电流。',
+    infiniteSource:
+      '短路电流为二次侧端子处金属性短路的对称值，按无穷大电源计算，不计电动机反馈。电动机反馈和阻抗偏差会使其增大。',
+    centerTapFault: '按整个绕组两端短路计算。二次侧带中心抽头时，相线对中性线短路电流可能更大。',
+    noDerating: '负载率按视在功率与铭牌容量之比计算，未考虑环境温度、海拔和谐波降容。',
+    balancedLoad: '负载三相平衡。即使总负载未超过额定容量，单相仍可能过载。',
+  },
+};

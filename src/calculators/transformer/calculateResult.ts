@@ -1,0 +1,66 @@
+import { createMessage } from '@/i18n/displayValue';
+
+import { describePhaseCount, warnOfLineToNeutralVoltage } from '../core/electricalFields';
+import type { CalculatorInputs } from '../core/inputs';
+import type { CalculationResult, LabeledValue } from '../core/result';
+import { ResultBuilder } from '../core/ResultBuilder';
+import { solveFaultCurrent, solvePrimaryCurrent, solveRating } from './calculateNameplate';
+import { checkLoading } from './checkLoading';
+import { fields } from './fields';
+
+const MAXIMUM_HIGHLIGHT_COUNT = 3;
+
+export function calculateResult(inputs: CalculatorInputs): CalculationResult {
+  const builder = new ResultBuilder(inputs);
+  const phaseCount = inputs.getChoice(fields.phaseCount);
+  const secondaryVoltageV = inputs.getNumber(fields.secondaryVoltage);
+  const context = { inputs, builder, phaseCount, secondaryVoltageV };
+
+  const rating = solveRating(context);
+  builder.addOutputs({ ...rating });
+  builder.addAssumption('transformer.assumptions.ratedVoltage');
+  const primaryCurrent = solvePrimaryCurrent(context, rating);
+  const faultCurrent = solveFaultCurrent(context, rating);
+  const load = checkLoading(context, rating.ratedPowerKva);
+  for (const field of [fields.secondaryVoltage, fields.primaryVoltage]) {
+    const voltageV = inputs.findNumber(field);
+    if (voltageV !== undefined) warnOfLineToNeutralVoltage(builder, phaseCount, voltageV);
+  }
+
+  const ratedPower: LabeledValue = {
+    label: createMessage('transformer.ratedPower'),
+    value: { value: rating.ratedPowerKva, unit: 'kVA' },
+  };
+  const secondaryCurrent: LabeledValue = {
+    label: createMessage('transformer.secondaryFullLoadCurrent'),
+    value: { value: rating.secondaryCurrentA, unit: 'A' },
+  };
+  const [solved, given] =
+    inputs.getChoice(fields.solveFor) === 'current'
+      ? [secondaryCurrent, ratedPower]
+      : [ratedPower, secondaryCurrent];
+  const furtherValues = [load?.loading, primaryCurrent, faultCurrent, load?.spareCapacity].filter(
+    (entry) => entry !== undefined,
+  );
+  if (furtherValues.length > MAXIMUM_HIGHLIGHT_COUNT) {
+    builder.addDetails({
+      title: createMessage('transformer.allResults'),
+      entries: [solved, ...furtherValues],
+    });
+  }
+
+  return builder.build({
+    headline: {
+      ...solved,
+      caption: load?.failure ?? {
+        items: [
+          describePhaseCount(phaseCount),
+          given.value,
+          { value: secondaryVoltageV, unit: 'V' },
+        ],
+        separator: ' · ',
+      },
+    },
+    highlights: furtherValues.slice(0, MAXIMUM_HIGHLIGHT_COUNT),
+  });
+}
