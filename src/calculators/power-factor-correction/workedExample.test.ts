@@ -1,0 +1,84 @@
+import {
+  calculateResult,
+  formatText,
+  getCheckStatus,
+  getWarningCodes,
+} from '../../../test/calculate';
+import { describeWarning } from '../core/describeResult';
+import { powerFactorCorrection } from '.';
+
+const { id, exampleValues } = powerFactorCorrection;
+const result = calculateResult(id, exampleValues);
+const formatRows = ({ rows }) => rows.map((cells) => cells.map(({ value }) => formatText(value)));
+
+test.each([
+  ['compensationKvar', 236.8, 2],
+  ['initialCurrentA', 771.03, 2],
+  ['targetCurrentA', 633.06, 2],
+  ['deltaCapacitanceUf', 908.75, 2],
+  ['stageCount', 5, 9],
+  ['achievedPowerFactor', 0.95722, 5],
+  ['resonanceOrder', 8.34, 2],
+  ['voltageRisePercent', 1.4375, 9],
+  ['monthlySaving', 1424.18, 2],
+  ['paybackMonths', 10.53, 2],
+])('%s is %d', (name, expectedValue, decimalCount) => {
+  expect(result.outputs[name]).toBeCloseTo(expectedValue, decimalCount);
+});
+
+test('7 % reactors lower the order of the full bank to 3.4634', () => {
+  const { outputs } = calculateResult(id, { ...exampleValues, detuningPercent: '7' });
+  expect(outputs.resonanceOrder).toBeCloseTo(3.4634, 4);
+});
+
+test('the highlights are the bank, its power factor and the payback', () => {
+  expect(result.highlights.map(({ value }) => formatText(value))).toEqual([
+    '5 × 50 kvar',
+    '0.9572',
+    '10.53 months',
+  ]);
+});
+
+test('the comparison table has the present load, the target and the bank', () => {
+  expect(formatRows(result.tables[0])).toEqual([
+    ['PF', '0.78', '0.95', '0.9572'],
+    ['Reactive', '401.1 kvar', '164.3 kvar', '151.1 kvar'],
+    ['Apparent', '641 kVA', '526.3 kVA', '522.3 kVA'],
+    ['Current', '771 A', '633.1 A', '628.3 A'],
+  ]);
+});
+
+test('the stage table has a row for every stage', () => {
+  expect(formatRows(result.tables[1])).toEqual([
+    ['50 kvar', '0.8184', '734.9 A', '≤ 18.65'],
+    ['100 kvar', '0.8566', '702.1 A', '≤ 13.19'],
+    ['150 kvar', '0.8936', '673 A', '≤ 10.77'],
+    ['200 kvar', '0.9277', '648.2 A', '≤ 9.325'],
+    ['250 kvar', '0.9572', '628.3 A', '≤ 8.341'],
+  ]);
+});
+
+test('the second and third stages are marked as resonant', () => {
+  const statuses = result.tables[1].rows.map((cells) => cells[3].status);
+  expect(statuses).toEqual([undefined, 'warning', 'warning', undefined, undefined]);
+});
+
+test('resonance is the only warning', () => {
+  expect(getWarningCodes(result)).toEqual(['harmonicResonance']);
+  expect(getCheckStatus(result, 'resonance')).toBe('warning');
+});
+
+test('the resonance warning names the harmonics and the stages', () => {
+  const { title, body } = describeWarning(result.warnings[0]);
+  expect(formatText(title)).toBe('Resonance near the 11th and 13th');
+  expect(formatText(body)).toContain('≤ 13.19 with 2 stages in and order ≤ 10.77 with 3 stages in');
+});
+
+test('every output that is not an input has a step', () => {
+  const enteredOutputs = ['activePowerKw', 'initialPowerFactor'];
+  const stepValues = result.steps.map(({ value }) => value);
+  const unexplainedOutputs = Object.keys(result.outputs).filter(
+    (name) => !stepValues.includes(result.outputs[name]),
+  );
+  expect(unexplainedOutputs.sort()).toEqual(enteredOutputs);
+});
