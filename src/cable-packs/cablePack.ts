@@ -1,9 +1,29 @@
-import type { Conductor, ConductorSnapshot, Verification } from '@/calculators/core/conductor';
+import { z } from 'zod';
+
+import {
+  MATERIALS,
+  SIZE_SYSTEMS,
+  type Conductor,
+  type ConductorSnapshot,
+  type Verification,
+} from '@/calculators/core/conductor';
 import type { Formatter } from '@/i18n/formatter';
 
 import { describePackName, describeSourceNote } from './examplePack';
 
 export const MAXIMUM_CONDUCTOR_COUNT = 5000;
+
+export const conductorSchema = z.object({
+  id: z.string(),
+  packId: z.string(),
+  sizeLabel: z.string(),
+  sizeSystem: z.enum(SIZE_SYSTEMS),
+  areaMm2: z.number(),
+  material: z.enum(MATERIALS),
+  resistanceOhmPerKm: z.number(),
+  reactanceOhmPerKm: z.number().nullable(),
+  ampacityA: z.number().nullable(),
+});
 
 /** A conductor that does not belong to a pack yet. */
 export type ConductorValues = Omit<Conductor, 'id' | 'packId'>;

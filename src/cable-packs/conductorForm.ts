@@ -5,7 +5,7 @@ import { convertUnit } from '@/calculators/core/convertUnit';
 import { formatInputNumber, type DecimalSeparator } from '@/i18n/formatNumber';
 import type { Formatter } from '@/i18n/formatter';
 
-import type { ConductorValues } from './cablePack';
+import { conductorSchema, type ConductorValues } from './cablePack';
 import {
   IMPEDANCE_UNITS,
   validateOptionalQuantity,
@@ -48,14 +48,14 @@ export function validateEntry(entry: ConductorEntry, decimalSeparator: DecimalSe
 }
 
 export function createConductorFormSchema({ formatValue, separators }: Formatter) {
-  return conductorEntrySchema.transform((entry, context): ConductorValues => {
+  const parsedEntrySchema = conductorEntrySchema.transform((entry, context) => {
     const validations = validateEntry(entry, separators.decimalSeparator);
     for (const [name, validation] of Object.entries(validations)) {
       if (validation.ok) continue;
       context.addIssue({ code: 'custom', path: [name], message: formatValue(validation.message) });
     }
     const { size, resistance, reactance, ampacity } = validations;
-    if (!size.ok || !resistance.ok || !reactance.ok || !ampacity.ok) return z.NEVER;
+    if (!size.ok || !resistance.ok || !reactance.ok || !ampacity.ok) return undefined;
     return {
       ...size.value,
       sizeSystem: entry.sizeSystem,
@@ -65,6 +65,7 @@ export function createConductorFormSchema({ formatValue, separators }: Formatter
       ampacityA: ampacity.value,
     };
   });
+  return parsedEntrySchema.pipe(conductorSchema.omit({ id: true, packId: true }));
 }
 
 /** Shows R and X in the unit that needs fewer digits, which is the one they were typed in. */

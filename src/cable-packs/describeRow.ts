@@ -1,4 +1,5 @@
-import { createMessage, type DisplayValue } from '@/i18n/displayValue';
+import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
+import type { TranslationKey } from '@/i18n/translationKeys';
 
 import type { ConductorValues } from './cablePack';
 
@@ -35,4 +36,13 @@ export function describeRowValues(conductor: ConductorValues): DisplayValue {
     describeAmpacity(conductor),
   ];
   return { items, separator: ' · ' };
+}
+
+export function describeConductorCount(count: number): DisplayValue {
+  return createCountMessage('packs.conductorCount', count);
+}
+
+/** `count` selects the plural form and `total` shows it with group separators. */
+export function createCountMessage(key: TranslationKey, count: number): Message {
+  return createMessage(key, { count, total: count });
 }

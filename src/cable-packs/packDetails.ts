@@ -5,8 +5,8 @@ import type { Formatter } from '@/i18n/formatter';
 
 import type { Validation } from './conductorRules';
 
-export const MAXIMUM_NAME_LENGTH = 120;
-export const MAXIMUM_SOURCE_NOTE_LENGTH = 1000;
+const MAXIMUM_NAME_LENGTH = 120;
+const MAXIMUM_SOURCE_NOTE_LENGTH = 1000;
 
 function validateLength(value: string, limit: number): Validation<string> {
   if (value.length <= limit) return { ok: true, value };
@@ -30,7 +30,7 @@ export function createPackDetailsSchema({ formatValue }: Formatter) {
       const validation = validate(text);
       if (validation.ok) return validation.value;
       context.addIssue({ code: 'custom', message: formatValue(validation.message) });
-      return z.NEVER;
+      return text;
     });
   return z.object({
     name: createTextSchema(validateName),

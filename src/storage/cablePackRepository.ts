@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import type { CablePack, CablePackSummary } from '@/cable-packs/cablePack';
+import { conductorSchema, type CablePack, type CablePackSummary } from '@/cable-packs/cablePack';
 import { EXAMPLE_PACK, EXAMPLE_PACK_ID } from '@/cable-packs/examplePack';
-import { MATERIALS, SIZE_SYSTEMS, type Conductor } from '@/calculators/core/conductor';
+import type { Conductor } from '@/calculators/core/conductor';
 import type { Database } from '@/services/database';
 
+import { deletePackDraft } from './packDraftRepository';
 import { runTransaction } from './transaction';
 
 /** Rows per INSERT. Each statement is a native call, so one per row would be slow. */
@@ -19,19 +20,7 @@ const packSchema = z.object({
   verification: z.literal('unverified'),
 });
 const summariesSchema = z.array(packSchema.extend({ conductorCount: z.number() }));
-const conductorsSchema = z.array(
-  z.object({
-    id: z.string(),
-    packId: z.string(),
-    sizeLabel: z.string(),
-    sizeSystem: z.enum(SIZE_SYSTEMS),
-    areaMm2: z.number(),
-    material: z.enum(MATERIALS),
-    resistanceOhmPerKm: z.number(),
-    reactanceOhmPerKm: z.number().nullable(),
-    ampacityA: z.number().nullable(),
-  }),
-);
+const conductorsSchema = z.array(conductorSchema);
 
 /** Returns the user's packs, newest first, and then the example pack. */
 export function listCablePacks(database: Database): CablePackSummary[] {
@@ -110,5 +99,8 @@ export function saveCablePack(database: Database, pack: CablePack, currentTime: 
 
 /** Saved calculations keep their snapshots of the pack's rows. */
 export function deleteCablePack(database: Database, packId: string): void {
-  database.run('DELETE FROM cable_packs WHERE id = ?', [packId]);
+  runTransaction(database, () => {
+    database.run('DELETE FROM cable_packs WHERE id = ?', [packId]);
+    deletePackDraft(database, packId);
+  });
 }

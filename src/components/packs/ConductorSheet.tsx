@@ -1,6 +1,7 @@
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { NO_FILTER } from '@/cable-packs/conductorFilter';
+import { createCountMessage } from '@/cable-packs/describeRow';
 import { describeConductor, type ConductorSnapshot } from '@/calculators/core/conductor';
 import type { ConductorFieldController } from '@/hooks/packs/useConductorField';
 import { useConductorSheet, type ConductorSheetController } from '@/hooks/packs/useConductorSheet';
@@ -64,7 +65,7 @@ function SelectionFooter({ fieldController, controller }: PartProps) {
     const count = controller.rows.length;
     return (
       <Button
-        label={t('packs.selector.useRows', { count, total: formatValue(count) })}
+        label={formatValue(createCountMessage('packs.selector.useRows', count))}
         isDisabled={count === 0}
         onPress={controller.confirmPack}
       />

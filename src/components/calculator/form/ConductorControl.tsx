@@ -1,4 +1,4 @@
-import { describeRowValues } from '@/cable-packs/describeRow';
+import { describeConductorCount, describeRowValues } from '@/cable-packs/describeRow';
 import { describePackName } from '@/cable-packs/examplePack';
 import { describeConductor } from '@/calculators/core/conductor';
 import type { ConductorField } from '@/calculators/core/fields';
@@ -24,7 +24,7 @@ function formatSelection(
   if ('filter' in reference) {
     const { material, size } = reference.filter;
     const items = [
-      t('packs.conductorCount', { count: rows.length, total: formatValue(rows.length) }),
+      formatValue(describeConductorCount(rows.length)),
       ...(material === 'all' ? [] : [t(`common.materials.${material}`)]),
       ...(size === 'all' ? [] : [t(`packs.sizes.${size}`)]),
     ];
