@@ -7,9 +7,6 @@ import {
   type ConductorSnapshot,
   type Verification,
 } from '@/calculators/core/conductor';
-import type { Formatter } from '@/i18n/formatter';
-
-import { describePackName, describeSourceNote } from './examplePack';
 
 export const MAXIMUM_CONDUCTOR_COUNT = 5000;
 
@@ -59,7 +56,7 @@ export function createCablePack(content: CablePackContent, createId: () => strin
   };
 }
 
-function getProvenance(pack: Omit<CablePack, 'conductors'>) {
+export function getProvenance(pack: Omit<CablePack, 'conductors'>) {
   return { packName: pack.name, sourceNote: pack.sourceNote, verification: pack.verification };
 }
 
@@ -71,16 +68,4 @@ export function createSnapshots(pack: CablePack): ConductorSnapshot[] {
 /** Rows of equal area keep their order. */
 export function sortByArea<Row extends ConductorValues>(conductors: readonly Row[]): Row[] {
   return [...conductors].sort((first, second) => first.areaMm2 - second.areaMm2);
-}
-
-/** The name and source note of `pack` as the user reads them; the example's are translated. */
-export function formatPackDetails(
-  pack: Omit<CablePack, 'conductors'>,
-  { formatValue }: Formatter,
-): CablePackDetails {
-  const provenance = getProvenance(pack);
-  return {
-    name: formatValue(describePackName(provenance)),
-    sourceNote: formatValue(describeSourceNote(provenance)),
-  };
 }

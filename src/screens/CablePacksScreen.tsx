@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 
-import { createCountMessage } from '@/cable-packs/describeRow';
+import { createCountMessage } from '@/cable-packs/describePack';
 import { Button } from '@/components/common/Button';
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 import { EmptyState } from '@/components/common/EmptyState';

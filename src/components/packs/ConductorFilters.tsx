@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatPackDetails } from '@/cable-packs/cablePack';
 import { MATERIAL_FILTERS, type SizeFilter } from '@/cable-packs/conductorFilter';
+import { formatPackDetails } from '@/cable-packs/describePack';
 import type { ConductorSheetController } from '@/hooks/packs/useConductorSheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme/metrics';

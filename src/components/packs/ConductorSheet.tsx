@@ -1,7 +1,7 @@
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { NO_FILTER } from '@/cable-packs/conductorFilter';
-import { createCountMessage } from '@/cable-packs/describeRow';
+import { createCountMessage } from '@/cable-packs/describePack';
 import { describeConductor, type ConductorSnapshot } from '@/calculators/core/conductor';
 import type { ConductorFieldController } from '@/hooks/packs/useConductorField';
 import { useConductorSheet, type ConductorSheetController } from '@/hooks/packs/useConductorSheet';

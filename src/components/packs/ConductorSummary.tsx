@@ -7,7 +7,7 @@ import {
   describeArea,
   describeImpedance,
   describeRowValues,
-} from '@/cable-packs/describeRow';
+} from '@/cable-packs/describePack';
 import { isResistancePlausible } from '@/cable-packs/resistancePlausibility';
 import { describeConductor } from '@/calculators/core/conductor';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -28,7 +28,7 @@ export function ConductorSummary({ conductor, leading, ...touchableProps }: Cond
   const { t, formatValue } = useFormatter();
   const name = formatValue(describeConductor(conductor));
   const warnings = isResistancePlausible(conductor) ? [] : [t('packs.plausibility.title')];
-  const label = formatValue({ items: [name, describeRowValues(conductor), ...warnings] });
+  const label = formatValue({ items: [name, describeRowValues(conductor, ' · '), ...warnings] });
   const hasAmpacity = conductor.ampacityA !== null;
 
   const content = (

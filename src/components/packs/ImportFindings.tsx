@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { CablePack } from '@/cable-packs/cablePack';
-import { createCountMessage } from '@/cable-packs/describeRow';
+import { createCountMessage } from '@/cable-packs/describePack';
 import type { ImportError } from '@/cable-packs/parseCablePack';
 import { summarizeImport } from '@/cable-packs/summarizeImport';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatPackDetails, type CablePackSummary } from '@/cable-packs/cablePack';
-import { describeConductorCount } from '@/cable-packs/describeRow';
+import type { CablePackSummary } from '@/cable-packs/cablePack';
+import { describeConductorCount, formatPackDetails } from '@/cable-packs/describePack';
 import type { CablePacksController } from '@/hooks/packs/useCablePacksScreen';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme/metrics';

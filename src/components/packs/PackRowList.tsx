@@ -3,7 +3,7 @@ import { FlatList, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { sortByArea } from '@/cable-packs/cablePack';
-import { describeConductorCount } from '@/cable-packs/describeRow';
+import { describeConductorCount } from '@/cable-packs/describePack';
 import type { PackRow } from '@/cable-packs/packDraft';
 import { describeConductor } from '@/calculators/core/conductor';
 import type { PackRowActions } from '@/hooks/packs/usePackRowActions';

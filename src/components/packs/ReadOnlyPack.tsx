@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { formatPackDetails, type CablePack } from '@/cable-packs/cablePack';
+import type { CablePack } from '@/cable-packs/cablePack';
+import { formatPackDetails } from '@/cable-packs/describePack';
 import { usePackActions } from '@/hooks/packs/usePackActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';

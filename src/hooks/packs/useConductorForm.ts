@@ -36,6 +36,11 @@ export function useConductorForm(options: ConductorFormOptions) {
     return !isBlank && names.some((name) => entry[name] !== originalEntry[name]);
   }
 
+  function submitValues(values: ConductorValues) {
+    if (hasEdits()) onSubmit(values, form.getValues());
+    else onClose();
+  }
+
   function discard() {
     setIsAsking(false);
     onClose();
@@ -44,7 +49,7 @@ export function useConductorForm(options: ConductorFormOptions) {
   return {
     form,
     isAsking,
-    submit: () => void form.handleSubmit((values) => onSubmit(values, form.getValues()))(),
+    submit: () => void form.handleSubmit(submitValues)(),
     requestClose: () => (hasEdits() ? setIsAsking(true) : discard()),
     keepEditing: () => setIsAsking(false),
     discard,

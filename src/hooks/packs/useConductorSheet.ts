@@ -1,7 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import { sortByArea } from '@/cable-packs/cablePack';
-import { filterConductors, relaxFilter, type ConductorFilter } from '@/cable-packs/conductorFilter';
+import {
+  filterConductors,
+  inferFilter,
+  relaxFilter,
+  type ConductorFilter,
+} from '@/cable-packs/conductorFilter';
 import {
   createPackReference,
   createRowReference,
@@ -28,8 +33,10 @@ export function useConductorSheet(fieldController: ConductorFieldController) {
     const [selection] = selections;
     if (selection && 'filter' in selection.reference) return selection.reference.filter;
     if (isPackSelection) return { material: 'Cu', size: isMetric ? 'mm2' : 'awgAndKcmil' };
-    const selectedSize = selection?.snapshots[0]?.sizeSystem;
-    return { material: 'all', size: selectedSize ?? (isMetric ? 'mm2' : 'AWG') };
+    const selectedRows = selections.flatMap(({ snapshots }) => snapshots);
+    const [firstRow] = selectedRows;
+    if (firstRow) return { ...inferFilter(selectedRows), size: firstRow.sizeSystem };
+    return { material: 'all', size: isMetric ? 'mm2' : 'AWG' };
   }
 
   const createView = (packId: string, filter: ConductorFilter) => ({

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 
-import { createCablePack, formatPackDetails } from '@/cable-packs/cablePack';
+import { createCablePack } from '@/cable-packs/cablePack';
+import { formatPackDetails } from '@/cable-packs/describePack';
 import { createCopyName } from '@/cable-packs/packDetails';
 import { serializeCablePack } from '@/cable-packs/serializeCablePack';
 import { createFileName } from '@/services/createFileName';
 import { findCablePack, saveCablePack } from '@/storage/cablePackRepository';
 
 import { useAppEnvironment, useShowToast } from '../useAppEnvironment';
+import { useAppNavigation } from '../useAppNavigation';
 import { useDatabaseWrite } from '../useDatabase';
 import { useFormatter } from '../useFormatter';
 
@@ -15,6 +17,7 @@ export function usePackActions() {
   const { database, services } = useAppEnvironment();
   const formatter = useFormatter();
   const { t } = formatter;
+  const navigation = useAppNavigation();
   const showToast = useShowToast();
   const writeDatabase = useDatabaseWrite();
   const [isExporting, setIsExporting] = useState(false);
@@ -25,8 +28,10 @@ export function usePackActions() {
     return { ...formatPackDetails(pack, formatter), conductors: pack.conductors };
   }
 
-  /** Returns the id of the copy, or undefined if it could not be saved. */
+  /** Returns the id of the copy, or undefined if none was saved. */
   function duplicatePack(packId: string): string | undefined {
+    // The second press of a double tap arrives while the first copy is opening.
+    if (!navigation.isFocused()) return undefined;
     const outcome = writeDatabase(() => {
       const content = readContent(packId);
       const name = createCopyName(content.name, formatter);

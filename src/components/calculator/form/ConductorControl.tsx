@@ -1,4 +1,4 @@
-import { describeConductorCount, describeRowValues } from '@/cable-packs/describeRow';
+import { describeConductorCount, describeRowValues } from '@/cable-packs/describePack';
 import { describePackName } from '@/cable-packs/examplePack';
 import { describeConductor } from '@/calculators/core/conductor';
 import type { ConductorField } from '@/calculators/core/fields';
@@ -32,7 +32,7 @@ function formatSelection(
   }
   return {
     valueText: formatValue({ items: rows.map(describeConductor) }),
-    description: rows.length === 1 ? formatValue(describeRowValues(firstRow)) : undefined,
+    description: rows.length === 1 ? formatValue(describeRowValues(firstRow, '\n')) : undefined,
   };
 }
 

@@ -1,7 +1,22 @@
 import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
+import type { Formatter } from '@/i18n/formatter';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
-import type { ConductorValues } from './cablePack';
+import { getProvenance, type CablePack, type CablePackDetails, type ConductorValues } from './cablePack';
+import { describePackName, describeSourceNote } from './examplePack';
+
+/** The name and source note of `pack` as the user reads them; the example's are translated. */
+export function formatPackDetails(
+  pack: Omit<CablePack, 'conductors'>,
+  { formatValue }: Formatter,
+): CablePackDetails {
+  const provenance = getProvenance(pack);
+  return {
+    name: formatValue(describePackName(provenance)),
+    sourceNote: formatValue(describeSourceNote(provenance)),
+  };
+}
+
 
 /** `13.3 mm²`, or nothing for a size that is already in mm². */
 export function describeArea({ sizeSystem, areaMm2 }: ConductorValues): DisplayValue[] {
@@ -28,14 +43,10 @@ export function describeAmpacity({ ampacityA }: ConductorValues): DisplayValue {
     : { value: ampacityA, unit: 'A' };
 }
 
-/** Every value of a row except its size and material, in one line. */
-export function describeRowValues(conductor: ConductorValues): DisplayValue {
-  const items = [
-    ...describeArea(conductor),
-    describeImpedance(conductor),
-    describeAmpacity(conductor),
-  ];
-  return { items, separator: ' · ' };
+/** Every value of a row except its size and material, in two parts joined by `separator`. */
+export function describeRowValues(conductor: ConductorValues, separator: string): DisplayValue {
+  const rating = { items: [...describeArea(conductor), describeAmpacity(conductor)], separator: ' · ' };
+  return { items: [rating, describeImpedance(conductor)], separator };
 }
 
 export function describeConductorCount(count: number): DisplayValue {
