@@ -1,28 +1,20 @@
 import { z } from 'zod';
 
 import {
-  calculateAwgAreaMm2,
-  calculateKcmilAreaMm2,
   MATERIALS,
-  parseAwgNumber,
   SIZE_SYSTEMS,
   type Conductor,
   type ConductorSnapshot,
 } from '@/calculators/core/conductor';
 import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
-import { createSnapshots, type CablePack } from './cablePack';
+import type { CablePack } from './cablePack';
+import { validateSize } from './conductorRules';
 import packFile from './examplePack.json';
 
 export const EXAMPLE_PACK_ID = 'example';
 
 type PackProvenance = Pick<ConductorSnapshot, 'verification' | 'packName' | 'sourceNote'>;
-
-const AREA_FORMULAS = {
-  AWG: (sizeLabel: string) => calculateAwgAreaMm2(z.number().parse(parseAwgNumber(sizeLabel))),
-  kcmil: (sizeLabel: string) => calculateKcmilAreaMm2(Number(sizeLabel)),
-  mm2: Number,
-};
 
 const sizeSystemSchema = z.enum(SIZE_SYSTEMS);
 const materialSchema = z.enum(MATERIALS);
@@ -30,14 +22,16 @@ const materialSchema = z.enum(MATERIALS);
 function createConductor(row: (typeof packFile.conductors)[number]): Conductor {
   const sizeSystem = sizeSystemSchema.parse(row.sizeSystem);
   const material = materialSchema.parse(row.material);
+  const size = validateSize(row.sizeLabel, sizeSystem, '.');
+  if (!size.ok) throw new Error(`Invalid sizeLabel in examplePack.json: "${row.sizeLabel}"`);
   return {
     ...row,
+    ...size.value,
     // Drafts store this id, so it must not depend on the row's index in the file.
     id: [EXAMPLE_PACK_ID, material, row.sizeLabel, sizeSystem].join('-'),
     packId: EXAMPLE_PACK_ID,
     sizeSystem,
     material,
-    areaMm2: AREA_FORMULAS[sizeSystem](row.sizeLabel),
   };
 }
 
@@ -49,7 +43,12 @@ export const EXAMPLE_PACK: CablePack = {
   conductors: packFile.conductors.map(createConductor),
 };
 
-export const EXAMPLE_SNAPSHOTS = createSnapshots(EXAMPLE_PACK);
+export const EXAMPLE_SNAPSHOTS = EXAMPLE_PACK.conductors.map((conductor): ConductorSnapshot => ({
+  ...conductor,
+  packName: EXAMPLE_PACK.name,
+  sourceNote: EXAMPLE_PACK.sourceNote,
+  verification: EXAMPLE_PACK.verification,
+}));
 
 /** The example pack's name is translated; a user's own text is shown verbatim. */
 export function describePackName(pack: PackProvenance): DisplayValue {

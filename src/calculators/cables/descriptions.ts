@@ -67,11 +67,6 @@ export function listCircuitFacts(circuit: Circuit): DisplayValue[] {
   return facts;
 }
 
-/** The mm² equivalent of an AWG or kcmil size; nothing for a metric size. */
-export function listAreaFacts({ sizeSystem, areaMm2 }: Conductor): DisplayValue[] {
-  return sizeSystem === 'mm2' ? [] : [{ value: areaMm2, unit: 'mm2' }];
-}
-
 /** The resistance and ampacity, which distinguish rows that share a size. */
 export function listRatingFacts({ resistanceOhmPerKm, ampacityA }: Conductor): DisplayValue[] {
   const facts: DisplayValue[] = [{ value: resistanceOhmPerKm, unit: 'ohmPerKm' }];

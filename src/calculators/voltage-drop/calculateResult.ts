@@ -1,3 +1,4 @@
+import { describeArea } from '@/cable-packs/describeRow';
 import { createMessage, type Quantity } from '@/i18n/displayValue';
 
 import { calculatePowerLossW, countLoadedConductors } from '../cables/cableFormulas';
@@ -8,7 +9,6 @@ import {
   describeTotalDropPercent,
   getDropBound,
   joinFacts,
-  listAreaFacts,
   listCircuitFacts,
 } from '../cables/descriptions';
 import { circuitFields } from '../cables/fields';
@@ -123,7 +123,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
       value: describeDropPercent(circuit, screening),
       caption: joinFacts([
         describeConductor(conductor),
-        ...listAreaFacts(conductor),
+        ...describeArea(conductor),
         { value: currentA, unit: 'A' },
         ...listCircuitFacts(circuit),
       ]),

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { describeArea } from '@/cable-packs/describeRow';
 import { describePackName } from '@/cable-packs/examplePack';
-import { joinFacts, listAreaFacts, listRatingFacts } from '@/calculators/cables/descriptions';
+import { joinFacts, listRatingFacts } from '@/calculators/cables/descriptions';
 import { describeConductor } from '@/calculators/core/conductor';
 import type { ConductorMetric, ConductorOption } from '@/calculators/core/result';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -52,7 +53,7 @@ export function ConductorOptionRow({ option, isPackDeleted }: ConductorOptionRow
           <CheckStatusBadge status={status} label={formatValue(statusLabel)} />
         </SplitRow>
         <ThemedText variant="caption" color="textTertiary">
-          {formatValue(joinFacts([...listAreaFacts(conductor), ...listRatingFacts(conductor)]))}
+          {formatValue(joinFacts([...describeArea(conductor), ...listRatingFacts(conductor)]))}
         </ThemedText>
       </View>
       <View style={styles.metrics}>

@@ -50,11 +50,11 @@ export const cables = {
   hints: {
     deratingFactor:
       'Derating multiplies the ampacity, for ambient temperature and grouping together.',
-    upstreamDropPercent: 'Already lost between the source and the start of this run.',
+    upstreamDropPercent: 'Already lost before the start of this run.',
     limits:
       '3 % for this run and 5 % in total are common guidance. Use the limits of your project.',
     continuousLoadFactor:
-      'An assumption that you can change; 1.25 is common for continuous loads. It applies to ampacity, not to drop.',
+      'An assumption you can change; 1.25 is common for continuous loads. It affects ampacity only.',
   },
   errors: {
     factorAsPercent: 'Enter a factor, not a percentage. Did you mean {{suggestion}}?',
@@ -96,7 +96,7 @@ export const cables = {
     designCurrent: 'Design current, for ampacity',
   },
   options: {
-    gaugeNote: 'The marks show the drop limit and the design current.',
+    gaugeNote: 'Marks show the drop limit and design current.',
     showAll: 'Show all {{total}} conductors',
     all: 'All conductors',
   },

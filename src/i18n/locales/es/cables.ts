@@ -56,7 +56,7 @@ export const cables: typeof source = {
     limits:
       '3 % en el tramo y 5 % en total son valores orientativos habituales. Use los límites de su proyecto.',
     continuousLoadFactor:
-      'Es un supuesto que puede cambiar; 1,25 es habitual en cargas continuas. Se aplica a la ampacidad, no a la caída.',
+      'Es un supuesto que puede cambiar; 1,25 es habitual en cargas continuas. Solo afecta a la ampacidad.',
   },
   errors: {
     factorAsPercent: 'Introduzca un factor, no un porcentaje. ¿Quiso decir {{suggestion}}?',
