@@ -80,6 +80,11 @@ export function renderNote(content: Content): Markup {
   return markup`<p class="note">${content}</p>`;
 }
 
+/** Keeps the user's line breaks, but not runs of empty lines, which could fill a page. */
+export function renderMultilineText(text: string): Markup {
+  return markup`<p class="multiline">${text.trim().replace(/\n\s*\n/g, '\n\n')}</p>`;
+}
+
 const formatPercent = (fraction: number) => `${(fraction * 100).toFixed(2)}%`;
 
 /** Decorative: the value and the limit beside it are its text equivalent. */

@@ -5,7 +5,11 @@ import { renderCallout, renderDataSourceBadge } from './elements';
 import { markup, type Content, type Markup } from './markup';
 import { renderDocument, renderTitleBlock } from './renderDocument';
 import type { ReportContext, ReportedCalculation } from './report';
-import { renderConductorData, renderConductorOptions } from './sections/conductors';
+import {
+  isConductorDetailGroup,
+  renderConductorData,
+  renderConductorOptions,
+} from './sections/conductors';
 import {
   renderAssumptions,
   renderDetails,
@@ -58,6 +62,7 @@ export function renderCalculation(
   formatter: Formatter,
 ): Markup {
   const { result, deletedPackIds } = calculation;
+  const details = result.details.filter((group) => !isConductorDetailGroup(group));
   return markup`
     <article>
       ${renderTitleBlock(heading, listFacts(calculation, formatter))}
@@ -68,7 +73,7 @@ export function renderCalculation(
       ${renderConductorOptions(result, formatter)}
       ${renderConductorData(result, deletedPackIds, formatter)}
       ${result.tables.map((table) => renderResultTable(table, formatter))}
-      ${result.details.map((group) => renderDetails(group, formatter))}
+      ${details.map((group) => renderDetails(group, formatter))}
       ${renderSteps(result.steps, formatter)}
       ${renderAssumptions(result.assumptions, formatter)}
     </article>`;

@@ -19,7 +19,7 @@ const LOGO = markup`
 /** Renders a title above a line of `facts`, of which the empty ones are skipped. */
 export function renderTitleBlock(title: string, facts: Content[]): Markup {
   const items = facts.filter(Boolean).map((fact) => markup`<li>${fact}</li>`);
-  return markup`<h1 dir="auto">${title}</h1><ul class="facts">${items}</ul>`;
+  return markup`<h1>${title}</h1><ul class="facts">${items}</ul>`;
 }
 
 interface DocumentContent {
@@ -49,7 +49,7 @@ export function renderDocument(
         <header>
           <p class="brand">${LOGO}<strong>Kilovar</strong><span class="note">${APP_VERSION}</span></p>
           <div>
-            <p>${t(`report.types.${type}`)} · <time>${date} ${formatTime(createdAt)}</time></p>
+            <p>${t(`report.types.${type}`)} · <time>${t('report.dateAndTime', { date, time: formatTime(createdAt) })}</time></p>
             ${author && markup`<p>${t('report.preparedBy', { name: author })}</p>`}
           </div>
         </header>

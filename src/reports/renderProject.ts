@@ -5,6 +5,7 @@ import {
   renderBadge,
   renderCallout,
   renderDataSourceBadge,
+  renderMultilineText,
   renderNote,
   renderStatusBadge,
   renderTable,
@@ -30,7 +31,7 @@ function listSummaryCells(
   formatter: Formatter,
 ): Content[] {
   const { t, formatValue } = formatter;
-  const { headline, status, dataSource, warnings } = result;
+  const { headline, status, dataSource } = result;
   return [
     [heading, renderNote(formatValue(calculatorName))],
     [
@@ -38,10 +39,7 @@ function listSummaryCells(
       renderNote(formatValue(headline.label)),
       supersededHeadline !== undefined && renderBadge('info', t('report.changed.badge')),
     ],
-    [
-      status ? renderStatusBadge(status, formatter) : EMPTY_CELL,
-      warnings.length > 0 && renderNote(t('report.warningCount', { count: warnings.length })),
-    ],
+    status ? renderStatusBadge(status, formatter) : EMPTY_CELL,
     [
       renderDataSourceBadge(dataSource, formatter),
       deletedPackIds.length > 0 && renderNote(t('common.packDeleted')),
@@ -80,7 +78,7 @@ export function renderProjectReport(
     t('report.omitted.body'),
   );
   const notesSection = markup`
-    <section><h2>${t('report.notes')}</h2><p class="notes" dir="auto">${notes.trim()}</p></section>`;
+    <section><h2>${t('report.notes')}</h2>${renderMultilineText(notes)}</section>`;
   const summaryTable = renderTable(
     SUMMARY_COLUMNS.map((column) => t(`report.columns.${column}`)),
     entries.map(({ summaryCells }) => summaryCells),

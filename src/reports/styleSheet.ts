@@ -17,15 +17,13 @@ const paperRules = markup`
   html {
     color-scheme: only light; color: ${colors.textPrimary}; background: ${colors.cardBackground};
     font: 11.5px/1.4 -apple-system, Roboto, Inter, 'Segoe UI', sans-serif; overflow-wrap: anywhere;
-    -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact;
+    text-rendering: geometricPrecision; -webkit-text-size-adjust: 100%;
+    -webkit-print-color-adjust: exact; print-color-adjust: exact;
   }
   strong, dd, th, h2, h3, .badge { font-weight: 600; }
   sub { font-size: .78em; line-height: 0; }
-  h1 { font-size: 2rem; line-height: 1.2; letter-spacing: -.02em; text-align: left; }
-  h2 {
-    margin-bottom: .45rem; color: ${colors.accent}; font-size: .96rem; letter-spacing: .05em;
-    text-transform: uppercase; break-after: avoid;
-  }
+  h1 { font-size: 2rem; line-height: 1.2; letter-spacing: -.02em; }
+  h2 { margin-bottom: .45rem; color: ${colors.accent}; font-size: 1.15rem; break-after: avoid; }
   h3 { padding: .6rem 0 .3rem; font-size: 1rem; }
   section { margin-top: 1.5rem; }
   article + article { break-before: page; }
@@ -33,7 +31,7 @@ const paperRules = markup`
   .unbreakable, .headline, .callout, .check, .step, .assumption, tr { break-inside: avoid; }
   .split { display: flex; justify-content: space-between; align-items: baseline; gap: 1rem; }
   .note { color: ${colors.textTertiary}; font-size: .92rem; font-weight: 400; }
-  .notes { color: ${colors.textSecondary}; white-space: pre-wrap; }
+  .multiline { color: ${colors.textSecondary}; white-space: pre-wrap; }
   table + .note, .split + .note { margin-top: .4rem; }
 
   header {
@@ -99,8 +97,8 @@ const paperRules = markup`
   .stacking { table-layout: fixed; font-variant-numeric: normal; }
   .stacking th, .stacking td { text-align: left; }
   .summary tr > :first-child { width: 35%; }
-  .options td { padding-left: 1.6rem; }
-  .pack { margin-bottom: .8rem; }
+  .options tr > * + * { padding-left: 1.6rem; }
+  .unbreakable + .pack, .pack table { margin-top: .5rem; }
 
   .step > div { display: flex; align-items: baseline; gap: 1rem; }
   .step .label { flex: 0 0 29%; }
@@ -120,6 +118,9 @@ const previewRules = markup`
     h1 { font-size: 1.6rem; }
     header, .check .split, .headline .split { flex-wrap: wrap; row-gap: .4rem; }
     header div { text-align: left; }
+    .facts { font-size: 1rem; line-height: 1.5; }
+    .facts li { display: block; }
+    .facts li:not(:last-child)::after { content: none; }
     .headline { padding: 1rem; }
     .headline dl { column-gap: 1.4rem; }
     .headline dl > :first-child { width: 100%; }
@@ -137,7 +138,7 @@ const previewRules = markup`
     .stacking, .stacking tbody, .stacking tr { display: block; font-size: 1rem; }
     .stacking tr { padding: .6rem 0; border-top: 1px solid ${colors.divider}; }
     .stacking tbody th, .stacking td { display: block; padding: .15rem 0; border: 0; }
-    .stacking tr > :first-child { width: auto; }
+    .stacking tr > :first-child { width: auto; overflow-wrap: anywhere; }
     .stacking td { display: flex; gap: 1rem; text-align: right; }
     .stacking td::before { content: attr(data-header); flex: 0 0 38%; color: ${colors.textTertiary}; text-align: left; }
     .stacking td > div { flex: 1; min-width: 0; }

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { MAXIMUM_NAME_LENGTH } from '@/storage/savedWorkFields';
 
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { LabeledInput } from '../common/LabeledInput';
 import { Sheet } from '../common/Sheet';
 import { ThemedText } from '../common/ThemedText';
-
-const MAXIMUM_TITLE_LENGTH = 80;
 
 interface TitleActionProps {
   title: string;
@@ -43,7 +42,7 @@ export function TitleAction({ title, onChange }: TitleActionProps) {
             selectTextOnFocus
             label={t('report.preview.titleLabel')}
             value={draftTitle}
-            maxLength={MAXIMUM_TITLE_LENGTH}
+            maxLength={MAXIMUM_NAME_LENGTH}
             returnKeyType="done"
             onChangeText={setDraftTitle}
             onSubmitEditing={closeSheet}

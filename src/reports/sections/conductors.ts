@@ -4,6 +4,7 @@ import type {
   CalculationResult,
   ConductorMetric,
   ConductorOption,
+  DetailGroup,
 } from '@/calculators/core/result';
 import type { UnitId } from '@/calculators/core/units';
 import { formatNumber, STEP_SIGNIFICANT_DIGITS } from '@/i18n/formatNumber';
@@ -13,6 +14,7 @@ import {
   renderBadge,
   renderDataSourceBadge,
   renderGauge,
+  renderMultilineText,
   renderNote,
   renderSection,
   renderStatusBadge,
@@ -36,11 +38,12 @@ function renderMetric({ value, status, gauge }: ConductorMetric, formatter: Form
 }
 
 function listOptionCells(option: ConductorOption, formatter: Formatter): Content[] {
-  const { formatValue } = formatter;
-  const { conductor, metrics, status, statusLabel } = option;
+  const { t, formatValue } = formatter;
+  const { conductor, metrics, status, statusLabel, isHeadline } = option;
   return [
     [
       formatValue(describeConductor(conductor)),
+      isHeadline && [' ', renderBadge('accent', t('report.columns.result'))],
       renderNote(formatValue(describePackName(conductor))),
     ],
     ...metrics.map((metric) => renderMetric(metric, formatter)),
@@ -105,7 +108,14 @@ function renderPackHeading(
       ${renderDataSourceBadge(conductor.verification, formatter)}
       ${isDeleted && renderBadge('neutral', t('common.packDeleted'))}
     </h3>
-    <p class="notes">${t('report.sourceNote', { note: sourceNote })}</p>`;
+    ${renderMultilineText(t('report.sourceNote', { note: sourceNote }))}`;
+}
+
+/** True for the details that describe one conductor, which `renderConductorData` supersedes. */
+export function isConductorDetailGroup({ entries }: DetailGroup): boolean {
+  return entries.some(
+    ({ label }) => typeof label === 'object' && 'key' in label && label.key === 'cables.pack',
+  );
 }
 
 /** Lists the values of the conductors that the report names, under the pack that each came from. */

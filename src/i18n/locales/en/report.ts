@@ -3,6 +3,7 @@ export const report = {
     calculation: 'Calculation report',
     project: 'Project report',
   },
+  dateAndTime: '{{date}}, {{time}}',
   preparedBy: 'Prepared by {{name}}',
   project: 'Project: {{name}}',
   savedOn: 'Saved {{date}}',
@@ -17,8 +18,6 @@ export const report = {
   summary: 'Summary',
   calculationCount_one: '{{count}} calculation',
   calculationCount_other: '{{count}} calculations',
-  warningCount_one: '{{count}} warning',
-  warningCount_other: '{{count}} warnings',
   columns: {
     calculation: 'Calculation',
     result: 'Result',

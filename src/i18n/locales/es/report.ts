@@ -5,6 +5,7 @@ export const report: typeof source = {
     calculation: 'Informe de cálculo',
     project: 'Informe de proyecto',
   },
+  dateAndTime: '{{date}}, {{time}}',
   preparedBy: 'Elaborado por {{name}}',
   project: 'Proyecto: {{name}}',
   savedOn: 'Guardado el {{date}}',
@@ -19,8 +20,6 @@ export const report: typeof source = {
   summary: 'Resumen',
   calculationCount_one: '{{count}} cálculo',
   calculationCount_other: '{{count}} cálculos',
-  warningCount_one: '{{count}} advertencia',
-  warningCount_other: '{{count}} advertencias',
   columns: {
     calculation: 'Cálculo',
     result: 'Resultado',

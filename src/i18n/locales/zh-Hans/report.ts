@@ -5,6 +5,7 @@ export const report: typeof source = {
     calculation: '计算报告',
     project: '项目报告',
   },
+  dateAndTime: '{{date}} {{time}}',
   preparedBy: '编制：{{name}}',
   project: '项目：{{name}}',
   savedOn: '保存于 {{date}}',
@@ -19,8 +20,6 @@ export const report: typeof source = {
   summary: '汇总',
   calculationCount_one: '{{count}} 项计算',
   calculationCount_other: '{{count}} 项计算',
-  warningCount_one: '{{count}} 条警告',
-  warningCount_other: '{{count}} 条警告',
   columns: {
     calculation: '计算',
     result: '结果',
