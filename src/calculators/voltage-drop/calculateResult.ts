@@ -1,4 +1,4 @@
-import { describeArea } from '@/cable-packs/describeRow';
+import { describeArea } from '@/cable-packs/describePack';
 import { createMessage, type Quantity } from '@/i18n/displayValue';
 
 import { calculatePowerLossW, countLoadedConductors } from '../cables/cableFormulas';

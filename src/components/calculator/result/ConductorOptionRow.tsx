@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeArea } from '@/cable-packs/describeRow';
+import { describeArea } from '@/cable-packs/describePack';
 import { describePackName } from '@/cable-packs/examplePack';
 import { joinFacts, listRatingFacts } from '@/calculators/cables/descriptions';
 import { describeConductor } from '@/calculators/core/conductor';
