@@ -4,10 +4,16 @@ import { TRANSLATORS } from '@/i18n/translator';
 import type { CalculatorDefinition } from './core/definition';
 import { CALCULATORS } from './registry';
 
+const CHINESE_PATTERN = /\p{Script=Han}/u;
+
+/** Words that describe every calculator, as in "voltage drop calculator". */
+const GENERIC_WORDS = / (calc|calculator|calculation)$|^(calculadora|calculo)( de)? |计算器?$/;
+
+/** Lowercases, and drops accents and punctuation: `Cos-Fí` becomes `cos fi`, `P.F.` becomes `pf`. */
 function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
+    .replace(/[\p{M}.]/gu, '')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
@@ -15,10 +21,14 @@ function normalizeText(text: string): string {
 
 /** 3 for the whole text, 2 for its start, 1 for a later word or a Chinese substring, else 0. */
 function scoreText(text: string, query: string): number {
-  if (text === query) return 3;
+  if (text.replaceAll(' ', '') === query.replaceAll(' ', '')) return 3;
   if (text.startsWith(query)) return 2;
-  const isChinese = /\p{Script=Han}/u.test(query);
-  return text.includes(isChinese ? query : ` ${query}`) ? 1 : 0;
+  // Chinese has no spaces, so a term may also be one part of a longer query.
+  const isMatch =
+    CHINESE_PATTERN.test(query) && CHINESE_PATTERN.test(text)
+      ? text.includes(query) || query.includes(text)
+      : text.includes(` ${query}`);
+  return isMatch ? 1 : 0;
 }
 
 function createSearchEntry(calculator: CalculatorDefinition) {
@@ -50,7 +60,7 @@ function scoreEntry({ weightedTexts }: (typeof SEARCH_ENTRIES)[number], query: s
 
 /** Matches names and aliases in every language, ignoring case and accents, best match first. */
 export function searchCalculators(queryText: string): CalculatorDefinition[] {
-  const query = normalizeText(queryText);
+  const query = normalizeText(queryText).replace(GENERIC_WORDS, '');
   if (query === '') return [];
   return SEARCH_ENTRIES.map((entry) => ({ ...entry, score: scoreEntry(entry, query) }))
     .filter(({ score }) => score > 0)
