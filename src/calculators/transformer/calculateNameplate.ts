@@ -94,7 +94,7 @@ export function solvePrimaryCurrent(context: Context, rating: Rating): LabeledVa
   const primaryCurrentA = solveFullLoadCurrent(context, 'primary', rating.ratedPowerKva, voltageV);
   context.builder.addOutputs({ primaryCurrentA });
   return {
-    label: createMessage('transformer.primaryCurrent'),
+    label: createMessage('transformer.primaryFullLoadCurrent'),
     value: { value: primaryCurrentA, unit: 'A' },
   };
 }

@@ -8,8 +8,6 @@ import { solveFaultCurrent, solvePrimaryCurrent, solveRating } from './calculate
 import { checkLoading } from './checkLoading';
 import { fields } from './fields';
 
-const MAXIMUM_HIGHLIGHT_COUNT = 3;
-
 export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   const builder = new ResultBuilder(inputs);
   const phaseCount = inputs.getChoice(fields.phaseCount);
@@ -32,35 +30,25 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
     value: { value: rating.ratedPowerKva, unit: 'kVA' },
   };
   const secondaryCurrent: LabeledValue = {
-    label: createMessage('transformer.secondaryFullLoadCurrent'),
+    label: createMessage('transformer.fullLoadCurrent'),
     value: { value: rating.secondaryCurrentA, unit: 'A' },
   };
   const [solved, given] =
     inputs.getChoice(fields.solveFor) === 'current'
       ? [secondaryCurrent, ratedPower]
       : [ratedPower, secondaryCurrent];
-  const furtherValues = [load?.loading, primaryCurrent, faultCurrent, load?.spareCapacity].filter(
-    (entry) => entry !== undefined,
-  );
-  if (furtherValues.length > MAXIMUM_HIGHLIGHT_COUNT) {
-    builder.addDetails({
-      title: createMessage('transformer.allResults'),
-      entries: [solved, ...furtherValues],
-    });
+  const currents = [primaryCurrent, faultCurrent].filter((entry) => entry !== undefined);
+  if (load && currents.length > 0) {
+    builder.addDetails({ title: createMessage('transformer.otherCurrents'), entries: currents });
   }
 
+  const nameplateCaption = createMessage('transformer.caption', {
+    system: describePhaseCount(phaseCount),
+    rating: given.value,
+    voltage: { value: secondaryVoltageV, unit: 'V', style: 'exact' },
+  });
   return builder.build({
-    headline: {
-      ...solved,
-      caption: load?.failure ?? {
-        items: [
-          describePhaseCount(phaseCount),
-          given.value,
-          { value: secondaryVoltageV, unit: 'V' },
-        ],
-        separator: ' · ',
-      },
-    },
-    highlights: furtherValues.slice(0, MAXIMUM_HIGHLIGHT_COUNT),
+    headline: { ...solved, caption: load?.failure ?? nameplateCaption },
+    highlights: load ? [load.loading, load.spareCapacity] : currents,
   });
 }

@@ -26,7 +26,7 @@ export const pvString = {
     maximumCellTemperature: 'Highest cell temperature',
   },
   hints: {
-    vocCoefficient: 'The coefficient is negative. The ± key changes a sign.',
+    vocCoefficient: 'The coefficient is negative: use the ± key.',
     coldFactor: 'From the module maker or your code, for the site’s lowest temperature.',
     iscFactor: '1.25 is common guidance for sun stronger than test conditions.',
     vmpCoefficient: 'If no Vmp coefficient is listed, that of Pmax is close.',

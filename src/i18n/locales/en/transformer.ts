@@ -18,12 +18,13 @@ export const transformer = {
   loadCurrent: 'Load current on the secondary',
   secondaryFullLoadCurrent: 'Secondary full-load current',
   primaryFullLoadCurrent: 'Primary full-load current',
-  primaryCurrent: 'Rated primary',
-  faultCurrent: 'Fault current',
+  fullLoadCurrent: 'Full-load current',
+  caption: '{{system}} · {{rating}} · {{voltage}} secondary',
+  faultCurrent: 'Secondary fault current',
   loading: 'Loading',
   spareCapacity: 'Spare capacity',
   loadOfRating: '{{load}} of {{rating}}',
-  allResults: 'All results',
+  otherCurrents: 'Other currents',
   errors: {
     impedancePerUnit:
       'That looks like a per-unit value. Enter it in percent: did you mean {{suggestion}}?',

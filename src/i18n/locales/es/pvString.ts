@@ -28,7 +28,7 @@ export const pvString: typeof source = {
     maximumCellTemperature: 'Temperatura máx. de celda',
   },
   hints: {
-    vocCoefficient: 'El coeficiente es negativo. La tecla ± cambia el signo.',
+    vocCoefficient: 'El coeficiente es negativo: use la tecla ±.',
     coldFactor: 'Según el fabricante o su normativa, para la temperatura mínima del sitio.',
     iscFactor: 'Un 25 % adicional es la pauta habitual para un sol más intenso que el de ensayo.',
     vmpCoefficient: 'Si no figura el coeficiente de Vmp, el de Pmax es parecido.',

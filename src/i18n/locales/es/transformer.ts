@@ -20,12 +20,13 @@ export const transformer: typeof source = {
   loadCurrent: 'Corriente de carga en el secundario',
   secondaryFullLoadCurrent: 'Corriente secundaria a plena carga',
   primaryFullLoadCurrent: 'Corriente primaria a plena carga',
-  primaryCurrent: 'Primario nominal',
-  faultCurrent: 'Cortocircuito',
+  fullLoadCurrent: 'Corriente nominal',
+  caption: '{{system}} · {{rating}} · secundario de {{voltage}}',
+  faultCurrent: 'Corriente de cortocircuito',
   loading: 'Índice de carga',
   spareCapacity: 'Capacidad libre',
   loadOfRating: '{{load}} de {{rating}}',
-  allResults: 'Todos los resultados',
+  otherCurrents: 'Otras corrientes',
   errors: {
     impedancePerUnit:
       'Parece un valor por unidad. Introdúzcalo en porcentaje: ¿quiso decir {{suggestion}}?',
