@@ -2,7 +2,7 @@ import { createSnapshots, type CablePack } from '@/cable-packs/cablePack';
 import { runCalculator } from '@/calculators';
 import type { FormValues } from '@/calculators/core/fields';
 import type { CalculationResult } from '@/calculators/core/result';
-import { CALCULATORS, getCalculator } from '@/calculators/registry';
+import { getCalculator } from '@/calculators/registry';
 
 function createSamplePack(id: string, name: string, sourceNote: string): CablePack {
   const rows = [
@@ -81,7 +81,7 @@ export const SAMPLE_CALCULATIONS: SampleCalculation[] = [
   { calculatorId: 'pt-ratio', title: 'Metering PT, phase B', projectId: 'riverside' },
   { calculatorId: 'battery-pcs', title: 'Storage container', projectId: 'depot' },
   { calculatorId: 'unit-conversion', title: 'Motor nameplate', projectId: null },
-].filter(({ calculatorId }) => CALCULATORS.some(({ id }) => id === calculatorId));
+];
 
 /** The inputs that differ between two samples of one kind. */
 const VARIED_FIELD_NAMES = [

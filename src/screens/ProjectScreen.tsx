@@ -42,7 +42,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
   const closeSheet = () => setSheet(undefined);
   const actions = (
     <>
-      <IconButton icon="pencil-outline" label={t('savedWork.project.edit')} onPress={editProject} />
+      <IconButton icon="create-outline" label={t('savedWork.project.edit')} onPress={editProject} />
       <IconButton
         icon="trash-outline"
         label={t('savedWork.project.delete')}

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { CalculationSummary, UnreadableCalculation } from '@/calculators/savedCalculation';
 import type { Database, SqlValue } from '@/services/database';
 
-import { parseStoredJson } from './parseStoredJson';
 import type { PageRange } from './projectRepository';
 import { headlineSchema } from './savedResultSchema';
 import { createMatchExpression } from './search/searchQuery';
@@ -12,35 +11,41 @@ export type ListedCalculation = CalculationSummary | UnreadableCalculation;
 
 const identitySchema = z.object({ id: z.string(), title: z.string() });
 
-const summaryRowSchema = identitySchema.extend({
+const summarySchema = identitySchema.extend({
   calculatorId: z.string(),
-  projectId: z.string().nullable(),
-  projectName: z.string().nullable(),
+  project: z.object({ id: z.string(), name: z.string() }).nullable(),
   isFavorite: z.number().transform(Boolean),
   dataSource: z.enum(['example', 'unverified', 'none']),
-  headline: z.string(),
+  headline: headlineSchema,
   failedCheckCount: z.number(),
   warningCount: z.number(),
-  deletedPackIds: z.string().nullable(),
+  deletedPackIds: z.array(z.string()),
   createdAt: z.coerce.date(),
   updatedAt: z.coerce.date(),
 });
 
-function parseSummary(row: unknown): ListedCalculation {
-  const columns = summaryRowSchema.safeParse(row).data;
-  const headline = columns && parseStoredJson(columns.headline, headlineSchema);
-  if (!columns || !headline) {
-    return { isReadable: false, ...identitySchema.parse(row), updatedAt: columns?.updatedAt };
-  }
+const unreadableSchema = identitySchema.extend({
+  updatedAt: z.coerce.date().optional().catch(undefined),
+});
 
-  const { projectId, projectName, deletedPackIds, ...summary } = columns;
-  return {
-    ...summary,
-    isReadable: true,
-    headline,
-    project: projectId && projectName ? { id: projectId, name: projectName } : null,
-    deletedPackIds: deletedPackIds?.split('\n') ?? [],
-  };
+/** One JSON value per row crosses from SQLite to JavaScript faster than thirteen columns do. */
+const SUMMARY_JSON = `json_object(
+  'id', record.id, 'title', title, 'calculatorId', calculator_id, 'isFavorite', is_favorite,
+  'project', json((SELECT json_object('id', id, 'name', name) FROM projects WHERE id = project_id)),
+  'dataSource', data_source, 'headline', json(iif(json_valid(headline), headline, NULL)),
+  'failedCheckCount', failed_check_count, 'warningCount', warning_count,
+  'deletedPackIds', json((SELECT json_group_array(pack_id) FROM calculation_packs
+    WHERE sequence = record.sequence AND pack_id NOT IN (SELECT id FROM cable_packs))),
+  'createdAt', created_at, 'updatedAt', updated_at)`;
+
+const summaryRowSchema = z.object({ summary: z.string() });
+
+function parseSummary(row: unknown): ListedCalculation {
+  const fields: unknown = JSON.parse(summaryRowSchema.parse(row).summary);
+  const summary = summarySchema.safeParse(fields).data;
+  return summary
+    ? { isReadable: true, ...summary }
+    : { isReadable: false, ...unreadableSchema.parse(fields) };
 }
 
 /** `clauses` follow the FROM clause, in which the calculations table is named `record`. */
@@ -49,18 +54,8 @@ function querySummaries(
   clauses: string,
   parameters: SqlValue[],
 ): ListedCalculation[] {
-  const rows = database.query(
-    `SELECT record.id, title, calculator_id AS calculatorId, project_id AS projectId,
-       projects.name AS projectName, is_favorite AS isFavorite, data_source AS dataSource,
-       headline, failed_check_count AS failedCheckCount, warning_count AS warningCount,
-       record.created_at AS createdAt, record.updated_at AS updatedAt,
-       (SELECT group_concat(pack_id, char(10)) FROM calculation_packs
-        WHERE sequence = record.sequence
-          AND pack_id NOT IN (SELECT id FROM cable_packs)) AS deletedPackIds
-     FROM calculations AS record LEFT JOIN projects ON projects.id = project_id ${clauses}`,
-    parameters,
-  );
-  return rows.map(parseSummary);
+  const sql = `SELECT ${SUMMARY_JSON} AS summary FROM calculations AS record ${clauses}`;
+  return database.query(sql, parameters).map(parseSummary);
 }
 
 export interface CalculationFilter {
@@ -121,7 +116,9 @@ export function listProjectCalculations(
 ): ListedCalculation[] {
   return querySummaries(
     database,
-    'WHERE project_id = ? ORDER BY record.created_at, record.sequence LIMIT ? OFFSET ?',
+    `WHERE sequence IN (SELECT sequence FROM calculations WHERE project_id = ?
+       ORDER BY created_at, sequence LIMIT ? OFFSET ?)
+     ORDER BY created_at, sequence`,
     [projectId, limit, offset],
   );
 }

@@ -12,21 +12,28 @@ const isString = (value: unknown) => typeof value === 'string';
 const unitSchema = z.custom<UnitId>((unit) => typeof unit === 'string' && unit in UNITS).optional();
 const statusSchema = z.enum(['pass', 'warning', 'fail', 'notChecked']);
 
-const displayValueSchema: z.ZodType<DisplayValue> = z.lazy(() =>
-  z.union([
-    messageSchema,
-    z.object({
-      value: z.number(),
-      unit: unitSchema,
-      bound: z.enum(['atLeast', 'atMost']).optional(),
-      limits: z.array(z.number()).optional(),
-      style: z.enum(['signed', 'exact', 'money']).optional(),
-    }),
-    z.string(),
-    z.number(),
-    z.object({ items: z.array(displayValueSchema), separator: z.string().optional() }),
-  ]),
-);
+const quantitySchema = z.object({
+  value: z.number(),
+  unit: unitSchema,
+  bound: z.enum(['atLeast', 'atMost']).optional(),
+  limits: z.array(z.number()).optional(),
+  style: z.enum(['signed', 'exact', 'money']).optional(),
+});
+
+/** Selects the one schema that can apply. A union would try each, and its failures are slow. */
+function isDisplayValue(value: unknown): boolean {
+  if (typeof value === 'string' || typeof value === 'number') return true;
+  if (typeof value !== 'object' || value === null) return false;
+  if ('key' in value) return messageSchema.safeParse(value).success;
+  return ('items' in value ? valueListSchema : quantitySchema).safeParse(value).success;
+}
+
+const displayValueSchema = z.custom<DisplayValue>(isDisplayValue);
+
+const valueListSchema = z.object({
+  items: z.array(displayValueSchema),
+  separator: z.string().optional(),
+});
 
 const parametersSchema = z.record(z.string(), displayValueSchema).optional();
 

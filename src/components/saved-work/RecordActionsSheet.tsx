@@ -16,7 +16,7 @@ type MenuItem = [labelKey: TranslationKey, icon: IconName, onPress: () => void];
 
 function listMenuItems({ isFavorite }: CalculationSummary, actions: RecordActions): MenuItem[] {
   return [
-    ['savedWork.actions.rename', 'pencil-outline', () => actions.setStep('rename')],
+    ['savedWork.actions.rename', 'create-outline', () => actions.setStep('rename')],
     ['savedWork.actions.move', 'folder-outline', () => actions.setStep('move')],
     isFavorite
       ? ['savedWork.actions.removeFavorite', 'star', actions.toggleFavorite]

@@ -4,7 +4,7 @@ import type { Database } from '@/services/database';
 
 import { findSavedResult } from '../calculationRepository';
 import { isWholeNumber, splitSearchTerms } from './searchQuery';
-import { INDEX_FORMATTERS, listSearchLines } from './searchText';
+import { generateSearchLines, INDEX_FORMATTERS } from './searchText';
 
 /** A line of text, split around the words that match. */
 export interface MatchingLine {
@@ -23,17 +23,21 @@ function foldText(text: string): string {
     .toLowerCase();
 }
 
-/** Matches what the index matches for `term`, up to the end of the word. */
+/** Accepts either decimal separator, and thousands that the line groups and the query does not. */
+function createTokenPattern(token: string): string {
+  return token
+    .replace(/[.,]/g, '[.,]')
+    .replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, '\\W?'));
+}
+
+/** Mirrors the index: a term matches from the start of a word or number, and on to its end. */
 function createTermPattern(term: string): RegExp {
   const tokens = foldText(term).match(/\d+(?:[.,/]\d+)*|[a-z]+|\p{L}/gu) ?? [];
-  const phrase = tokens.map((token) => token.replace(/[.,]/g, '[.,]')).join('[\\W_]{0,3}');
-  if (/^\d/.test(phrase)) {
-    const end = isWholeNumber(term) ? '(?!\\d)' : '';
-    return new RegExp(`(?<!\\d[.,/]?)${phrase}${end}(?:[.,]?\\d)*[a-z]*`);
-  }
-  return new RegExp(
-    `${/^[a-z]/.test(phrase) ? '(?<![a-z])' : ''}${phrase}${/[a-z]$/.test(phrase) ? '[a-z]*' : ''}`,
-  );
+  const phrase = tokens.map(createTokenPattern).join('[\\W_]{0,3}');
+  if (isWholeNumber(term)) return new RegExp(`(?<!\\d[.,/]?)${phrase}(?!\\d)(?:[.,]\\d+)*`);
+  if (!/^[a-z\d]/.test(phrase)) return new RegExp(phrase);
+  const start = /^\d/.test(phrase) ? '(?<!\\d[.,/]?)' : '(?<![a-z])';
+  return new RegExp(`${start}${phrase}[a-z\\d]*`);
 }
 
 /** The patterns of the terms of `query` that `visibleText` does not account for. */
@@ -54,7 +58,7 @@ function splitLine(line: string, start: number, end: number): MatchingLine {
 }
 
 /** The first of the lines that match the most patterns. */
-function selectLine(lines: readonly string[], patterns: RegExp[]): MatchingLine | undefined {
+function selectLine(lines: Iterable<string>, patterns: RegExp[]): MatchingLine | undefined {
   let best: { matchCount: number; line: MatchingLine } | undefined;
   for (const line of lines) {
     const foldedLine = foldText(line);
@@ -86,8 +90,12 @@ export function findRecordMatch(
   const result = patterns.length > 0 ? findSavedResult(database, record.id) : undefined;
   if (!result) return undefined;
 
-  for (const lineFormatter of [formatter, ...INDEX_FORMATTERS]) {
-    const line = selectLine(listSearchLines({ ...record, ...result }, lineFormatter), patterns);
+  const content = { ...record, ...result };
+  const otherFormatters = INDEX_FORMATTERS.filter(
+    ({ language }) => language !== formatter.language,
+  );
+  for (const lineFormatter of [formatter, ...otherFormatters]) {
+    const line = selectLine(generateSearchLines(content, lineFormatter), patterns);
     if (line) return line;
   }
   return undefined;
