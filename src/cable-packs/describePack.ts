@@ -2,7 +2,12 @@ import { createMessage, type DisplayValue, type Message } from '@/i18n/displayVa
 import type { Formatter } from '@/i18n/formatter';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
-import { getProvenance, type CablePack, type CablePackDetails, type ConductorValues } from './cablePack';
+import {
+  getProvenance,
+  type CablePack,
+  type CablePackDetails,
+  type ConductorValues,
+} from './cablePack';
 import { describePackName, describeSourceNote } from './examplePack';
 
 /** The name and source note of `pack` as the user reads them; the example's are translated. */
@@ -16,7 +21,6 @@ export function formatPackDetails(
     sourceNote: formatValue(describeSourceNote(provenance)),
   };
 }
-
 
 /** `13.3 mm²`, or nothing for a size that is already in mm². */
 export function describeArea({ sizeSystem, areaMm2 }: ConductorValues): DisplayValue[] {
@@ -45,7 +49,10 @@ export function describeAmpacity({ ampacityA }: ConductorValues): DisplayValue {
 
 /** Every value of a row except its size and material, in two parts joined by `separator`. */
 export function describeRowValues(conductor: ConductorValues, separator: string): DisplayValue {
-  const rating = { items: [...describeArea(conductor), describeAmpacity(conductor)], separator: ' · ' };
+  const rating = {
+    items: [...describeArea(conductor), describeAmpacity(conductor)],
+    separator: ' · ',
+  };
   return { items: [rating, describeImpedance(conductor)], separator };
 }
 

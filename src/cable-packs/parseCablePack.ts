@@ -87,7 +87,7 @@ function matchSpelling<Value extends string>(
   spellings: Record<Value, RegExp>,
   errorCode: 'unknownSizeSystem' | 'unknownMaterial',
 ): Validation<Value> {
-  const word = text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+  const word = text.normalize('NFKC').replace(/[\s.]/g, '').toLowerCase();
   const value = values.find((candidate) => spellings[candidate].test(word));
   if (value) return { ok: true, value };
   const message = createMessage(word === '' ? 'validation.required' : `packs.errors.${errorCode}`);
