@@ -6,7 +6,7 @@ const APPLICATION_ID = 'app.kilovar';
 /** Increase for every store upload. */
 const BUILD_NUMBER = 1;
 
-// This file cannot import from src/; app.config.test.ts compares these values with their sources.
+// This file cannot import from src/; test/nativeSources.test.ts compares these with the originals.
 const LANGUAGES = ['en', 'zh-Hans', 'es'];
 const BRAND_COLOR = '#067A57';
 const SCREEN_BACKGROUNDS = { light: '#F4F7F6', dark: '#0A100E' };

@@ -7,7 +7,7 @@ module.exports = {
   deploymentTarget: '10.0',
   icon: '../../assets/watch-icon.png',
   frameworks: ['WatchConnectivity'],
-  // Named after the phone's dark theme, with which test/watchApps.test.ts compares them.
+  // Named after the phone's dark theme, with which test/nativeSources.test.ts compares them.
   colors: {
     cardBackground: '#131B18',
     textPrimary: '#F2F6F4',

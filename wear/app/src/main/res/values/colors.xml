@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- Named after the phone's dark theme, with which test/watchApps.test.ts compares them. -->
+<!-- Named after the phone's dark theme, with which test/nativeSources.test.ts compares them. -->
 <resources>
   <color name="brand">#067A57</color>
   <color name="card_background">#131B18</color>
