@@ -6,7 +6,7 @@ import {
   EXAMPLE_SNAPSHOTS,
 } from './examplePack';
 
-// Resistivity at 20 °C in Ω·mm²/km and its temperature coefficient (IEC 60287-1-1, table 1).
+// Resistivity at 20 °C in Ω·mm²/km and its temperature coefficient.
 const MATERIAL_CONSTANTS = {
   Cu: { resistivity: 17.241, temperatureCoefficient: 0.00393, ampacityFactor: 1 },
   Al: { resistivity: 28.264, temperatureCoefficient: 0.00403, ampacityFactor: 0.78 },

@@ -7,8 +7,8 @@ function calculateEffectiveLengthKm({ lengthM, parallelSetCount }: Circuit): num
 }
 
 /**
- * ΔV = k × I × L × (R × cos φ + X × sin φ) ÷ n, with k = 2 for a single phase and √3 for three
- * (the approximate formula of IEEE 141). A missing reactance counts as 0, which gives a lower bound.
+ * ΔV = k × I × L × (R × cos φ + X × sin φ) ÷ n, with k = 2 for a single phase and √3 for three:
+ * the in-phase part of the phasor drop. A missing reactance counts as 0, which gives a lower bound.
  */
 export function calculateDropV(circuit: Circuit, conductor: Conductor): number {
   const { phaseCount, loadCurrentA, powerFactor } = circuit;

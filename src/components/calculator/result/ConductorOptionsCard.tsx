@@ -31,7 +31,7 @@ function useDeletedPackIds(options: ConductorOption[]): string[] {
 }
 
 export function ConductorOptionsCard({ options }: { options: ConductorOption[] }) {
-  const { t } = useFormatter();
+  const { formatValue, t } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deletedPackIds = useDeletedPackIds(options);
   const unfoldedOptions = useMemo(() => options.filter(({ isFolded }) => !isFolded), [options]);
@@ -54,7 +54,7 @@ export function ConductorOptionsCard({ options }: { options: ConductorOption[] }
         <Button
           variant="secondary"
           icon="list-outline"
-          label={t('cables.options.showAll', { total: options.length })}
+          label={t('cables.options.showAll', { total: formatValue(options.length) })}
           onPress={() => setIsSheetOpen(true)}
           style={styles.showAll}
         />
