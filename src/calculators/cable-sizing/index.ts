@@ -8,7 +8,7 @@ import { fields } from './fields';
 export const cableSizing: CalculatorDefinition = {
   id: 'cable-sizing',
   group: 'cables',
-  icon: 'disc-outline',
+  icon: 'resize-outline',
   nameKey: 'cables.cableSizing.name',
   summaryKey: 'cables.cableSizing.summary',
   aliases: [

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { describeArea } from '@/cable-packs/describePack';
-import { describePackName } from '@/cable-packs/examplePack';
 import { joinFacts, listRatingFacts } from '@/calculators/cables/descriptions';
 import { describeConductor } from '@/calculators/core/conductor';
 import type { ConductorMetric, ConductorOption } from '@/calculators/core/result';
@@ -66,9 +65,11 @@ export function ConductorOptionRow({ option, isPackDeleted }: ConductorOptionRow
           <DataSourceBadge dataSource={conductor.verification} />
           {isPackDeleted && <PackDeletedBadge />}
         </BadgeRow>
-        <ThemedText variant="caption" color="textTertiary">
-          {formatValue(describePackName(conductor))}
-        </ThemedText>
+        {conductor.verification === 'unverified' && (
+          <ThemedText variant="caption" color="textTertiary">
+            {conductor.packName}
+          </ThemedText>
+        )}
       </SplitRow>
     </View>
   );
@@ -78,5 +79,10 @@ const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
   heading: { gap: spacing.xxs },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
-  metric: { flexGrow: 1, flexBasis: sizes.labelMinimumWidth, gap: spacing.xxs },
+  metric: {
+    flexGrow: 1,
+    flexBasis: sizes.labelMinimumWidth,
+    gap: spacing.xxs,
+    justifyContent: 'space-between',
+  },
 });
