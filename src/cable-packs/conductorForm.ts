@@ -26,7 +26,7 @@ export const conductorEntrySchema = z.object({
 
 /** A conductor row exactly as typed. */
 export type ConductorEntry = z.infer<typeof conductorEntrySchema>;
-export type ConductorChoices = Pick<ConductorEntry, 'sizeSystem' | 'material' | 'impedanceUnit'>;
+type ConductorChoices = Pick<ConductorEntry, 'sizeSystem' | 'material' | 'impedanceUnit'>;
 
 export const DEFAULT_CHOICES = {
   imperial: { sizeSystem: 'AWG', material: 'Cu', impedanceUnit: 'ohmPerKft' },

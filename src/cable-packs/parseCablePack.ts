@@ -28,7 +28,7 @@ export interface ImportError extends Message {
   code: string;
 }
 
-export type ParsedCablePack =
+type ParsedCablePack =
   | { ok: true; pack: CablePackContent & { verification: 'unverified' } }
   | { ok: false; errors: ImportError[] };
 

@@ -17,7 +17,7 @@ const MAXIMUM_RATIO = 2.2;
 
 type AssessedValues = Pick<ConductorValues, 'areaMm2' | 'material' | 'resistanceOhmPerKm'>;
 
-export interface ResistanceNote {
+interface ResistanceNote {
   message: Message;
   /** The other unit, if the entered number is plausible in it. */
   likelyUnit?: ImpedanceUnit;

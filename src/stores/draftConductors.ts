@@ -20,7 +20,7 @@ import { parseStoredJson } from '@/storage/parseStoredJson';
 import type { Draft } from './draftStore';
 
 /** Where the references of a form find their rows. */
-export interface ConductorSources {
+interface ConductorSources {
   /** The inputs of a reopened record, whose snapshots take precedence over the packs. */
   savedInputs: FormValues | undefined;
   readSnapshots: SnapshotReader;

@@ -26,6 +26,9 @@ interface PartProps {
   controller: ConductorSheetController;
 }
 
+/** In screens. Every mounted row renders again when the selection changes. */
+const LIST_WINDOW_SIZE = 5;
+
 const SELECTION_CONTROLS = {
   single: { role: 'radio', selectedIcon: 'radio-button-on', icon: 'radio-button-off' },
   multiple: { role: 'checkbox', selectedIcon: 'checkbox', icon: 'square-outline' },
@@ -145,6 +148,7 @@ export function ConductorSheet({ label, fieldController }: ConductorSheetProps) 
     >
       <FlatList
         data={rows}
+        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ConductorChoice {...partProps} row={item} />}
         ItemSeparatorComponent={Divider}
