@@ -20,10 +20,15 @@ export interface OperatingPoint {
 
 export interface Load {
   activePowerKw: number;
-  initial: OperatingPoint;
+  powerFactor: number;
+  reactivePowerKvar: number;
+  /** Present only if it was entered. */
+  apparentPowerKva?: number;
 }
 
-export interface Correction extends Load {
+export interface Correction {
+  activePowerKw: number;
+  initial: OperatingPoint;
   target: OperatingPoint;
   compensationKvar: number;
   releasedCapacityKva: number;

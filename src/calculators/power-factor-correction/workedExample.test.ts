@@ -71,7 +71,7 @@ test('resonance is the only warning', () => {
 test('the resonance warning names the harmonics and the stages', () => {
   const { title, body } = describeWarning(result.warnings[0]);
   expect(formatText(title)).toBe('Resonance near the 11th and 13th');
-  expect(formatText(body)).toContain('≤ 13.19 with 2 stages in and order ≤ 10.77 with 3 stages in');
+  expect(formatText(body)).toContain('order ≤ 13.19 (2 stages) and order ≤ 10.77 (3 stages)');
 });
 
 test('every output that is not an input has a step', () => {

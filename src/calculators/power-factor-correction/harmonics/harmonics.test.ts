@@ -55,7 +55,7 @@ describe('resonance', () => {
   test('without a bank, the required compensation is checked', () => {
     const result = correctLoad(TRANSFORMER);
     expect(result.outputs.resonanceOrder).toBeCloseTo(10.894, 3);
-    expect(getResonanceText(result)).toContain('order ≤ 10.89 with 168.5 kvar in');
+    expect(getResonanceText(result)).toContain('order ≤ 10.89 (168.5 kvar)');
   });
 
   test('without a bank, a reactor left in the form has no effect', () => {
@@ -70,7 +70,7 @@ describe('resonance', () => {
 
   test('consecutive stages near one harmonic are given as a range', () => {
     const result = correctLoad(TRANSFORMER, UPSTREAM, createBank(20, 11));
-    expect(getResonanceText(result)).toContain('orders 7.454 to 6.742 with 9 to 11 stages in');
+    expect(getResonanceText(result)).toContain('orders 7.454 to 6.742 (9 to 11 stages)');
   });
 });
 

@@ -3,19 +3,35 @@ import { createMessage } from '@/i18n/displayValue';
 import { calculateReactivePowerKvar } from '../../core/acFormulas';
 import { isAbove } from '../../core/comparison';
 import { InvalidInputError } from '../../core/fieldError';
-import type { Correction, Load, LoadContext } from '../types';
+import type { ResultBuilder } from '../../core/ResultBuilder';
+import type { Correction, Load, LoadContext, OperatingPoint } from '../types';
 import { loadFields } from './fields';
 import { calculateLossReductionPercent } from './formulas';
 
+function completeInitialPoint(builder: ResultBuilder, load: Load): OperatingPoint {
+  const { activePowerKw, powerFactor, reactivePowerKvar } = load;
+  const apparentPowerKva =
+    load.apparentPowerKva ??
+    builder.addStep({
+      label: createMessage('powerFactor.load.initialApparentPower'),
+      symbol: 'S_1',
+      formula: 'P ÷ PF_1',
+      operands: { P: activePowerKw, PF_1: powerFactor },
+      value: activePowerKw / powerFactor,
+      unit: 'kVA',
+    });
+  return { powerFactor, reactivePowerKvar, apparentPowerKva };
+}
+
 /** Qc = P × (tan φ1 − tan φ2), and what reaching the target gains. */
 export function calculateCorrection({ inputs, builder }: LoadContext, load: Load): Correction {
-  const { activePowerKw, initial } = load;
+  const { activePowerKw } = load;
   const powerFactor = inputs.getNumber(loadFields.targetPowerFactor);
-  if (!isAbove(powerFactor, initial.powerFactor)) {
+  if (!isAbove(powerFactor, load.powerFactor)) {
     throw new InvalidInputError(
       loadFields.targetPowerFactor,
       createMessage('powerFactor.errors.noCorrectionNeeded', {
-        powerFactor: { value: initial.powerFactor, limits: [powerFactor] },
+        powerFactor: { value: load.powerFactor, limits: [powerFactor] },
       }),
     );
   }
@@ -33,10 +49,11 @@ export function calculateCorrection({ inputs, builder }: LoadContext, load: Load
     label: createMessage('powerFactor.load.compensation'),
     symbol: 'Q_c',
     formula: 'Q_1 − Q_2',
-    operands: { Q_1: initial.reactivePowerKvar, Q_2: reactivePowerKvar },
-    value: initial.reactivePowerKvar - reactivePowerKvar,
+    operands: { Q_1: load.reactivePowerKvar, Q_2: reactivePowerKvar },
+    value: load.reactivePowerKvar - reactivePowerKvar,
     unit: 'kvar',
   });
+  const initial = completeInitialPoint(builder, load);
   const apparentPowerKva = builder.addStep({
     label: createMessage('powerFactor.load.targetApparentPower'),
     symbol: 'S_2',
@@ -72,5 +89,10 @@ export function calculateCorrection({ inputs, builder }: LoadContext, load: Load
     targetReactivePowerKvar: reactivePowerKvar,
     targetApparentPowerKva: apparentPowerKva,
   });
-  return { ...load, ...benefits, target: { powerFactor, reactivePowerKvar, apparentPowerKva } };
+  return {
+    activePowerKw,
+    initial,
+    ...benefits,
+    target: { powerFactor, reactivePowerKvar, apparentPowerKva },
+  };
 }

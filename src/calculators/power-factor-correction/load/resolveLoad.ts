@@ -11,13 +11,8 @@ import type { Load, LoadContext } from '../types';
 import { loadFields, type LoadMode } from './fields';
 import { calculatePowerFactor } from './formulas';
 
-/** A load as one mode states it. `resolveLoad` derives the powers that are missing. */
-interface StatedLoad {
-  activePowerKw: number;
-  powerFactor: number;
-  reactivePowerKvar?: number;
-  apparentPowerKva?: number;
-}
+/** A load as one mode states it, which may leave the reactive power to be derived. */
+type StatedLoad = Omit<Load, 'reactivePowerKvar'> & { reactivePowerKvar?: number };
 
 function readActivePower({ inputs }: LoadContext): StatedLoad {
   return {
@@ -122,32 +117,20 @@ const LOAD_READERS: Record<LoadMode, (context: LoadContext) => StatedLoad> = {
   reactivePower: readReactivePower,
 };
 
-/** Turns the fields of the selected `loadMode` into a complete power triangle. */
+/** Derives the active power, reactive power and power factor from the selected `loadMode`. */
 export function resolveLoad(context: LoadContext): Load {
   const { inputs, builder } = context;
   const statedLoad = LOAD_READERS[inputs.getChoice(loadFields.loadMode)](context);
   const { activePowerKw, powerFactor } = statedLoad;
-  const operands = { P: activePowerKw, PF_1: powerFactor };
-
-  const apparentPowerKva =
-    statedLoad.apparentPowerKva ??
-    builder.addStep({
-      label: createMessage('powerFactor.load.initialApparentPower'),
-      symbol: 'S_1',
-      formula: 'P ÷ PF_1',
-      operands,
-      value: activePowerKw / powerFactor,
-      unit: 'kVA',
-    });
   const reactivePowerKvar =
     statedLoad.reactivePowerKvar ??
     builder.addStep({
       label: createMessage('powerFactor.load.initialReactivePower'),
       symbol: 'Q_1',
       formula: 'P × tan(acos(PF_1))',
-      operands,
+      operands: { P: activePowerKw, PF_1: powerFactor },
       value: calculateReactivePowerKvar(activePowerKw, powerFactor),
       unit: 'kvar',
     });
-  return { activePowerKw, initial: { powerFactor, reactivePowerKvar, apparentPowerKva } };
+  return { ...statedLoad, reactivePowerKvar };
 }

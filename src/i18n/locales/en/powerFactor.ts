@@ -19,7 +19,7 @@ export const powerFactor = {
     modes: {
       activePower: 'kW and PF',
       utilityBill: 'Utility bill',
-      measured: 'Volts and amps',
+      measured: 'V, A and PF',
       apparentPower: 'kVA and PF',
       reactivePower: 'kW and kvar',
     },
@@ -121,8 +121,8 @@ export const powerFactor = {
       h13: '13th',
     },
     and: '{{first}} and {{last}}',
-    singleOrder: 'order {{order}} with {{inService}} in',
-    orderRange: 'orders {{firstOrder}} to {{order}} with {{firstStageCount}} to {{inService}} in',
+    singleOrder: 'order {{order}} ({{inService}})',
+    orderRange: 'orders {{firstOrder}} to {{order}} ({{firstStageCount}} to {{inService}})',
     advice:
       'That amplifies harmonic currents and can destroy capacitors. Measure the harmonics on site, and consider 7 % detuning reactors, or 14 % where third harmonic is present.',
     thirdAdvice:
@@ -217,7 +217,7 @@ export const powerFactor = {
     },
     harmonicResonance: {
       title: 'Resonance near the {{harmonics}}',
-      body: 'The capacitors resonate with the supply at {{resonances}}. {{advice}}',
+      body: 'The capacitors resonate at {{resonances}}. {{advice}}',
     },
     voltageRise: {
       title: 'Large voltage rise',

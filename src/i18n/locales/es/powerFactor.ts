@@ -20,8 +20,8 @@ export const powerFactor: typeof source = {
     mode: '¿Qué datos tiene?',
     modes: {
       activePower: 'kW y FP',
-      utilityBill: 'Factura eléctrica',
-      measured: 'Tensión y corriente',
+      utilityBill: 'Factura',
+      measured: 'V, A y FP',
       apparentPower: 'kVA y FP',
       reactivePower: 'kW y kvar',
     },
@@ -128,8 +128,8 @@ export const powerFactor: typeof source = {
       h13: '13.º',
     },
     and: '{{first}} y {{last}}',
-    singleOrder: 'el orden {{order}} con {{inService}}',
-    orderRange: 'los órdenes {{firstOrder}} a {{order}} con {{firstStageCount}} a {{inService}}',
+    singleOrder: 'el orden {{order}} ({{inService}})',
+    orderRange: 'los órdenes {{firstOrder}} a {{order}} ({{firstStageCount}} a {{inService}})',
     advice:
       'Esto amplifica las corrientes armónicas y puede destruir los capacitores. Mida los armónicos en la instalación y considere reactores de rechazo del 7 %, o del 14 % si hay tercer armónico.',
     thirdAdvice:
@@ -204,7 +204,7 @@ export const powerFactor: typeof source = {
     minimumLoadAboveLoad: 'La carga mínima no puede superar la carga de {{load}}.',
     impedanceAsFraction: 'Introduzca la impedancia en porcentaje. ¿Quiso decir {{suggestion}}?',
     tariffNeedsBill:
-      'Esta tarifa necesita su consumo de energía. Elija «Factura eléctrica» arriba u otra tarifa.',
+      'Esta tarifa necesita su consumo de energía. Elija «Factura» arriba u otra tarifa.',
   },
   warnings: {
     leadingPowerFactor: {
@@ -225,7 +225,7 @@ export const powerFactor: typeof source = {
     },
     harmonicResonance: {
       title: 'Resonancia cerca del {{harmonics}} armónico',
-      body: 'Los capacitores resuenan con la red en {{resonances}}. {{advice}}',
+      body: 'Los capacitores resuenan en {{resonances}}. {{advice}}',
     },
     voltageRise: {
       title: 'Elevación de tensión alta',

@@ -19,10 +19,10 @@ export const powerFactor: typeof source = {
   load: {
     mode: '已知条件',
     modes: {
-      activePower: 'kW 和功率因数',
+      activePower: 'kW 和 cos φ',
       utilityBill: '电费单',
       measured: '电压和电流',
-      apparentPower: 'kVA 和功率因数',
+      apparentPower: 'kVA 和 cos φ',
       reactivePower: 'kW 和 kvar',
     },
     activeEnergy: '有功电量',
@@ -122,8 +122,8 @@ export const powerFactor: typeof source = {
       h13: '13 次',
     },
     and: '{{first}}、{{last}}',
-    singleOrder: '投入 {{inService}} 时为 {{order}} 次',
-    orderRange: '投入 {{firstStageCount}} 至 {{inService}} 时为 {{firstOrder}} 至 {{order}} 次',
+    singleOrder: '{{order}} 次（投入 {{inService}}）',
+    orderRange: '{{firstOrder}} 至 {{order}} 次（投入 {{firstStageCount}} 至 {{inService}}）',
     advice:
       '这会放大谐波电流，可能损坏电容器。请现场测量谐波，并考虑串联 7 % 电抗器；存在 3 次谐波时选用 14 %。',
     thirdAdvice:
