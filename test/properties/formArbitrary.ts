@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { EXAMPLE_SNAPSHOTS } from '@/cable-packs/examplePack';
 import { convertUnit } from '@/calculators/core/convertUnit';

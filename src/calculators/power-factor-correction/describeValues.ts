@@ -1,6 +1,13 @@
 import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
+import type { TranslationKey } from '@/i18n/translationKeys';
 
+import { UNITS, type UnitId } from '../core/units';
 import type { OperatingPoint } from './types';
+
+/** `Current (A)`. Tables name the unit once, since four columns with units overflow a phone. */
+export function describeTableHeading(key: TranslationKey, unit: UnitId): DisplayValue {
+  return { items: [createMessage(key), `(${UNITS[unit].symbol})`], separator: ' ' };
+}
 
 export function describeStageCount(count: number): Message {
   return createMessage('powerFactor.bank.stages', { count });

@@ -2,7 +2,7 @@ import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
 import type { LabeledValue, TableCell } from '../core/result';
-import { describePowerFactor } from './describeValues';
+import { describePowerFactor, describeTableHeading } from './describeValues';
 import type { LineCurrents } from './supply/addSupplyResults';
 import type { Bank, Correction, OperatingPoint, SectionContext } from './types';
 
@@ -29,26 +29,26 @@ export function addComparison(
     columns.push({ key: 'powerFactor.comparison.withBank', ...bank.achieved, currentA });
   }
 
-  const createRow = (key: TranslationKey, values: DisplayValue[]): TableCell[] =>
-    [createMessage(key), ...values].map((value) => ({ value }));
+  const createRow = (heading: DisplayValue, values: DisplayValue[]): TableCell[] =>
+    [heading, ...values].map((value) => ({ value }));
   const rows = [
     createRow(
-      'powerFactor.abbreviation',
+      createMessage('powerFactor.abbreviation'),
       columns.map((point) => describePowerFactor(point, target.powerFactor)),
     ),
     createRow(
-      'common.triangle.reactive',
-      columns.map((point) => ({ value: point.reactivePowerKvar, unit: 'kvar' })),
+      describeTableHeading('common.triangle.reactive', 'kvar'),
+      columns.map((point) => point.reactivePowerKvar),
     ),
     createRow(
-      'common.triangle.apparent',
-      columns.map((point) => ({ value: point.apparentPowerKva, unit: 'kVA' })),
+      describeTableHeading('common.triangle.apparent', 'kVA'),
+      columns.map((point) => point.apparentPowerKva),
     ),
   ];
-  const currentValues = columns.flatMap(({ currentA }): DisplayValue[] =>
-    currentA === undefined ? [] : [{ value: currentA, unit: 'A' }],
-  );
-  if (currentValues.length > 0) rows.push(createRow('form.current', currentValues));
+  if (currents) {
+    const currentsA = columns.flatMap(({ currentA }) => currentA ?? []);
+    rows.push(createRow(describeTableHeading('form.current', 'A'), currentsA));
+  }
 
   builder.addTable({
     title: createMessage('powerFactor.comparison.title'),

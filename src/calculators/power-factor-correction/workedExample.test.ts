@@ -42,20 +42,24 @@ test('the highlights are the bank, its power factor and the payback', () => {
 test('the comparison table has the present load, the target and the bank', () => {
   expect(formatRows(result.tables[0])).toEqual([
     ['PF', '0.78', '0.95', '0.9572'],
-    ['Reactive', '401.1 kvar', '164.3 kvar', '151.1 kvar'],
-    ['Apparent', '641 kVA', '526.3 kVA', '522.3 kVA'],
-    ['Current', '771 A', '633.1 A', '628.3 A'],
+    ['Reactive (kvar)', '401.1', '164.3', '151.1'],
+    ['Apparent (kVA)', '641', '526.3', '522.3'],
+    ['Current (A)', '771', '633.1', '628.3'],
   ]);
 });
 
 test('the stage table has a row for every stage', () => {
   expect(formatRows(result.tables[1])).toEqual([
-    ['50 kvar', '0.8184', '734.9 A', '≤ 18.65'],
-    ['100 kvar', '0.8566', '702.1 A', '≤ 13.19'],
-    ['150 kvar', '0.8936', '673 A', '≤ 10.77'],
-    ['200 kvar', '0.9277', '648.2 A', '≤ 9.325'],
-    ['250 kvar', '0.9572', '628.3 A', '≤ 8.341'],
+    ['50', '0.8184', '734.9', '18.65'],
+    ['100', '0.8566', '702.1', '13.19'],
+    ['150', '0.8936', '673', '10.77'],
+    ['200', '0.9277', '648.2', '9.325'],
+    ['250', '0.9572', '628.3', '8.341'],
   ]);
+});
+
+test('the stage table calls its orders upper bounds, since the upstream power is unknown', () => {
+  expect(formatText(result.tables[1].columns[3])).toBe('Resonant order, at most');
 });
 
 test('the second and third stages are marked as resonant', () => {

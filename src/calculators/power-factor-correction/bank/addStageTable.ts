@@ -1,27 +1,26 @@
-import { createMessage, type Message } from '@/i18n/displayValue';
+import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
 import type { TableCell } from '../../core/result';
-import { describePowerFactor, isLeading } from '../describeValues';
-import { describeOrder } from '../harmonics/resonance';
+import { describePowerFactor, describeTableHeading, isLeading } from '../describeValues';
 import type { SectionContext, Source } from '../types';
 import type { Stage } from './listStages';
 
 /** Above this stage count, repeating four formulas for every row would bury the other steps. */
 const MAXIMUM_FULLY_EXPLAINED_STAGE_COUNT = 6;
 
-function createRow(stage: Stage, targetPowerFactor: number, source?: Source): TableCell[] {
+function createRow(stage: Stage, targetPowerFactor: number): TableCell[] {
   const { kvar, currentA, resonanceOrder, nearbyHarmonic } = stage;
   const cells: TableCell[] = [
-    { value: { value: kvar, unit: 'kvar' } },
+    { value: kvar },
     {
       value: describePowerFactor(stage, targetPowerFactor),
       status: isLeading(stage) ? 'warning' : undefined,
     },
   ];
-  if (currentA !== undefined) cells.push({ value: { value: currentA, unit: 'A' } });
-  if (source && resonanceOrder !== undefined) {
+  if (currentA !== undefined) cells.push({ value: currentA });
+  if (resonanceOrder !== undefined) {
     cells.push({
-      value: describeOrder(resonanceOrder, source),
+      value: resonanceOrder,
       status: nearbyHarmonic === undefined ? undefined : 'warning',
     });
   }
@@ -41,16 +40,19 @@ export function addStageTable(
     .flatMap((stage) => stage.steps)
     .forEach((step) => builder.addStep(step));
 
-  const columns: Message[] = [
-    createMessage('powerFactor.stageTable.inService'),
+  const columns: DisplayValue[] = [
+    describeTableHeading('powerFactor.stageTable.inService', 'kvar'),
     createMessage('powerFactor.abbreviation'),
   ];
-  if (supply) columns.push(createMessage('form.current'));
-  if (source) columns.push(createMessage('powerFactor.harmonics.order'));
+  if (supply) columns.push(describeTableHeading('form.current', 'A'));
+  if (source) {
+    const name = source.isUpstreamKnown ? 'order' : 'orderAtMost';
+    columns.push(createMessage(`powerFactor.stageTable.${name}`));
+  }
   builder.addTable({
     title: createMessage('powerFactor.stageTable.title'),
     columns,
-    rows: stages.map((stage) => createRow(stage, correction.target.powerFactor, source)),
+    rows: stages.map((stage) => createRow(stage, correction.target.powerFactor)),
     note: isFullyExplained ? undefined : createMessage('powerFactor.stageTable.note'),
   });
 }

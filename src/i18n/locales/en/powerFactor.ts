@@ -93,6 +93,8 @@ export const powerFactor = {
   stageTable: {
     title: 'Bank, stage by stage',
     inService: 'In service',
+    order: 'Resonant order',
+    orderAtMost: 'Resonant order, at most',
     output: 'Output',
     stepLabel: '{{quantity}} with {{stages}} in',
     note: 'The steps below work through the first row, the last and any near resonance. The other rows use the same formulas.',

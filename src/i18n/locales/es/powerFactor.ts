@@ -99,6 +99,8 @@ export const powerFactor: typeof source = {
   stageTable: {
     title: 'El banco, escalón por escalón',
     inService: 'En servicio',
+    order: 'Orden reson.',
+    orderAtMost: 'Orden reson. máximo',
     output: 'Potencia entregada',
     stepLabel: '{{quantity}} con {{stages}}',
     note: 'Los pasos de abajo desarrollan la primera fila, la última y las cercanas a una resonancia. Las demás usan las mismas fórmulas.',
