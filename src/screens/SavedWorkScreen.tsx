@@ -54,4 +54,6 @@ export function SavedWorkScreen() {
   );
 }
 
-const styles = StyleSheet.create({ segments: { paddingTop: spacing.lg } });
+const styles = StyleSheet.create({
+  segments: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});

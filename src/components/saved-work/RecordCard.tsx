@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { ListedCalculation } from '@/storage/calculationSummaries';
 import { findRecordMatch } from '@/storage/search/matchingLine';
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 
 import { Badge, BadgeRow } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
@@ -63,9 +63,7 @@ export function RecordCard({ record, caption, onOpen, onShowActions }: RecordCar
             <ThemedText weight="semibold" style={styles.title}>
               {title}
             </ThemedText>
-            <ThemedText variant="heading" align="right" style={styles.value}>
-              {value}
-            </ThemedText>
+            <ThemedText variant="heading">{value}</ThemedText>
           </View>
           <View style={styles.details}>
             {isReadable ? (
@@ -104,9 +102,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   content: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
   texts: { flex: 1 },
-  titleLine: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
-  value: { flexShrink: 0, maxWidth: '50%' },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexBasis: sizes.labelMinimumWidth },
   details: { gap: spacing.sm, paddingRight: spacing.xxl },
   actionsButton: { position: 'absolute', right: spacing.xs, bottom: 0 },
 }));

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -11,19 +11,24 @@ import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { RecordCard, type RecordCardProps } from './RecordCard';
 
-/** Hidden from screen readers, which reach Delete through the card's actions button. */
+/** The action has a fixed width. */
+const LABEL_MAXIMUM_FONT_SCALE = 1.3;
+
 function DeleteAction({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
   const { t } = useFormatter();
   return (
-    <View aria-hidden style={styles.actionSlot}>
-      <Touchable tabIndex={-1} style={styles.action} onPress={onPress}>
-        <Icon name="trash-outline" color="onAccent" />
-        <ThemedText variant="label" color="onAccent" align="center">
-          {t('common.delete')}
-        </ThemedText>
-      </Touchable>
-    </View>
+    <Touchable aria-label={t('common.delete')} style={styles.action} onPress={onPress}>
+      <Icon name="trash-outline" color="onAccent" />
+      <ThemedText
+        variant="label"
+        color="onAccent"
+        align="center"
+        maxFontSizeMultiplier={LABEL_MAXIMUM_FONT_SCALE}
+      >
+        {t('common.delete')}
+      </ThemedText>
+    </Touchable>
   );
 }
 
@@ -43,25 +48,38 @@ function arePropsEqual(previous: RecordRowProps, next: RecordRowProps): boolean 
 }
 
 /** A record card that reveals Delete when it is swiped to the left. */
-export const RecordRow = memo(function RecordRow({ onDelete, ...cardProps }: RecordRowProps) {
+export const RecordRow = memo(function RecordRow(props: RecordRowProps) {
+  const { record, caption, onOpen, onShowActions, onDelete } = props;
   const styles = useStyles();
+  // The touch that swipes the card, or closes it again, does not also press it.
+  const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
       overshootRight={false}
       containerStyle={styles.container}
-      renderRightActions={() => <DeleteAction onPress={() => onDelete(cardProps.record.id)} />}
+      renderRightActions={() => (
+        <View style={styles.actionSlot}>
+          {isSwiped && <DeleteAction onPress={() => onDelete(record.id)} />}
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
     >
-      <RecordCard {...cardProps} />
+      <RecordCard
+        record={record}
+        caption={caption}
+        onOpen={(recordId) => !isSwiped && onOpen(recordId)}
+        onShowActions={() => !isSwiped && onShowActions(record)}
+      />
     </Swipeable>
   );
 }, arePropsEqual);
 
 const useStyles = createStylesHook((colors) => ({
   container: { overflow: 'visible' },
-  actionSlot: { paddingLeft: spacing.sm },
+  actionSlot: { width: sizes.swipeAction + spacing.sm, paddingLeft: spacing.sm },
   action: {
     flex: 1,
-    width: sizes.swipeAction,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

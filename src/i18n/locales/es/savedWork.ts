@@ -133,7 +133,7 @@ export const savedWork: typeof source = {
     create: 'Crear proyecto',
     addNotes: 'Añadir notas',
     calculations: 'Cálculos',
-    failedChecks: 'Comprobaciones fallidas',
+    failedChecks: 'Fallos',
     exportAll: 'Exportar todo en un PDF',
     delete: 'Eliminar proyecto',
     deleteTitle: '¿Eliminar «{{name}}»?',
