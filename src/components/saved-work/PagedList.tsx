@@ -1,7 +1,8 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { usePagedQuery, type PageReader } from '@/hooks/saved-work/usePagedQuery';
+import { sizes } from '@/theme/metrics';
 
 import { useContentStyle } from '../common/Screen';
 
@@ -15,6 +16,15 @@ export interface PagedListProps<Row> {
 const INITIAL_ROW_COUNT = 8;
 const WINDOW_SCREEN_COUNT = 3;
 
+/** The rows above the keyboard, which a new query mounts in the frame of its keystroke. */
+const URGENT_ROW_COUNT = 4;
+
+/** Mounts `children` at once if `isUrgent`, and otherwise in a render that typing can interrupt. */
+function RowSlot({ isUrgent, children }: { isUrgent: boolean; children: ReactElement }) {
+  const isMounted = useDeferredValue(true, isUrgent);
+  return isMounted ? children : <View style={styles.placeholder} />;
+}
+
 export function PagedList<Row extends { id: string }>({
   readPage,
   header,
@@ -22,6 +32,7 @@ export function PagedList<Row extends { id: string }>({
   renderRow,
 }: PagedListProps<Row> & { renderRow: (row: Row, previousRow?: Row) => ReactElement }) {
   const { rows, loadNextPage } = usePagedQuery(readPage);
+  const isQuerySettled = useDeferredValue(readPage) === readPage;
   const listRef = useRef<FlatList<Row>>(null);
 
   useEffect(() => {
@@ -33,7 +44,11 @@ export function PagedList<Row extends { id: string }>({
       ref={listRef}
       data={rows}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => renderRow(item, rows[index - 1])}
+      renderItem={({ item, index }) => (
+        <RowSlot isUrgent={isQuerySettled || index < URGENT_ROW_COUNT}>
+          {renderRow(item, rows[index - 1])}
+        </RowSlot>
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       initialNumToRender={INITIAL_ROW_COUNT}
@@ -46,3 +61,5 @@ export function PagedList<Row extends { id: string }>({
     />
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { height: 2 * sizes.control } });

@@ -21,18 +21,21 @@ const RecalculationNotice = memo(function RecalculationNotice({
   const { status } = recalculation;
   if (status !== 'changed' && status !== 'invalidInputs') return null;
 
+  const savedValue = formatValue(describeHeadline(record.headline));
+  const currentValue =
+    recalculation.status === 'changed' &&
+    formatValue(describeHeadline(recalculation.result.headline));
   return (
     <Callout tone="warning" icon="warning" title={t(`savedWork.record.${status}.title`)}>
       <ThemedText weight="semibold">
-        {t('savedWork.record.changed.savedValue', {
-          value: formatValue(describeHeadline(record.headline)),
-        })}
+        {t('savedWork.record.changed.savedValue', { value: savedValue })}
       </ThemedText>
-      {recalculation.status === 'changed' && (
+      {currentValue !== false && (
         <ThemedText weight="semibold">
-          {t('savedWork.record.changed.currentValue', {
-            value: formatValue(describeHeadline(recalculation.result.headline)),
-          })}
+          {t(
+            `savedWork.record.changed.${currentValue === savedValue ? 'sameValue' : 'currentValue'}`,
+            { value: currentValue },
+          )}
         </ThemedText>
       )}
       <ThemedText color="textSecondary">{t(`savedWork.record.${status}.message`)}</ThemedText>

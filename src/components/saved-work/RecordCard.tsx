@@ -1,4 +1,4 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { describeHeadline } from '@/calculators/core/describeResult';
@@ -25,7 +25,8 @@ export const SearchQueryContext = createContext('');
 function RecordMatch({ record }: { record: CalculationSummary }) {
   const { database } = useAppEnvironment();
   const formatter = useFormatter();
-  const query = use(SearchQueryContext);
+  // The line needs the record's whole result, so it follows the rows instead of delaying them.
+  const query = useDeferredValue(use(SearchQueryContext), '');
   const line = useMemo(
     () => findRecordMatch(database, record, query, formatter),
     [database, record, query, formatter],

@@ -103,6 +103,7 @@ export const savedWork = {
       message:
         'This version of Kilovar calculates these inputs differently. Review the result, then choose Save and Update to keep it.',
       savedValue: 'When saved: {{value}}',
+      sameValue: 'Now: {{value}}, but other values or checks differ',
       currentValue: 'Now: {{value}}',
     },
     invalidInputs: {

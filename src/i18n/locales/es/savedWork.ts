@@ -105,6 +105,7 @@ export const savedWork: typeof source = {
       message:
         'Esta versión de Kilovar calcula estos datos de otra forma. Revise el resultado y elija Guardar y Actualizar para conservarlo.',
       savedValue: 'Al guardar: {{value}}',
+      sameValue: 'Ahora: {{value}}, pero cambian otros valores o comprobaciones',
       currentValue: 'Ahora: {{value}}',
     },
     invalidInputs: {

@@ -105,6 +105,7 @@ export const savedWork: typeof source = {
       message:
         '当前版本的 Kilovar 对这些输入的计算方式有所不同。请核对结果，再选择“保存”和“更新”予以保留。',
       savedValue: '保存时：{{value}}',
+      sameValue: '现在：{{value}}，但其他数值或校验有变化',
       currentValue: '现在：{{value}}',
     },
     invalidInputs: {
