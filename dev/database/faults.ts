@@ -1,6 +1,6 @@
 import type { Database } from '@/services/database';
 
-export const DISK_FULL_MESSAGE = 'SQLITE_FULL: database or disk is full';
+const DISK_FULL_MESSAGE = 'SQLITE_FULL: database or disk is full';
 
 /** Refuses every transaction, which is how saved work and packs are written. */
 export function simulateFullDisk(database: Database): Database {

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { ALL_ROWS, openPreparedDatabase, SAVE_TIME, saveRecord } from '../../test/savedWork';
 import {

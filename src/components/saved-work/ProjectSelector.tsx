@@ -51,39 +51,42 @@ export function ProjectSelector({ form }: { form: UseFormReturn<RecordFields> })
   }
 
   const label = t('savedWork.form.project');
+  const chips = (
+    <ChipGroup label={label}>
+      {[{ id: null, name: t('savedWork.form.none') }, ...projects].map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          isSelected={!isCreating && id === projectId}
+          onPress={() => selectProject(id)}
+        />
+      ))}
+      {query === undefined && !isCreating && matchCount > CHIP_COUNT && (
+        <Chip icon="search" label={t('savedWork.form.findProject')} onPress={() => setQuery('')} />
+      )}
+      <Chip
+        icon="add"
+        label={t('savedWork.form.newProject')}
+        isSelected={isCreating || undefined}
+        onPress={isCreating ? () => selectProject(projectId) : startNewProject}
+      />
+    </ChipGroup>
+  );
+  if (query === undefined && !isCreating)
+    return <LabeledControl label={label}>{chips}</LabeledControl>;
+
+  // The input precedes the chips, where the keyboard cannot cover it.
   return (
     <>
-      <LabeledControl label={label}>
-        <ChipGroup label={label}>
-          {[{ id: null, name: t('savedWork.form.none') }, ...projects].map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              isSelected={!isCreating && id === projectId}
-              onPress={() => selectProject(id)}
-            />
-          ))}
-          {query === undefined && !isCreating && matchCount > CHIP_COUNT && (
-            <Chip
-              icon="search"
-              label={t('savedWork.form.findProject')}
-              onPress={() => setQuery('')}
-            />
-          )}
-          <Chip
-            icon="add"
-            label={t('savedWork.form.newProject')}
-            isSelected={isCreating || undefined}
-            onPress={isCreating ? () => selectProject(projectId) : startNewProject}
-          />
-        </ChipGroup>
-        {query !== undefined && matchCount === 0 && (
-          <ThemedText variant="caption" color="textTertiary">
-            {t('savedWork.noMatch.projects.title')}
-          </ThemedText>
-        )}
-      </LabeledControl>
-      {query !== undefined && (
+      {isCreating ? (
+        <FormInput
+          autoFocus
+          control={control}
+          name="newProjectName"
+          label={t('savedWork.form.projectName')}
+          requiredText={t('savedWork.form.nameRequired')}
+        />
+      ) : (
         <LabeledInput
           autoFocus
           autoCorrect={false}
@@ -92,15 +95,12 @@ export function ProjectSelector({ form }: { form: UseFormReturn<RecordFields> })
           onChangeText={setQuery}
         />
       )}
-      {isCreating && (
-        <FormInput
-          autoFocus
-          control={control}
-          name="newProjectName"
-          label={t('savedWork.form.projectName')}
-          requiredText={t('savedWork.form.nameRequired')}
-        />
+      {!isCreating && matchCount === 0 && (
+        <ThemedText variant="caption" color="textTertiary">
+          {t('savedWork.noMatch.projects.title')}
+        </ThemedText>
       )}
+      {chips}
     </>
   );
 }

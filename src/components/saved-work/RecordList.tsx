@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useDateLabels } from '@/hooks/saved-work/useDateLabels';
 import { useDeleteRecord } from '@/hooks/saved-work/useDeleteRecord';
@@ -26,6 +26,10 @@ export function RecordList({ layout, ...listProps }: RecordListProps) {
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
   const [actionsRecord, setActionsRecord] = useState<ListedCalculation>();
+  const showActions = useCallback((record: ListedCalculation) => {
+    Keyboard.dismiss();
+    setActionsRecord(record);
+  }, []);
 
   function getCaption(record: ListedCalculation): string {
     if (!record.isReadable) return '';
@@ -52,7 +56,7 @@ export function RecordList({ layout, ...listProps }: RecordListProps) {
           caption={getCaption(record)}
           onOpen={openRecord}
           onDelete={deleteRecord}
-          onShowActions={setActionsRecord}
+          onShowActions={showActions}
         />
       </View>
     );

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { createSnapshots } from '@/cable-packs/cablePack';
 import { getCalculator } from '@/calculators/registry';
