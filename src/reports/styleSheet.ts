@@ -10,14 +10,14 @@ const toneRules = Object.entries(TONES).map(
 );
 
 // Lengths are in rem, so the root font size scales the report between paper and a phone.
-// Boxes that a page may break between are blocks or floats: WebKit, which prints on iOS, does not
-// honour `break-inside` on flex and grid items.
+// Rows that must not split are plain blocks, because WebKit, which prints on iOS, paginates flex and
+// grid items unreliably. Floats are avoided, because a PDF lists their text out of reading order.
 const paperRules = markup`
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html {
     color-scheme: only light; color: ${colors.textPrimary}; background: ${colors.cardBackground};
-    font: 11.5px/1.4 -apple-system, Roboto, Inter, 'Segoe UI', sans-serif; overflow-wrap: anywhere;
-    text-rendering: geometricPrecision; -webkit-text-size-adjust: 100%;
+    font: 11.5px/1.4 -apple-system, Roboto, Inter, 'Segoe UI', Arial, sans-serif; overflow-wrap: anywhere;
+    text-rendering: geometricPrecision; font-variant-ligatures: none; -webkit-text-size-adjust: 100%;
     -webkit-print-color-adjust: exact; print-color-adjust: exact;
   }
   strong, dd, th, h2, h3, .badge { font-weight: 600; }
@@ -28,7 +28,7 @@ const paperRules = markup`
   section { margin-top: 1.5rem; }
   article + article { break-before: page; }
   footer { margin-top: 1.6rem; break-before: avoid; }
-  .unbreakable, .headline, .callout, .check, .step, .assumption, tr { break-inside: avoid; }
+  .unbreakable, .headline, .callout, .check, .step, tr { break-inside: avoid; }
   .split { display: flex; justify-content: space-between; align-items: baseline; gap: 1rem; }
   .note { color: ${colors.textTertiary}; font-size: .92rem; font-weight: 400; }
   .multiline { color: ${colors.textSecondary}; white-space: pre-wrap; }
@@ -44,8 +44,8 @@ const paperRules = markup`
   .brand svg { width: 2.4rem; height: 2.4rem; align-self: center; }
   .brand strong, .brand span { line-height: 2.4rem; }
   .facts { margin-top: .35rem; color: ${colors.textTertiary}; font-size: 1.05rem; line-height: 1.7; }
-  .facts li { display: inline; unicode-bidi: isolate; }
-  .facts li:not(:last-child)::after { content: '\\a0\\b7\\20'; }
+  .facts li { display: inline-block; }
+  .facts li:not(:last-child)::after { content: '·'; margin: 0 .4em; }
 
   .icon {
     width: .95em; height: .95em; margin-right: .35em; vertical-align: -.1em; fill: none;
@@ -70,10 +70,10 @@ const paperRules = markup`
   .headline .split { margin-top: .5rem; }
   .headline .badge { background: ${colors.cardBackground}; }
 
-  .columns { display: flow-root; }
-  .columns > div { float: left; width: 47.5%; }
-  .columns > div + div { float: right; }
-  .entries { display: grid; grid-template-columns: 1fr 1fr; column-gap: 5%; }
+  .columns { display: table; table-layout: fixed; width: 100%; }
+  .columns > div { display: table-cell; padding-right: 1.5rem; vertical-align: top; }
+  .columns > div + div { padding: 0 0 0 1.5rem; }
+  .entries { display: grid; grid-template-columns: 1fr 1fr; column-gap: 3rem; }
   .columns .entries { display: block; }
   .entries > div { display: flex; justify-content: space-between; gap: 1rem; }
   .entries > div, .check, .step, th, td { padding: .33rem 0; border-top: 1px solid ${colors.divider}; }
@@ -86,7 +86,7 @@ const paperRules = markup`
   .gauge line { stroke: ${colors.textPrimary}; stroke-width: 2; }
   .triangle {
     display: block; width: 100%; max-width: ${sizes.figureMaximumWidth}px; overflow: visible;
-    font-size: 12px; font-weight: 600; stroke-linecap: round;
+    font-size: 12.5px; font-weight: 600; stroke-linecap: round;
   }
 
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
@@ -105,13 +105,16 @@ const paperRules = markup`
   .step .formula { flex: 1; }
   .step .formula span { display: inline-block; }
   .step strong { flex: none; max-width: 25%; text-align: right; }
-  .assumption { display: list-item; margin: .25rem 0 0 1.3rem; color: ${colors.textSecondary}; }`;
+  .assumptions li { margin: .25rem 0 0 1.3rem; color: ${colors.textSecondary}; }`;
 
 const previewRules = markup`
   @media screen {
     html { font-size: 14px; }
     body { padding: ${spacing.xxl}px; }
     article + article { margin-top: 2rem; padding-top: 2rem; border-top: 2px solid ${colors.accent}; }
+  }
+  @media screen and (max-width: 340px) {
+    html { font-size: 13px; }
   }
   @media screen and (max-width: 600px) {
     body { padding: ${spacing.lg}px; }
@@ -122,16 +125,17 @@ const previewRules = markup`
     .facts li { display: block; }
     .facts li:not(:last-child)::after { content: none; }
     .headline { padding: 1rem; }
-    .headline dl { column-gap: 1.4rem; }
+    .headline dl { column-gap: 1.1rem; }
     .headline dl > :first-child { width: 100%; }
-    .headline dd { font-size: 1.15rem; }
-    .columns > div { float: none; width: auto; }
-    .columns > div + div { float: none; }
+    .headline dt { font-size: .92rem; }
+    .headline dd { font-size: 1.08rem; }
+    .columns, .columns > div, .columns > div + div { display: block; padding: 0; }
     .entries, .step > div { display: block; }
     .step { padding: .6rem 0; }
     .step strong::before { content: '= '; }
-    table { font-size: .92rem; }
-    th, td { padding-left: .4rem; }
+    table { font-size: .92rem; font-variant-numeric: normal; }
+    .unbreakable:has(table) { overflow-x: auto; }
+    th, td { padding-left: .3rem; }
     thead th, td .badge { font-size: .86rem; }
     tr > :first-child { overflow-wrap: break-word; }
     .stacking thead { display: none; }

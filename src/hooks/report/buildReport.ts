@@ -49,7 +49,7 @@ export interface ReportProgress {
   totalCount: number;
 }
 
-export interface BuildOptions extends ReportContext {
+interface BuildOptions extends ReportContext {
   database: Database;
   /** Replaces the proposed title of an unsaved result. A blank title is the calculator's name. */
   customTitle?: string;

@@ -72,8 +72,9 @@ export function renderAssumptions(
   assumptions: Assumption[],
   { t, formatValue }: Formatter,
 ): Content {
-  const items = assumptions.map(
-    (assumption) => markup`<p class="assumption">${formatValue(assumption)}</p>`,
-  );
-  return renderSection(t('common.result.assumptions'), items);
+  if (assumptions.length === 0) return undefined;
+  const items = assumptions.map((assumption) => markup`<li>${formatValue(assumption)}</li>`);
+  return renderSection(t('common.result.assumptions'), [
+    markup`<ul class="assumptions">${items}</ul>`,
+  ]);
 }

@@ -8,6 +8,8 @@ import { renderGauge, renderNote, renderSection, renderStatusIcon } from '../ele
 import { markup, type Content, type Markup } from '../markup';
 
 const TRIANGLE_WIDTH = 340;
+/** Extra room on the right, so that a side label of nine digits stays inside the page margin. */
+const LABEL_OVERHANG = 18;
 /** The position of a text baseline within its line, as a fraction of the line height. */
 const BASELINE_FRACTION = 0.75;
 
@@ -30,7 +32,7 @@ function renderTriangle(figure: TriangleFigure, { formatValue }: Formatter): Mar
     ),
   );
   return markup`
-    <svg class="triangle" viewBox="0 0 ${layout.width} ${layout.height}" role="img"
+    <svg class="triangle" viewBox="0 0 ${layout.width + LABEL_OVERHANG} ${layout.height}" role="img"
       aria-label="${formatValue(layout.description)}">${areas}${edges}${labels}</svg>`;
 }
 

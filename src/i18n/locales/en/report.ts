@@ -68,7 +68,7 @@ export const report = {
         message: 'Your inputs and saved work have not changed. Try again.',
       },
       missing: {
-        title: 'This is no longer in Saved Work',
+        title: 'This is no longer in your saved work',
         message: 'It was deleted. Go back and choose another calculation or project.',
       },
       empty: {
