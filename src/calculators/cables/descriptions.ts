@@ -86,10 +86,13 @@ export function describeConductorData(conductor: ConductorSnapshot): DetailGroup
     ['cables.reactance', describeOptionalValue(reactanceOhmPerKm, 'ohmPerKm')],
     ['cables.ampacity', describeOptionalValue(ampacityA, 'A')],
     ['cables.pack', describePackName(conductor)],
-    ['cables.sourceNote', describeSourceNote(conductor) || createMessage('cables.notGiven')],
   ];
   return {
     title: createLabel('cables.conductor', describeConductor(conductor)),
     entries: entries.map(([key, value]) => ({ label: createMessage(key), value })),
+    note: {
+      label: createMessage('cables.sourceNote'),
+      value: describeSourceNote(conductor) || createMessage('cables.notGiven'),
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
-import { calculateAwgAreaMm2, parseAwgNumber, type Conductor } from '../core/conductor';
+import { explainAwgArea, parseAwgNumber, type Conductor } from '../core/conductor';
 import { explainConversion } from '../core/convertUnit';
 import type { Step } from '../core/result';
 import type { ResultBuilder } from '../core/ResultBuilder';
@@ -33,12 +33,7 @@ function explainDrop(circuit: Circuit, { conductor, dropV }: Screening): Working
 function explainArea({ sizeLabel, sizeSystem }: Conductor): Working | undefined {
   if (sizeSystem === 'kcmil') return explainConversion(Number(sizeLabel), 'kcmil', 'mm2');
   const awgNumber = sizeSystem === 'AWG' ? parseAwgNumber(sizeLabel) : undefined;
-  if (awgNumber === undefined) return undefined;
-  return {
-    formula: 'π ÷ 4 × (0.127 × 92^((36 − AWG) ÷ 39))²',
-    operands: { AWG: awgNumber },
-    value: calculateAwgAreaMm2(awgNumber),
-  };
+  return awgNumber === undefined ? undefined : explainAwgArea(awgNumber);
 }
 
 function listDropSteps(circuit: Circuit, screening: Screening, name?: DisplayValue): Step[] {

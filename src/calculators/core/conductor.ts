@@ -55,6 +55,16 @@ export function calculateAwgAreaMm2(awgNumber: number): number {
   return (Math.PI / 4) * diameterMm ** 2;
 }
 
+/** Returns the working of `calculateAwgAreaMm2`, to be completed with a label and a symbol. */
+export function explainAwgArea(awgNumber: number) {
+  return {
+    formula: 'π ÷ 4 × (0.127 × 92^((36 − AWG) ÷ 39))²',
+    operands: { AWG: awgNumber },
+    value: calculateAwgAreaMm2(awgNumber),
+    unit: 'mm2',
+  } as const;
+}
+
 export function calculateKcmilAreaMm2(sizeKcmil: number): number {
   return convertUnit(sizeKcmil, 'kcmil', 'mm2');
 }

@@ -75,6 +75,8 @@ export interface Table {
 export interface DetailGroup {
   title: Message;
   entries: LabeledValue[];
+  /** Running text below the entries. */
+  note?: LabeledValue;
 }
 
 export interface ConductorMetric extends LabeledValue {

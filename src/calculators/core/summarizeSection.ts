@@ -15,8 +15,8 @@ export function summarizeSection(
     const validation = validateField(field, state, decimalSeparator);
     if (!validation.ok || !validation.input) return [];
     const { displayValue } = validation.input;
-    if (field.type !== 'number' || field.unit) return [displayValue];
-    // A bare number means nothing without its label.
+    if (field.type !== 'number' || (field.unit && field.unit !== 'percent')) return [displayValue];
+    // A bare number or percentage means nothing without its label.
     const label = createMessage(resolveDynamic(field.labelKey, state));
     return [{ items: [label, displayValue], separator: ' ' }];
   });

@@ -1,3 +1,4 @@
+import { describePackName } from '@/cable-packs/examplePack';
 import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
 import { formatInputNumber, type DecimalSeparator } from '@/i18n/formatNumber';
 
@@ -85,7 +86,7 @@ function validateConductorField(field: ConductorField, values: FormValues): Fiel
   }
   const displayValue =
     field.selection === 'pack'
-      ? firstConductor.packName
+      ? describePackName(firstConductor)
       : { items: conductors.map(describeConductor) };
   const formValues = { [field.name]: value };
   return { ok: true, input: { field, formValues, displayValue, conductors } };

@@ -1,7 +1,7 @@
 import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
 
 import { isNearlyEqual } from '../core/comparison';
-import { calculateAwgAreaMm2, formatAwgLabel } from '../core/conductor';
+import { calculateAwgAreaMm2, explainAwgArea, formatAwgLabel } from '../core/conductor';
 import type { Bar } from '../core/figures';
 import type { ResultBuilder } from '../core/ResultBuilder';
 
@@ -36,10 +36,7 @@ export function solveAwgArea(builder: ResultBuilder, awgNumber: number): AwgSize
   const areaMm2 = builder.addStep({
     label: createMessage('unitConversion.awg.areaStep', { size: label }),
     symbol: 'A',
-    formula: 'π ÷ 4 × (0.127 × 92^((36 − n) ÷ 39))²',
-    operands: { n: awgNumber },
-    value: calculateAwgAreaMm2(awgNumber),
-    unit: 'mm2',
+    ...explainAwgArea(awgNumber),
   });
   return { label, areaMm2 };
 }
@@ -47,7 +44,7 @@ export function solveAwgArea(builder: ResultBuilder, awgNumber: number): AwgSize
 export function locateAwgPosition(builder: ResultBuilder, areaMm2: number): AwgPosition {
   const awgNumber = builder.addStep({
     label: createMessage('unitConversion.awg.numberStep'),
-    symbol: 'n',
+    symbol: 'AWG',
     formula: '36 − 39 × log(√(4 × A ÷ π) ÷ 0.127) ÷ log(92)',
     operands: { A: areaMm2 },
     value: calculateAwgNumber(areaMm2),

@@ -108,7 +108,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.cardBackground,
   },
-  fullHeight: { flex: 1 },
+  fullHeight: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

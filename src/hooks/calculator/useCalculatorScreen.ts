@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard, type View } from 'react-native';
 
 import { describeHeadline } from '@/calculators/core/describeResult';
-import type { Section } from '@/calculators/core/fields';
+import { resolveDynamic, type Section } from '@/calculators/core/fields';
 import { listActiveFields } from '@/calculators/core/formLayout';
 import type { CalculationResult } from '@/calculators/core/result';
 import type { Draft } from '@/stores/draftStore';
@@ -20,7 +21,7 @@ type ScrollRequest = { type: 'result' } | { type: 'top' } | { type: 'field'; nam
 
 export function useCalculatorScreen(options: CalculatorFormOptions) {
   const { definition, savedInputs } = options;
-  const { services } = useAppEnvironment();
+  const { services, toastStore } = useAppEnvironment();
   const { t, formatValue } = useFormatter();
   const showToast = useShowToast();
   const { form, resultStore, conductorSources, changeValues, createDraft, refreshDraft } =
@@ -43,6 +44,9 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
   useEffect(() => {
     if (scrollRequest) performScroll(scrollRequest);
   }, [scrollRequest]);
+
+  // A toast about this form, and its Undo, would be out of context on any other screen.
+  useFocusEffect(useCallback(() => toastStore.getState().hideToast, [toastStore]));
 
   function setSectionOpen(section: Section, isOpen: boolean) {
     setOpenSections((sections) => [
@@ -84,7 +88,12 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
     const [firstField] = invalidFields;
     if (!firstField) return;
     setScrollRequest({ type: 'field', name: firstField.name });
-    AccessibilityInfo.announceForAccessibility(errors[firstField.name]?.message ?? '');
+    AccessibilityInfo.announceForAccessibility(
+      t('calculator.labeledText', {
+        label: t(resolveDynamic(firstField.labelKey, form.getValues())),
+        text: errors[firstField.name]?.message ?? '',
+      }),
+    );
   }
 
   function replaceDraft(draft: Draft) {

@@ -5,9 +5,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme/metrics';
 
 import { Card, DividedRows } from '../../common/Card';
+import { ExpandableText } from '../../common/ExpandableText';
 import { ThemedText } from '../../common/ThemedText';
 
-export function DetailsCard({ group: { title, entries } }: { group: DetailGroup }) {
+export function DetailsCard({ group: { title, entries, note } }: { group: DetailGroup }) {
   const { formatValue } = useFormatter();
   return (
     <Card title={formatValue(title)} style={styles.card}>
@@ -22,6 +23,12 @@ export function DetailsCard({ group: { title, entries } }: { group: DetailGroup 
             </ThemedText>
           </View>
         ))}
+        {note && (
+          <View style={styles.note}>
+            <ThemedText weight="semibold">{formatValue(note.label)}</ThemedText>
+            <ExpandableText text={formatValue(note.value)} />
+          </View>
+        )}
       </DividedRows>
     </Card>
   );
@@ -36,5 +43,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  note: { gap: spacing.xxs, paddingVertical: spacing.sm },
   label: { flexGrow: 1, flexBasis: '45%' },
 });

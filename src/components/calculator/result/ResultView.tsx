@@ -26,8 +26,8 @@ const Findings = memo(function Findings({ result }: { result: CalculationResult 
   return (
     <>
       <WarningList warnings={result.warnings} />
-      {result.checks.length > 0 && <ChecksCard checks={result.checks} />}
       {result.conductorOptions && <ConductorOptionsCard options={result.conductorOptions} />}
+      {result.checks.length > 0 && <ChecksCard checks={result.checks} />}
       {result.figures.map((figure, index) => (
         <FigureCard key={index} figure={figure} />
       ))}

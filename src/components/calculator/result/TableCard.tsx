@@ -1,7 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import type { Table, TableCell } from '@/calculators/core/result';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { DisplayValue } from '@/i18n/displayValue';
+import type { Formatter } from '@/i18n/formatter';
 import { sizes, spacing } from '@/theme/metrics';
 
 import { BadgeRow, CheckStatusBadge } from '../../common/Badge';
@@ -31,10 +33,32 @@ function CellContent({ cell, isRowName }: { cell: TableCell; isRowName: boolean 
   );
 }
 
-export function TableCard({ table: { title, columns, rows, note } }: { table: Table }) {
+/** The room that a badge's icon and padding take, in characters. */
+const BADGE_CHARACTER_COUNT = 4;
+
+/** Gives each column a share of the width in proportion to its longest unbreakable text. */
+function getColumnStyles({ columns, rows }: Table, formatValue: Formatter['formatValue']) {
+  const measureText = (value: DisplayValue) =>
+    Math.max(
+      ...formatValue(value)
+        .split(' ')
+        .map((word) => word.length),
+    );
+  const measureCell = (cell?: TableCell) =>
+    cell ? measureText(cell.value) + (cell.status ? BADGE_CHARACTER_COUNT : 0) : 0;
+
+  return columns.map((header, index): ViewStyle => ({
+    flex: 1 + Math.max(measureText(header), ...rows.map((cells) => measureCell(cells[index]))),
+    alignItems: index > 0 ? 'flex-end' : 'stretch',
+  }));
+}
+
+export function TableCard({ table }: { table: Table }) {
+  const { title, columns, rows, note } = table;
   const { t, formatValue } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const headers = columns.map(formatValue);
+  const columnStyles = getColumnStyles(table, formatValue);
   // With large text the columns do not fit side by side, so each cell takes a line.
   const isStacked = width / fontScale < columns.length * sizes.tableColumnMinimumWidth;
 
@@ -47,7 +71,7 @@ export function TableCard({ table: { title, columns, rows, note } }: { table: Ta
         {!isStacked && (
           <View aria-hidden style={[styles.row, styles.headerRow]}>
             {headers.map((header, index) => (
-              <View key={index} style={[styles.cell, index > 0 && styles.numericCell]}>
+              <View key={index} style={columnStyles[index]}>
                 <ThemedText
                   variant="label"
                   color="textTertiary"
@@ -76,7 +100,7 @@ export function TableCard({ table: { title, columns, rows, note } }: { table: Ta
                   <CellContent cell={cell} isRowName={index === 0} />
                 </SplitRow>
               ) : (
-                <View key={index} style={[styles.cell, index > 0 && styles.numericCell]}>
+                <View key={index} style={columnStyles[index]}>
                   <CellContent cell={cell} isRowName={index === 0} />
                 </View>
               ),
@@ -104,7 +128,5 @@ const styles = StyleSheet.create({
   },
   headerRow: { minHeight: 0, alignItems: 'flex-end' },
   stackedRow: { gap: spacing.xs, paddingVertical: spacing.sm },
-  cell: { flex: 1 },
-  numericCell: { alignItems: 'flex-end' },
   note: { marginBottom: spacing.sm },
 });
