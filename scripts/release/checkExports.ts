@@ -33,6 +33,7 @@ export function checkExports(outputDirectory: string): void {
     'export',
     ...['--platform', 'ios', '--platform', 'android'],
     ...['--output-dir', outputDirectory],
+    // As in Gradle's release build, this also moves debug information out of the bytecode.
     '--source-maps',
     ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode']),
   ]);
