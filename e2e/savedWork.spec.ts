@@ -32,6 +32,8 @@ test('scrolling reaches the oldest record of three pages without keeping every r
   await getRow(page, 'Bay 3 feeder').first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
+    // The web's FlatList renders when idle, which headless Chromium signals only after a frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await expect(getRow(page, 'Motor nameplate, job 1009')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
 

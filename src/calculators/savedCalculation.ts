@@ -57,7 +57,7 @@ export interface UnreadableCalculation {
   updatedAt?: Date;
 }
 
-export type Recalculation =
+type Recalculation =
   | { status: 'unchanged' | 'changed'; result: CalculationResult }
   | { status: 'invalidInputs' | 'unknownCalculator' };
 

@@ -104,7 +104,7 @@ export function readLastProjectId(database: Database): string | undefined {
   return readAppState(database, LAST_PROJECT_KEY, z.string());
 }
 
-export interface SaveRequest {
+interface SaveRequest {
   /** The id of an existing record replaces that record, and moves it to the top of History. */
   id: string;
   calculatorId: string;

@@ -58,7 +58,7 @@ function querySummaries(
   return database.query(sql, parameters).map(parseSummary);
 }
 
-export interface CalculationFilter {
+interface CalculationFilter {
   query: string;
   isFavoritesOnly: boolean;
 }
