@@ -1,21 +1,25 @@
 import { batteryPcs } from './battery-pcs';
-import { cableCalculators } from './cables';
+import { cableSizing } from './cable-sizing';
 import type { CalculatorDefinition } from './core/definition';
+import { evFeeder } from './ev-feeder';
 import { ctRatio, ptRatio } from './instrument-transformers';
-import { powerQualityCalculators } from './power-factor-correction';
+import { powerFactorCorrection } from './power-factor-correction';
 import { pvString } from './pv-string';
 import { threePhasePower } from './three-phase-power';
 import { transformer } from './transformer';
 import { unitConversion } from './unit-conversion';
+import { voltageDrop } from './voltage-drop';
 
 /** Home lists the calculators of each group in this order. */
 export const CALCULATORS: readonly CalculatorDefinition[] = [
   threePhasePower,
-  ...cableCalculators,
+  voltageDrop,
+  cableSizing,
+  evFeeder,
   transformer,
   ctRatio,
   ptRatio,
-  ...powerQualityCalculators,
+  powerFactorCorrection,
   pvString,
   batteryPcs,
   unitConversion,

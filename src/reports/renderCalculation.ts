@@ -5,11 +5,7 @@ import { renderCallout, renderDataSourceBadge } from './elements';
 import { markup, type Content, type Markup } from './markup';
 import { renderDocument, renderTitleBlock } from './renderDocument';
 import type { ReportContext, ReportedCalculation } from './report';
-import {
-  isConductorDetailGroup,
-  renderConductorData,
-  renderConductorOptions,
-} from './sections/conductors';
+import { renderConductorData, renderConductorOptions } from './sections/conductors';
 import {
   renderAssumptions,
   renderDetails,
@@ -62,7 +58,8 @@ export function renderCalculation(
   formatter: Formatter,
 ): Markup {
   const { result, deletedPackIds } = calculation;
-  const details = result.details.filter((group) => !isConductorDetailGroup(group));
+  // `renderConductorData` lists every conductor, so the details of one would repeat it.
+  const details = result.details.filter((group) => !group.conductorSource);
   return markup`
     <article>
       ${renderTitleBlock(heading, listFacts(calculation, formatter))}

@@ -12,7 +12,6 @@ import {
 } from '../../test/reportFixtures';
 import { renderCalculationReport } from './renderCalculation';
 import { renderProjectEntry, renderProjectReport } from './renderProject';
-import { isConductorDetailGroup } from './sections/conductors';
 
 const DISCLAIMER_END = 'against the governing code and conditions.';
 const POWER_VALUES = { voltage: '480', current: '100', powerFactor: '0.9' };
@@ -97,7 +96,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
     test('holds every text of the result', () => {
       const { inputGroups, highlights, details, tables, checks, warnings, steps, assumptions } =
         calculation.result;
-      const groups = [...inputGroups, ...details.filter((group) => !isConductorDetailGroup(group))];
+      const groups = [...inputGroups, ...details.filter((group) => !group.conductorSource)];
       const entries = groups.flatMap((group) => group.entries);
       const expectedValues = [
         ...[...entries, ...highlights].flatMap(({ label, value }) => [label, value]),

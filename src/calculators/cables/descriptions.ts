@@ -90,7 +90,7 @@ export function describeConductorData(conductor: ConductorSnapshot): DetailGroup
   return {
     title: createLabel('cables.conductor', describeConductor(conductor)),
     entries: entries.map(([key, value]) => ({ label: createMessage(key), value })),
-    note: {
+    conductorSource: {
       label: createMessage('cables.sourceNote'),
       value: describeSourceNote(conductor) || createMessage('cables.notGiven'),
     },

@@ -148,3 +148,20 @@ export const apparentPowerField: NumberField = {
   unitPicker: { units: ['VA', 'kVA', 'MVA'], symbol: 'S' },
   range: POWER_RANGE,
 };
+
+function explainImpedanceError(value: number): Message | undefined {
+  const isLikelyPerUnit = value >= 0.01 && value <= 0.25;
+  return isLikelyPerUnit
+    ? createMessage('validation.impedancePerUnit', { suggestion: 100 * value })
+    : undefined;
+}
+
+/** The short-circuit impedance on a transformer's nameplate. */
+export const impedanceField: NumberField = {
+  type: 'number',
+  name: 'impedancePercent',
+  labelKey: 'transformer.impedance',
+  unit: 'percent',
+  range: { minimum: 0.5, maximum: 50 },
+  explainRangeError: explainImpedanceError,
+};

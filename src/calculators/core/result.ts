@@ -75,8 +75,8 @@ export interface Table {
 export interface DetailGroup {
   title: Message;
   entries: LabeledValue[];
-  /** Running text below the entries. */
-  note?: LabeledValue;
+  /** The source note of the conductor that the entries describe. */
+  conductorSource?: LabeledValue;
 }
 
 export interface ConductorMetric extends LabeledValue {

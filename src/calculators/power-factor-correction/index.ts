@@ -40,5 +40,3 @@ export const powerFactorCorrection: CalculatorDefinition = {
   },
   calculateResult,
 };
-
-export const powerQualityCalculators: CalculatorDefinition[] = [powerFactorCorrection];

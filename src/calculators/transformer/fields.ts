@@ -1,4 +1,4 @@
-import { createMessage, type Message } from '@/i18n/displayValue';
+import { createMessage } from '@/i18n/displayValue';
 
 import {
   activePowerField,
@@ -6,18 +6,10 @@ import {
   currentField,
   phaseCountField,
   powerFactorField,
+  impedanceField,
   supplyVoltageField,
 } from '../core/electricalFields';
 import type { ChoiceField, Field, NumberField, Section } from '../core/fields';
-
-const IMPEDANCE_RANGE = { minimum: 0.5, maximum: 50 };
-
-function explainImpedanceError(value: number): Message | undefined {
-  const isLikelyPerUnit = value >= 0.01 && value <= 0.25;
-  return isLikelyPerUnit
-    ? createMessage('transformer.errors.impedancePerUnit', { suggestion: 100 * value })
-    : undefined;
-}
 
 function createWindingVoltageField(side: 'primary' | 'secondary', symbol: string): NumberField {
   return {
@@ -76,13 +68,8 @@ const nameplateFields = {
   secondaryVoltage: createWindingVoltageField('secondary', 'V_2'),
   primaryVoltage: { ...createWindingVoltageField('primary', 'V_1'), isOptional: true },
   impedancePercent: {
-    type: 'number',
-    name: 'impedancePercent',
-    labelKey: 'transformer.impedance',
+    ...impedanceField,
     hintKey: 'transformer.impedanceHint',
-    unit: 'percent',
-    range: IMPEDANCE_RANGE,
-    explainRangeError: explainImpedanceError,
     isOptional: true,
   },
 } satisfies Record<string, Field>;

@@ -80,8 +80,8 @@ describe('outputs', () => {
   });
 
   test('the details give the conductor data with its pack and source note', () => {
-    const { entries, note } = calculateDrop({}, { ampacityA: null }).details.at(-1);
-    expect([...entries, note].map(({ value }) => formatText(value))).toEqual([
+    const { entries, conductorSource } = calculateDrop({}, { ampacityA: null }).details.at(-1);
+    expect([...entries, conductorSource].map(({ value }) => formatText(value))).toEqual([
       '10 mm²',
       '2 Ω/km',
       '0 Ω/km',

@@ -58,6 +58,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,

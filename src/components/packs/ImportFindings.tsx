@@ -39,6 +39,7 @@ function FindingRow({ rowNumber, subject, message }: Finding) {
 function FindingList({ findings, header }: { findings: Finding[]; header: ReactElement }) {
   return (
     <FlatList
+      tabIndex={0}
       data={findings}
       renderItem={({ item }) => <FindingRow {...item} />}
       ItemSeparatorComponent={Divider}

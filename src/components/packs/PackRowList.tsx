@@ -71,6 +71,7 @@ export function PackRowList({ rows, header, emptyState, actions, ref }: PackRowL
   return (
     <FlatList
       ref={ref}
+      tabIndex={0}
       data={sortedRows}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

@@ -16,34 +16,34 @@ import { FormInput } from './FormInput';
 import { FormSheet } from './FormSheet';
 import { ProjectSelector } from './ProjectSelector';
 
-/** The whole row is the control, since a switch alone is too small for a gloved thumb. */
+/** The label toggles too, since a switch alone is too small for a gloved thumb. */
 function FavoriteSwitch({ control }: { control: Control<RecordFields> }) {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const { value: isFavorite, onChange } = useController({ control, name: 'isFavorite' }).field;
   return (
-    <Touchable
-      role="switch"
-      aria-label={t('savedWork.favorite')}
-      aria-checked={isFavorite}
-      style={styles.switchRow}
-      onPress={() => onChange(!isFavorite)}
-    >
-      <Icon
-        name={isFavorite ? 'star' : 'star-outline'}
-        color={isFavorite ? 'accent' : 'textPrimary'}
-      />
-      <ThemedText weight="semibold" style={styles.switchLabel}>
-        {t('savedWork.favorite')}
-      </ThemedText>
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={isFavorite}
-          thumbColor={colors.switchThumb}
-          trackColor={{ false: colors.inputBorder, true: colors.accent }}
+    <View style={styles.switchRow}>
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        style={[styles.switchRow, styles.switchLabel]}
+        onPress={() => onChange(!isFavorite)}
+      >
+        <Icon
+          name={isFavorite ? 'star' : 'star-outline'}
+          color={isFavorite ? 'accent' : 'textPrimary'}
         />
-      </View>
-    </Touchable>
+        <ThemedText weight="semibold">{t('savedWork.favorite')}</ThemedText>
+      </Touchable>
+      <Switch
+        aria-label={t('savedWork.favorite')}
+        value={isFavorite}
+        onValueChange={onChange}
+        hitSlop={spacing.md}
+        thumbColor={colors.switchThumb}
+        trackColor={{ false: colors.inputBorder, true: colors.accent }}
+      />
+    </View>
   );
 }
 
@@ -106,5 +106,4 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.sm,
   },
   switchLabel: { flex: 1 },
-  switch: { pointerEvents: 'none' },
 });

@@ -4,7 +4,6 @@ import type {
   CalculationResult,
   ConductorMetric,
   ConductorOption,
-  DetailGroup,
 } from '@/calculators/core/result';
 import type { UnitId } from '@/calculators/core/units';
 import { formatNumber, STEP_SIGNIFICANT_DIGITS } from '@/i18n/formatNumber';
@@ -109,13 +108,6 @@ function renderPackHeading(
       ${isDeleted && renderBadge('neutral', t('common.packDeleted'))}
     </h3>
     ${renderMultilineText(t('report.sourceNote', { note: sourceNote }))}`;
-}
-
-/** True for the details that describe one conductor, which `renderConductorData` supersedes. */
-export function isConductorDetailGroup({ entries }: DetailGroup): boolean {
-  return entries.some(
-    ({ label }) => typeof label === 'object' && 'key' in label && label.key === 'cables.pack',
-  );
 }
 
 /** Lists the values of the conductors that the report names, under the pack that each came from. */

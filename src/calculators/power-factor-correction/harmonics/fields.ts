@@ -1,16 +1,10 @@
-import { createMessage, type Message } from '@/i18n/displayValue';
-
-import { apparentPowerField, createPositiveRange, POWER_RANGE } from '../../core/electricalFields';
+import {
+  apparentPowerField,
+  createPositiveRange,
+  impedanceField,
+  POWER_RANGE,
+} from '../../core/electricalFields';
 import type { Field, Section } from '../../core/fields';
-
-const IMPEDANCE_PERCENT_RANGE = { minimum: 0.5, maximum: 30 };
-
-function explainImpedanceError(value: number): Message | undefined {
-  const percent = value * 100;
-  const { minimum, maximum } = IMPEDANCE_PERCENT_RANGE;
-  if (percent < minimum || percent > maximum) return undefined;
-  return createMessage('powerFactor.errors.impedanceAsFraction', { suggestion: percent });
-}
 
 export const transformerFields = {
   transformerRating: {
@@ -20,12 +14,9 @@ export const transformerFields = {
     unitPicker: { units: ['kVA', 'MVA'], symbol: 'S_t' },
   },
   transformerImpedancePercent: {
-    type: 'number',
+    ...impedanceField,
     name: 'transformerImpedancePercent',
     labelKey: 'powerFactor.harmonics.impedance',
-    unit: 'percent',
-    range: IMPEDANCE_PERCENT_RANGE,
-    explainRangeError: explainImpedanceError,
   },
   upstreamShortCircuitPower: {
     type: 'number',

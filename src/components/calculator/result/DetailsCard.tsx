@@ -8,7 +8,11 @@ import { Card, DividedRows } from '../../common/Card';
 import { ExpandableText } from '../../common/ExpandableText';
 import { ThemedText } from '../../common/ThemedText';
 
-export function DetailsCard({ group: { title, entries, note } }: { group: DetailGroup }) {
+export function DetailsCard({
+  group: { title, entries, conductorSource },
+}: {
+  group: DetailGroup;
+}) {
   const { formatValue } = useFormatter();
   return (
     <Card title={formatValue(title)} style={styles.card}>
@@ -23,10 +27,10 @@ export function DetailsCard({ group: { title, entries, note } }: { group: Detail
             </ThemedText>
           </View>
         ))}
-        {note && (
+        {conductorSource && (
           <View style={styles.note}>
-            <ThemedText weight="semibold">{formatValue(note.label)}</ThemedText>
-            <ExpandableText text={formatValue(note.value)} />
+            <ThemedText weight="semibold">{formatValue(conductorSource.label)}</ThemedText>
+            <ExpandableText text={formatValue(conductorSource.value)} />
           </View>
         )}
       </DividedRows>

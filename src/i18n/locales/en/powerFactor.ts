@@ -15,7 +15,7 @@ export const powerFactor = {
     note: 'Reaching the target releases {{capacity}} and cuts upstream I²R losses by {{losses}}.',
   },
   load: {
-    mode: 'What do you know?',
+    mode: 'Load given as',
     modes: {
       activePower: 'kW and PF',
       utilityBill: 'Utility bill',
@@ -196,7 +196,6 @@ export const powerFactor = {
     tooManyStages:
       '{{compensation}} would take {{stageCount}} stages, and the limit is {{limit}}. Enter a larger stage.',
     minimumLoadAboveLoad: 'The minimum load cannot exceed the load of {{load}}.',
-    impedanceAsFraction: 'Enter the impedance in percent. Did you mean {{suggestion}}?',
     tariffNeedsBill:
       'This tariff needs your energy use. Choose “Utility bill” at the top, or another tariff.',
   },

@@ -25,10 +25,6 @@ export const transformer = {
   spareCapacity: 'Spare capacity',
   loadOfRating: '{{load}} of {{rating}}',
   otherCurrents: 'Other currents',
-  errors: {
-    impedancePerUnit:
-      'That looks like a per-unit value. Enter it in percent: did you mean {{suggestion}}?',
-  },
   warnings: {
     transformerOverloaded: {
       title: 'Overloaded at {{loading}} of its rating',

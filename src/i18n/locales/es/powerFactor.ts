@@ -17,7 +17,7 @@ export const powerFactor: typeof source = {
     note: 'Alcanzar el objetivo libera {{capacity}} y reduce un {{losses}} las pérdidas I²R aguas arriba.',
   },
   load: {
-    mode: '¿Qué datos tiene?',
+    mode: 'Datos de la carga',
     modes: {
       activePower: 'kW y FP',
       utilityBill: 'Factura',
@@ -204,7 +204,6 @@ export const powerFactor: typeof source = {
     tooManyStages:
       '{{compensation}} requerirían {{stageCount}} escalones y el límite es {{limit}}. Introduzca un escalón mayor.',
     minimumLoadAboveLoad: 'La carga mínima no puede superar la carga de {{load}}.',
-    impedanceAsFraction: 'Introduzca la impedancia en porcentaje. ¿Quiso decir {{suggestion}}?',
     tariffNeedsBill:
       'Esta tarifa necesita su consumo de energía. Elija «Factura» arriba u otra tarifa.',
   },

@@ -27,10 +27,6 @@ export const transformer: typeof source = {
   spareCapacity: 'Capacidad libre',
   loadOfRating: '{{load}} de {{rating}}',
   otherCurrents: 'Otras corrientes',
-  errors: {
-    impedancePerUnit:
-      'Parece un valor por unidad. Introdúzcalo en porcentaje: ¿quiso decir {{suggestion}}?',
-  },
   warnings: {
     transformerOverloaded: {
       title: 'Sobrecargado al {{loading}} de su potencia',

@@ -17,7 +17,7 @@ export const powerFactor: typeof source = {
     note: '达到目标可释放 {{capacity}} 容量，上级线路的 I²R 损耗降低 {{losses}}。',
   },
   load: {
-    mode: '已知条件',
+    mode: '负载已知条件',
     modes: {
       activePower: 'kW 和 cos φ',
       utilityBill: '电费单',
@@ -193,7 +193,6 @@ export const powerFactor: typeof source = {
     tooManyStages:
       '{{compensation}} 需要 {{stageCount}} 级，超过 {{limit}} 级的上限。请增大每级容量。',
     minimumLoadAboveLoad: '最小负荷不能超过计算负荷 {{load}}。',
-    impedanceAsFraction: '阻抗电压应填百分数。是否应为 {{suggestion}}？',
     tariffNeedsBill: '此计费方式需要电量数据。请在上方选择“电费单”，或改选其他计费方式。',
   },
   warnings: {

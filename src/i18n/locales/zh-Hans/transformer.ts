@@ -27,9 +27,6 @@ export const transformer: typeof source = {
   spareCapacity: '剩余容量',
   loadOfRating: '{{load}} / {{rating}}',
   otherCurrents: '其他电流',
-  errors: {
-    impedancePerUnit: '该值像是标幺值，请按百分数输入。是否应为 {{suggestion}}？',
-  },
   warnings: {
     transformerOverloaded: {
       title: '过载，负载率 {{loading}}',
