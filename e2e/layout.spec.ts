@@ -1,0 +1,59 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+import { BROWSER_LOCALES, createAppPage } from './appPage';
+import {
+  listBrokenWords,
+  listOverflowingTexts,
+  listSmallTouchTargets,
+  setLargeText,
+  waitForFrames,
+} from './pageLayout';
+import { SCENES } from './scenes';
+
+// Spanish has the longest texts, and 320 is the narrowest phone.
+test.use({ locale: BROWSER_LOCALES.es, viewport: { width: 320, height: 640 } });
+
+async function listAxeViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // The report's frame runs no scripts, axe included; report.spec.ts covers its content.
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+}
+
+async function listLayoutFaults(page) {
+  await page.evaluate(waitForFrames);
+  const faults = {
+    overflowingTexts: await page.evaluate(listOverflowingTexts),
+    brokenWords: await page.evaluate(listBrokenWords),
+    smallTouchTargets: await page.evaluate(listSmallTouchTargets),
+    axeViolations: await listAxeViolations(page),
+  };
+  await page.evaluate(setLargeText, true);
+  const overflowingLargeTexts = await page.evaluate(listOverflowingTexts);
+  await page.evaluate(setLargeText, false);
+  return Object.entries({ ...faults, overflowingLargeTexts }).filter(
+    ([, items]) => items.length > 0,
+  );
+}
+
+for (const [sceneName, runScene] of Object.entries(SCENES)) {
+  test(`${sceneName} has no layout, accessibility or console fault`, async ({ page }) => {
+    const consoleErrors = [];
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && consoleErrors.push(message.text()),
+    );
+    page.on('pageerror', (error) => consoleErrors.push(error.message));
+
+    await runScene(createAppPage(page, 'es'), async (stateName) => {
+      expect.soft(await listLayoutFaults(page), stateName).toEqual([]);
+    });
+    expect(consoleErrors).toEqual([]);
+  });
+}
