@@ -106,7 +106,10 @@ describe('on a warm start', () => {
   });
 });
 
-describe('over an edited saved calculation', () => {
+describe.each([
+  ['on top', []],
+  ['under its report', ['Calculate', 'Export PDF']],
+])('with an edited saved calculation %s', (_position, buttonNames) => {
   beforeEach(async () => {
     const services = await renderApp();
     await calculateExample('Three-phase power');
@@ -117,6 +120,7 @@ describe('over an edited saved calculation', () => {
     await pressButton('Back');
     await pressButton(/Bay 3/);
     await enterText('Current', '63');
+    for (const buttonName of buttonNames) await pressButton(buttonName);
     await receiveUrl(services, TRANSFORMER_URL);
   });
 
