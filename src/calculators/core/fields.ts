@@ -48,6 +48,8 @@ export interface NumberField extends FieldBase {
   defaultValue?: string;
   isOptional?: Dynamic<boolean>;
   isInteger?: boolean;
+  /** A short text with `{{value}}` for a folded section. Without it, a default is not listed. */
+  summaryKey?: TranslationKey;
   /** One-tap values, in `unit`. */
   shortcuts?: readonly number[];
   /** Replaces the generic message for a value outside `range` with its likely cause. */

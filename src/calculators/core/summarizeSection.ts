@@ -3,7 +3,19 @@ import type { DecimalSeparator } from '@/i18n/formatNumber';
 
 import { resolveDynamic, type FormValues, type Section } from './fields';
 import { listVisibleFields } from './formLayout';
-import { validateField } from './validateField';
+import { validateField, type FieldInput } from './validateField';
+
+function summarizeInput(
+  { field, formValues, displayValue }: FieldInput,
+  state: FormValues,
+): DisplayValue[] {
+  if (field.type !== 'number') return [displayValue];
+  if (field.summaryKey) return [createMessage(field.summaryKey, { value: displayValue })];
+  if (formValues[field.name] === field.defaultValue) return [];
+  const label = createMessage(resolveDynamic(field.labelKey, state));
+  const isSelfExplanatory = field.unit !== undefined && field.unit !== 'percent';
+  return [isSelfExplanatory ? displayValue : { items: [label, displayValue], separator: ' ' }];
+}
 
 /** The valid values of a section in one line, such as `Three-phase · 480 V · 60 Hz`. */
 export function summarizeSection(
@@ -14,11 +26,7 @@ export function summarizeSection(
   const items = listVisibleFields(section, state).flatMap((field): DisplayValue[] => {
     const validation = validateField(field, state, decimalSeparator);
     if (!validation.ok || !validation.input) return [];
-    const { displayValue } = validation.input;
-    if (field.type !== 'number' || (field.unit && field.unit !== 'percent')) return [displayValue];
-    // A bare number or percentage means nothing without its label.
-    const label = createMessage(resolveDynamic(field.labelKey, state));
-    return [{ items: [label, displayValue], separator: ' ' }];
+    return summarizeInput(validation.input, state);
   });
   return { items, separator: ' · ' };
 }

@@ -20,7 +20,11 @@ export const fields = {
     defaultValue: '1',
     isHalfWidth: true,
   },
-  continuousLoadFactor: { ...continuousLoadFactorField, defaultValue: '1.25' },
+  continuousLoadFactor: {
+    ...continuousLoadFactorField,
+    summaryKey: 'cables.summaries.continuousLoadFactor',
+    defaultValue: '1.25',
+  },
   conductors: {
     type: 'conductor',
     name: 'conductors',

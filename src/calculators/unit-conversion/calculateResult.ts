@@ -3,6 +3,7 @@ import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 import { parseAwgNumber } from '../core/conductor';
 import { convertUnit, explainConversion } from '../core/convertUnit';
 import { describeHeadline } from '../core/describeResult';
+import type { Bar } from '../core/figures';
 import type { CalculatorInputs } from '../core/inputs';
 import type { CalculationResult, Headline } from '../core/result';
 import { ResultBuilder } from '../core/ResultBuilder';
@@ -81,6 +82,22 @@ function convertSource(builder: ResultBuilder, source: Source, unit: ListedUnit)
   };
 }
 
+/** Draws one of each unit on a common scale. Temperature scales differ by an offset and have none. */
+function addUnitSizeFigure(builder: ResultBuilder, fromUnit: UnitId, toUnit: UnitId): void {
+  const factor = explainConversion(1, fromUnit, toUnit).operands.k;
+  if (factor === undefined || fromUnit === toUnit) return;
+  const createBar = (unit: UnitId, size: number): Bar => ({
+    label: { value: 1, unit },
+    value: { value: size, unit: toUnit },
+    gauge: { start: 0, end: size / Math.max(factor, 1), marks: [] },
+  });
+  builder.addFigure({
+    type: 'bars',
+    title: createMessage('unitConversion.unitSizes'),
+    bars: [createBar(fromUnit, factor), createBar(toUnit, 1)],
+  });
+}
+
 export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   const builder = new ResultBuilder(inputs);
   const quantityName = inputs.getChoice(quantityField);
@@ -95,6 +112,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
     .map((unit) => convertSource(builder, source, unit));
 
   builder.addOutputs({ convertedValue });
+  if (fromUnit !== 'AWG' && toUnit !== 'AWG') addUnitSizeFigure(builder, fromUnit, toUnit);
   builder.addDetails({
     title: createMessage('unitConversion.otherUnits'),
     entries: otherConversions.map((other) => ({

@@ -158,3 +158,9 @@ describe('AWG', () => {
     }
   });
 });
+
+test('the figure draws one foot at 30.48 % of one meter', () => {
+  const formValues = { quantity: 'length', value: '100', fromUnit: 'ft', toUnit: 'm' };
+  const [{ bars }] = calculateResult('unit-conversion', formValues).figures;
+  expect(bars.map(({ gauge }) => gauge.end)).toEqual([0.3048, 1]);
+});

@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, hasError && styles.invalid]}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              value === undefined && styles.undecided,
+              value === undefined && index > 0 && styles.undecided,
               isSelected && styles.selected,
             ]}
           >
@@ -77,7 +77,11 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.small,
     justifyContent: 'center',
   },
-  // Until one is chosen, outlines show that the segments are separate buttons.
-  undecided: { boxShadow: `inset 0 0 0 ${borderWidths.thin}px ${colors.inputBorder}` },
+  // Until one is chosen, a rule shows that the segments are separate buttons.
+  undecided: {
+    borderRadius: 0,
+    borderLeftWidth: borderWidths.thin,
+    borderLeftColor: colors.inputBorder,
+  },
   selected: { backgroundColor: colors.selectedSegmentBackground, boxShadow: shadows.card },
 }));

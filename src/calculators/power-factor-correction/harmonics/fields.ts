@@ -17,6 +17,7 @@ export const transformerFields = {
     ...impedanceField,
     name: 'transformerImpedancePercent',
     labelKey: 'powerFactor.harmonics.impedance',
+    summaryKey: 'powerFactor.summaries.impedance',
   },
   upstreamShortCircuitPower: {
     type: 'number',

@@ -31,6 +31,7 @@ export const savingsFields = {
     type: 'number',
     name: 'tariffRate',
     labelKey: getRateLabelKey,
+    summaryKey: 'powerFactor.summaries.rate',
     range: createPositiveRange(1e9),
   },
   thresholdPowerFactor: {
@@ -45,6 +46,7 @@ export const savingsFields = {
     type: 'number',
     name: 'installedCost',
     labelKey: 'powerFactor.savings.installedCost',
+    summaryKey: 'powerFactor.summaries.cost',
     hintKey: 'powerFactor.savings.installedCostHint',
     range: { minimum: 0, maximum: 1e13 },
     isOptional: true,

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import type { CalculationResult } from '@/calculators/core/result';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
@@ -28,13 +28,14 @@ interface ActionTileProps {
 export function ActionTile({ icon, label, isDisabled, isBusy = false, onPress }: ActionTileProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: sizes.actionMinimumWidth * fontScale }]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.accent} />
@@ -51,7 +52,6 @@ export function ActionTile({ icon, label, isDisabled, isBusy = false, onPress }:
 const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: sizes.actionMinimumWidth,
     maxWidth: '100%',
     alignItems: 'center',
     gap: spacing.xs,

@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { borderWidths, radii, sizes, spacing } from '@/theme/metrics';
 
-import { BadgeRow, CheckStatusBadge, DataSourceBadge } from '../../common/Badge';
+import { CheckStatusBadge, DataSourceBadge } from '../../common/Badge';
 import { SplitRow } from '../../common/SplitRow';
 import { ThemedText } from '../../common/ThemedText';
 
@@ -60,6 +60,8 @@ export function HeadlineCard({
   const { headline, highlights, status, dataSource } = result;
   const palette = selectPalette(result, isOutdated);
   const { amount, suffix } = splitHeadline(headline, formatter);
+  const hasDataSource = dataSource !== 'none';
+  const statusBadge = status && !isOutdated && <CheckStatusBadge status={status} />;
 
   return (
     <View
@@ -70,28 +72,28 @@ export function HeadlineCard({
         <ThemedText role="heading" variant="overline" color={palette.label}>
           {formatValue(headline.label)}
         </ThemedText>
-        <BadgeRow>
-          {status && !isOutdated && <CheckStatusBadge status={status} />}
-          <DataSourceBadge dataSource={dataSource} />
-        </BadgeRow>
+        {hasDataSource ? <DataSourceBadge dataSource={dataSource} /> : statusBadge}
       </SplitRow>
-      <ThemedText
-        variant={amount.length > LONGEST_LARGE_VALUE ? 'title' : 'result'}
-        color={palette.text}
-        maxFontSizeMultiplier={VALUE_MAXIMUM_FONT_SCALE}
-      >
-        {amount}
-        {suffix !== undefined && (
-          <ThemedText
-            variant="header"
-            weight="semibold"
-            color={palette.caption}
-            style={styles.suffix}
-          >
-            {` ${suffix}`}
-          </ThemedText>
-        )}
-      </ThemedText>
+      <SplitRow>
+        <ThemedText
+          variant={amount.length > LONGEST_LARGE_VALUE ? 'title' : 'result'}
+          color={palette.text}
+          maxFontSizeMultiplier={VALUE_MAXIMUM_FONT_SCALE}
+        >
+          {amount}
+          {suffix !== undefined && (
+            <ThemedText
+              variant="header"
+              weight="semibold"
+              color={palette.caption}
+              style={styles.suffix}
+            >
+              {` ${suffix}`}
+            </ThemedText>
+          )}
+        </ThemedText>
+        {hasDataSource && statusBadge}
+      </SplitRow>
       <ThemedText variant="caption" color={palette.caption}>
         {formatValue(headline.caption)}
       </ThemedText>

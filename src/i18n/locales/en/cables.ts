@@ -47,6 +47,11 @@ export const cables = {
     totalLimitPercent: 'Total limit',
     continuousLoadFactor: 'Continuous load factor',
   },
+  summaries: {
+    branchLimit: '{{value}} branch',
+    totalLimit: '{{value}} total',
+    continuousLoadFactor: 'Continuous load × {{value}}',
+  },
   hints: {
     deratingFactor:
       'Derating multiplies the ampacity, for ambient temperature and grouping together.',

@@ -3,6 +3,13 @@ export const powerFactor = {
   summary: 'Capacitor bank, resonance, payback',
   abbreviation: 'PF',
   caption: 'Raises the power factor from {{initial}} to {{target}}',
+  summaries: {
+    stageSize: '{{value}} stages',
+    detuning: '{{value}} reactor',
+    impedance: 'Z {{value}}',
+    rate: 'Rate {{value}}',
+    cost: 'Cost {{value}}',
+  },
   highlights: {
     bank: 'Bank',
     achievedPowerFactor: 'PF with bank',

@@ -8,6 +8,7 @@ export const unitConversion = {
   awgSize: 'Size in AWG',
   caption: 'Converted from {{entered}}',
   step: '{{fromUnit}} to {{toUnit}}',
+  unitSizes: 'Size of the units',
   otherUnits: 'In other units',
   awg: {
     areaStep: 'Area of {{size}} AWG',

@@ -49,6 +49,11 @@ export const cables: typeof source = {
     totalLimitPercent: 'Límite total',
     continuousLoadFactor: 'Factor de carga continua',
   },
+  summaries: {
+    branchLimit: '{{value}} circuito',
+    totalLimit: '{{value}} total',
+    continuousLoadFactor: 'Carga continua × {{value}}',
+  },
   hints: {
     deratingFactor:
       'El factor multiplica la ampacidad, por temperatura ambiente y agrupamiento a la vez.',

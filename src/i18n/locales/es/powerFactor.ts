@@ -5,6 +5,13 @@ export const powerFactor: typeof source = {
   summary: 'Capacitores, resonancia y amortización',
   abbreviation: 'FP',
   caption: 'Eleva el factor de potencia de {{initial}} a {{target}}',
+  summaries: {
+    stageSize: 'Escalones de {{value}}',
+    detuning: 'Reactor de {{value}}',
+    impedance: 'Z {{value}}',
+    rate: 'Precio {{value}}',
+    cost: 'Costo {{value}}',
+  },
   highlights: {
     bank: 'Banco',
     achievedPowerFactor: 'FP con banco',

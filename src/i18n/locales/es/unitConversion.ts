@@ -10,6 +10,7 @@ export const unitConversion: typeof source = {
   awgSize: 'Calibre AWG',
   caption: 'Equivale a {{entered}}',
   step: 'De {{fromUnit}} a {{toUnit}}',
+  unitSizes: 'Tamaño de las unidades',
   otherUnits: 'En otras unidades',
   awg: {
     areaStep: 'Sección de {{size}} AWG',

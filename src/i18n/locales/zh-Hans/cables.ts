@@ -48,6 +48,11 @@ export const cables: typeof source = {
     totalLimitPercent: '总限值',
     continuousLoadFactor: '连续负荷系数',
   },
+  summaries: {
+    branchLimit: '分支 {{value}}',
+    totalLimit: '总压降 {{value}}',
+    continuousLoadFactor: '连续负荷 × {{value}}',
+  },
   hints: {
     deratingFactor: '校正系数与载流量相乘，应同时计入环境温度和成束敷设的影响。',
     upstreamDropPercent: '从电源到本段线路起点已产生的压降。',

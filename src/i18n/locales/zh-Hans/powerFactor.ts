@@ -5,6 +5,13 @@ export const powerFactor: typeof source = {
   summary: '电容器组、谐振与投资回收期',
   abbreviation: '功率因数',
   caption: '将功率因数从 {{initial}} 提高到 {{target}}',
+  summaries: {
+    stageSize: '每级 {{value}}',
+    detuning: '电抗率 {{value}}',
+    impedance: 'Uk {{value}}',
+    rate: '单价 {{value}}',
+    cost: '投资 {{value}}',
+  },
   highlights: {
     bank: '电容器组',
     achievedPowerFactor: '投入后功率因数',

@@ -10,6 +10,7 @@ export const unitConversion: typeof source = {
   awgSize: 'AWG 线号',
   caption: '由 {{entered}} 换算',
   step: '{{fromUnit}} 换算为 {{toUnit}}',
+  unitSizes: '单位大小对比',
   otherUnits: '其他单位',
   awg: {
     areaStep: '{{size}} AWG 的截面积',
