@@ -22,5 +22,5 @@ export default defineConfig({
     { name: 'tests', testIgnore: 'screenshots.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
   ],
-  webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${port} --dev --quiet`, port },
+  webServer: { command: `npm run serve:preview -- --port ${port}`, port },
 });

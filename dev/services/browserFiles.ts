@@ -9,7 +9,7 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
-export function downloadText(fileName: string, text: string, mimeType: string): void {
+function downloadText(fileName: string, text: string, mimeType: string): void {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   URL.revokeObjectURL(href);

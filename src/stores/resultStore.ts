@@ -26,5 +26,3 @@ export function createResultStore() {
     clearResult: () => set({ result: undefined }),
   }));
 }
-
-export type ResultStore = ReturnType<typeof createResultStore>;

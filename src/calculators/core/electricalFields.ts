@@ -9,7 +9,7 @@ import type { ResultBuilder } from './ResultBuilder';
 // Fields that several calculators share. Spread one to change its name, label or visibility.
 
 /** The lower bound of a field that must be positive; it keeps every quotient finite. */
-export const SMALLEST_POSITIVE_INPUT = 1e-6;
+const SMALLEST_POSITIVE_INPUT = 1e-6;
 
 export function createPositiveRange(maximum: number): Range {
   return { minimum: SMALLEST_POSITIVE_INPUT, maximum };

@@ -41,7 +41,7 @@ interface ScreenHeaderProps extends Omit<HeaderPanelProps, 'leading'> {
 }
 
 /** The header is pinned, so it grows less than the content does when text is enlarged. */
-export const HEADER_MAXIMUM_FONT_SCALE = 1.3;
+const HEADER_MAXIMUM_FONT_SCALE = 1.3;
 
 export function ScreenHeader({ title, overline, ...panelProps }: ScreenHeaderProps) {
   const styles = useStyles();

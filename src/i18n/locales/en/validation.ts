@@ -12,7 +12,8 @@ export const validation = {
   aboveMaximum: 'Enter at most {{limit}}.',
   powerFactorRange: 'Power factor must be above 0 and at most 1.',
   powerFactorAsPercent: 'Power factor must be above 0 and at most 1. Did you mean {{suggestion}}?',
-  impedancePerUnit: 'Enter the impedance in percent. Did you mean {{suggestion}}?',
+  impedancePerUnit:
+    'That looks like a per-unit value. Enter it in percent: did you mean {{suggestion}}?',
   solvedValueTooLarge:
     'These inputs give {{value}}, above the limit of {{limit}}. Check the values and their units.',
 };

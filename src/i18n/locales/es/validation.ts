@@ -16,7 +16,8 @@ export const validation: typeof source = {
   powerFactorRange: 'El factor de potencia debe ser mayor que 0 y como máximo 1.',
   powerFactorAsPercent:
     'El factor de potencia debe ser mayor que 0 y como máximo 1. ¿Quiso decir {{suggestion}}?',
-  impedancePerUnit: 'Introduzca la impedancia en porcentaje. ¿Quiso decir {{suggestion}}?',
+  impedancePerUnit:
+    'Parece un valor por unidad. Introdúzcalo en porcentaje: ¿quiso decir {{suggestion}}?',
   solvedValueTooLarge:
     'Estos datos dan {{value}}, por encima del límite de {{limit}}. Revise los valores y sus unidades.',
 };

@@ -14,6 +14,6 @@ export const validation: typeof source = {
   aboveMaximum: '不能大于 {{limit}}。',
   powerFactorRange: '功率因数必须大于 0 且不超过 1。',
   powerFactorAsPercent: '功率因数必须大于 0 且不超过 1。是否要输入 {{suggestion}}？',
-  impedancePerUnit: '阻抗电压应填百分数。是否应为 {{suggestion}}？',
+  impedancePerUnit: '该值像是标幺值，请按百分数输入。是否应为 {{suggestion}}？',
   solvedValueTooLarge: '按这些输入得到 {{value}}，超过上限 {{limit}}。请检查数值和单位。',
 };
