@@ -2,7 +2,7 @@ import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { usePagedQuery, type PageReader } from '@/hooks/saved-work/usePagedQuery';
-import { sizes } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 
 import { useContentStyle } from '../common/Screen';
 
@@ -22,7 +22,7 @@ const URGENT_ROW_COUNT = 4;
 /** Mounts `children` at once if `isUrgent`, and otherwise in a render that typing can interrupt. */
 function RowSlot({ isUrgent, children }: { isUrgent: boolean; children: ReactElement }) {
   const isMounted = useDeferredValue(true, isUrgent);
-  return isMounted ? children : <View style={styles.placeholder} />;
+  return <View style={isMounted ? styles.cell : styles.placeholder}>{isMounted && children}</View>;
 }
 
 export function PagedList<Row extends { id: string }>({
@@ -50,6 +50,7 @@ export function PagedList<Row extends { id: string }>({
         </RowSlot>
       )}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.cell}
       ListEmptyComponent={emptyState}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SCREEN_COUNT}
@@ -57,9 +58,14 @@ export function PagedList<Row extends { id: string }>({
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentStyle()}
+      contentContainerStyle={[useContentStyle(), styles.content]}
     />
   );
 }
 
-const styles = StyleSheet.create({ placeholder: { height: 2 * sizes.control } });
+const styles = StyleSheet.create({
+  // FlatList finds no cell at an offset inside a gap, and then mounts every row from the first.
+  content: { gap: 0 },
+  cell: { paddingBottom: spacing.md },
+  placeholder: { height: 2 * sizes.control },
+});
