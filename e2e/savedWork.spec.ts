@@ -29,15 +29,14 @@ test('scrolling reaches the oldest record of three pages without keeping every r
   page,
 }) => {
   await openHistory(page, 120);
-  await getRow(page, 'Bay 3 feeder').first().hover();
+  const actionButtons = page.getByRole('button', { name: /^Actions for/ });
   await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    // The web's FlatList renders when idle, which headless Chromium signals only after a frame.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    // After wheel input, headless Chromium withholds the idle callbacks that FlatList waits for.
+    await actionButtons.last().evaluate((button) => button.scrollIntoView());
     await expect(getRow(page, 'Motor nameplate, job 1009')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
 
-  expect(await page.getByRole('button', { name: /^Actions for/ }).count()).toBeLessThan(50);
+  expect(await actionButtons.count()).toBeLessThan(50);
 });
 
 test('a record of every calculator reopens unedited, and its card scrolls to the result', async ({
