@@ -42,6 +42,7 @@ export function PagedList<Row extends { id: string }>({
   return (
     <FlatList
       ref={listRef}
+      testID="record-list"
       data={rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
