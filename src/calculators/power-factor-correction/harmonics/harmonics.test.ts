@@ -28,7 +28,9 @@ describe('short-circuit power', () => {
 
   test('an impedance typed as a fraction gets the likely percentage', () => {
     const [error] = getLoadErrors(TRANSFORMER, { transformerImpedancePercent: '0.0575' });
-    expect(formatText(error)).toBe('Enter the impedance in percent. Did you mean 5.75?');
+    expect(formatText(error)).toBe(
+      'That looks like a per-unit value. Enter it in percent: did you mean 5.75?',
+    );
   });
 });
 
