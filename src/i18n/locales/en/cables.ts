@@ -2,7 +2,7 @@ export const cables = {
   examplePack: {
     name: 'Example pack',
     sourceNote:
-      'Illustration only; not from a code table. Resistance is calculated from resistivity at 75 °C plus 2 % for stranding. Reactance is a nominal 0.1 Ω/km. Ampacity is a deliberately low estimate. Use your own cable data for real work.',
+      'Illustration only; not from a code table. Resistance is calculated from resistivity at 75 °C plus 2 % for stranding. Reactance is a nominal 0.1 Ω/km. Ampacity is a deliberately low estimate. Use your own cable data for real work.',
   },
   voltageDrop: {
     name: 'Voltage drop',
@@ -57,7 +57,7 @@ export const cables = {
       'Derating multiplies the ampacity, for ambient temperature and grouping together.',
     upstreamDropPercent: 'Already lost before the start of this run.',
     limits:
-      '3 % for this run and 5 % in total are common guidance. Use the limits of your project.',
+      '3 % for this run and 5 % in total are common guidance. Use the limits of your project.',
     continuousLoadFactor:
       'An assumption you can change; 1.25 is common for continuous loads. It affects ampacity only.',
   },

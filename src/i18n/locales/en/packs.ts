@@ -56,7 +56,7 @@ export const packs = {
   format: {
     title: 'File format',
     introduction:
-      'A pack is one JSON file of up to {{megabytes}} MB and {{rowLimit}} rows. Export any pack for a file to start from.',
+      'A pack is one JSON file of up to {{megabytes}} MB and {{rowLimit}} rows. Export any pack for a file to start from.',
     fields: {
       name: 'The name of the pack.',
       sourceNote: 'Optional. Where the values come from.',
@@ -133,7 +133,7 @@ export const packs = {
     useCurrentValues: 'Use the current values',
   },
   errors: {
-    fileTooLarge: 'The file is larger than the limit of {{limit}} MB. Split it into smaller packs.',
+    fileTooLarge: 'The file is larger than the limit of {{limit}} MB. Split it into smaller packs.',
     tooManyRows: 'A pack holds at most {{limit}} conductors. Put the rest in another pack.',
     invalidJson:
       'This is not valid JSON. Check its commas, quotes and brackets, and save it as UTF-8.',

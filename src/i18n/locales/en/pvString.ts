@@ -88,9 +88,9 @@ export const pvString = {
       'That looks like the Isc coefficient. Enter the one for voltage, which is negative.',
     coefficientInMillivolts:
       'That looks like mV/°C. Divide it by 10 times the module voltage to get %/°C.',
-    coefficientRange: 'Enter a value from {{minimum}} to {{maximum}} %/°C.',
+    coefficientRange: 'Enter a value from {{minimum}} to {{maximum}} %/°C.',
     temperatureAboveReference:
-      'Enter the site’s lowest temperature, at most 25 °C (77 °F). Check the sign and the unit.',
+      'Enter the site’s lowest temperature, at most 25 °C (77 °F). Check the sign and the unit.',
     iscBelowImp: 'Isc cannot be below Imp. Check whether the two are swapped.',
     vmpAboveVoc: 'Vmp cannot be above Voc. Check whether the two are swapped.',
     minimumAboveMaximum: 'The MPPT minimum cannot be above the inverter’s maximum DC voltage.',
@@ -99,7 +99,7 @@ export const pvString = {
     nameplatePreCheck:
       'This is a nameplate pre-check, not a system design. It leaves out the module’s own system voltage limit, fuses, cables, shading and bifacial gain.',
     linearCoefficient:
-      'Voc changes linearly from its rating at 25 °C, and the cells are as cold as the air at sunrise.',
+      'Voc changes linearly from its rating at 25 °C, and the cells are as cold as the air at sunrise.',
     enteredFactor:
       'The cold correction factor is used as entered and must cover the site’s lowest temperature.',
     identicalStrings:

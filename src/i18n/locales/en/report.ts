@@ -24,7 +24,7 @@ export const report = {
     status: 'Status',
     dataSource: 'Data source',
     conductor: 'Conductor',
-    area: 'Area',
+    area: 'Cross-section',
     resistance: 'Resistance',
     reactance: 'Reactance',
     ampacity: 'Ampacity',

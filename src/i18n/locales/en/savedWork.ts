@@ -107,7 +107,7 @@ export const savedWork = {
       currentValue: 'Now: {{value}}',
     },
     invalidInputs: {
-      title: 'These inputs are no longer accepted',
+      title: 'These inputs are no longer valid',
       message: 'The saved result is unchanged. Tap Calculate to see which input needs attention.',
     },
     missing: {

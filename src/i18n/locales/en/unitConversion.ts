@@ -23,7 +23,7 @@ export const unitConversion = {
     enteredSize: 'Your size',
   },
   errors: {
-    invalidAwgSize: 'Enter a whole size from 40 to 1, or 1/0 to 4/0. Larger sizes are in kcmil.',
+    invalidAwgSize: 'Enter a whole size from 1 to 40, or 1/0 to 4/0. Larger sizes are in kcmil.',
     belowAbsoluteZero: 'That is below absolute zero, {{limit}}.',
   },
   assumptions: {
@@ -35,7 +35,7 @@ export const unitConversion = {
       'Sizes are nominal metal areas. A similar area does not mean the same ampacity, or that a terminal accepts it.',
     temperatureReading:
       'The value is a reading. For a rise, such as that of a winding, choose Temperature difference.',
-    temperatureDifference: 'The value is a rise or a fall, so the 32 °F offset does not apply.',
+    temperatureDifference: 'The value is a rise or a fall, so the 32 °F offset does not apply.',
     pressureReference:
       'The reference is unchanged: gauge pressure stays gauge, and absolute stays absolute.',
   },

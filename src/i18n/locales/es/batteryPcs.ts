@@ -2,15 +2,15 @@ import type { batteryPcs as source } from '../en/batteryPcs';
 
 export const batteryPcs: typeof source = {
   name: 'Batería y PCS',
-  summary: 'Ventana de tensión y potencia',
-  preCheck: 'Comprobación previa de placa',
-  usableWindow: 'Ventana de CC útil',
-  voltageWindow: 'Ventana de tensión',
+  summary: 'Rango de tensión y potencia',
+  preCheck: 'Comprobación previa según placa',
+  usableWindow: 'Rango CC útil',
+  voltageWindow: 'Rango de tensión',
   mismatch: 'Incompatible',
   usableMinimum: 'Tensión mínima común',
   usableMaximum: 'Tensión máxima común',
-  dcPower: 'Potencia de CC necesaria',
-  peakCurrent: 'Corriente de CC máxima',
+  dcPower: 'Potencia CC necesaria',
+  peakCurrent: 'Corriente CC máxima',
   fields: {
     batteryMinimumVoltage: 'Tensión mín. de la batería',
     batteryMaximumVoltage: 'Tensión máx. de la batería',
@@ -30,10 +30,10 @@ export const batteryPcs: typeof source = {
       minimum: 'Mínimo del PCS: {{limit}}',
       maximum: 'Máximo del PCS: {{limit}}',
     },
-    batteryRating: 'Batería: {{limit}}',
+    batteryRating: 'Nominal de la batería: {{limit}}',
   },
   figure: {
-    title: 'Rangos de tensión de CC',
+    title: 'Rangos de tensión CC',
     battery: 'Batería',
     pcs: 'PCS',
     note: 'Las marcas son los límites del PCS. La batería debe quedar entre ellas.',
@@ -50,24 +50,24 @@ export const batteryPcs: typeof source = {
     },
     batteryVoltageTooHigh: {
       title: 'Los {{value}} de la batería superan los {{limit}} del PCS',
-      body: 'La batería a plena carga puede dañar el PCS. Use menos módulos en serie o elija un PCS que admita al menos {{value}}.',
+      body: 'Totalmente cargada, la batería puede dañar el PCS. Use menos módulos en serie o elija un PCS que admita al menos {{value}}.',
     },
     capacityOutOfReach: {
       title: 'La capacidad por debajo de {{limit}} no se aprovecha',
       body: 'El PCS se detiene a {{limit}}, pero la batería se descarga hasta {{value}}. Consulte la capacidad perdida en su curva de descarga o elija un PCS con un mínimo más bajo.',
     },
     batteryPowerExceeded: {
-      title: 'El PCS necesita más que los {{limit}} de la batería',
+      title: 'El PCS exige más de los {{limit}} de la batería',
       body: 'A plena potencia el PCS consume {{value}}, lo que puede disparar la protección de la batería. Limite su potencia en los ajustes o añada cadenas de baterías en paralelo.',
     },
   },
   assumptions: {
     nameplatePreCheck:
-      'Es una comprobación previa con datos de placa, no un diseño. No considera límites de corriente de CC, carga, reducción por temperatura, protecciones ni comunicación con el BMS.',
+      'Es una comprobación previa con datos de placa, no un diseño. No considera límites de corriente CC, recarga, reducción por temperatura, protecciones ni comunicación con el BMS.',
     lossless:
-      'Se supone una eficiencia del {{efficiency}}. Las pérdidas reales aumentan la potencia y la corriente de CC; introduzca el valor de la ficha técnica.',
+      'Se supone una eficiencia del {{efficiency}}. Las pérdidas reales aumentan la potencia y la corriente CC; introduzca el valor de la ficha técnica.',
     efficiency: 'El PCS descarga con una eficiencia constante del {{efficiency}}.',
     fullPower:
-      'La corriente máxima corresponde a la plena potencia del PCS y a la tensión mínima común. Algunos convertidores reducen ahí su potencia.',
+      'La corriente máxima corresponde a la plena potencia del PCS y a la tensión mínima común. Algunos convertidores reducen su potencia a esa tensión.',
   },
 };

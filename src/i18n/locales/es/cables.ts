@@ -4,7 +4,7 @@ export const cables: typeof source = {
   examplePack: {
     name: 'Catálogo de ejemplo',
     sourceNote:
-      'Solo ilustrativo; no procede de ninguna tabla normativa. La resistencia se calcula con la resistividad a 75 °C más un 2 % por cableado. La reactancia es un valor nominal de 0,1 Ω/km. La ampacidad es una estimación deliberadamente baja. Use sus propios datos en trabajos reales.',
+      'Solo ilustrativo; no procede de ninguna tabla normativa. La resistencia se calcula con la resistividad a 75 °C más un 2 % por el trenzado. La reactancia es un valor nominal de 0,1 Ω/km. La ampacidad es una estimación deliberadamente baja. Use sus propios datos en trabajos reales.',
   },
   voltageDrop: {
     name: 'Caída de tensión',
@@ -14,27 +14,27 @@ export const cables: typeof source = {
     loadVoltage: 'Tensión en la carga',
     powerLoss: 'Pérdidas',
     longestRun: 'Longitud máxima',
-    longestRunWithinLimits: 'Longitud máxima dentro de ambos límites de caída',
+    longestRunWithinLimits: 'Longitud máxima con ambos límites de caída',
   },
   cableSizing: {
     name: 'Selección de cable',
     summary: 'Sección mínima por ampacidad y caída',
     criteria: {
-      ampacity: 'Manda la ampacidad',
-      drop: 'Manda la caída de tensión',
-      both: 'Mandan la ampacidad y la caída',
+      ampacity: 'Criterio: ampacidad',
+      drop: 'Criterio: caída de tensión',
+      both: 'Criterios: ampacidad y caída',
       missingData: 'Faltan datos de una sección menor',
       smallestListed: 'No hay una sección menor en la lista',
     },
   },
   evFeeder: {
     name: 'Alimentador de VE',
-    summary: 'Compare conductores para cargadores',
+    summary: 'Conductores para cargadores',
     chargerCurrent: 'Corriente por cargador',
     chargerCurrentHint:
-      'La corriente de entrada de CA en la placa de un cargador, no la del interruptor ni la salida de CC.',
-    chargerCount: 'Cargadores',
-    conductors: 'Conductores que comparar',
+      'La corriente de entrada CA que indica la placa de un cargador, no la del interruptor ni la de salida CC.',
+    chargerCount: 'N.º de cargadores',
+    conductors: 'Conductores a comparar',
     loadCurrent: 'Corriente de carga',
     chargers_one: 'Cargador de {{current}}',
     chargers_other: '{{count}} cargadores de {{current}}',
@@ -42,7 +42,7 @@ export const cables: typeof source = {
   installationSection: 'Instalación y límites',
   fields: {
     length: 'Longitud (solo ida)',
-    parallelSetCount: 'Juegos en paralelo',
+    parallelSetCount: 'Conductores por fase',
     deratingFactor: 'Factor de corrección',
     upstreamDropPercent: 'Caída aguas arriba',
     branchLimitPercent: 'Límite del tramo',
@@ -50,23 +50,23 @@ export const cables: typeof source = {
     continuousLoadFactor: 'Factor de carga continua',
   },
   summaries: {
-    branchLimit: '{{value}} circuito',
-    totalLimit: '{{value}} total',
+    branchLimit: 'Tramo {{value}}',
+    totalLimit: 'Total {{value}}',
     continuousLoadFactor: 'Carga continua × {{value}}',
   },
   hints: {
     deratingFactor:
-      'El factor multiplica la ampacidad, por temperatura ambiente y agrupamiento a la vez.',
+      'Multiplica la ampacidad. Incluya en él la temperatura ambiente y el agrupamiento.',
     upstreamDropPercent: 'La que ya se produce entre la fuente y el inicio de este tramo.',
     limits:
-      '3 % en el tramo y 5 % en total son valores orientativos habituales. Use los límites de su proyecto.',
+      'Un 3 % en el tramo y un 5 % en total son valores orientativos. Use los límites de su proyecto.',
     continuousLoadFactor:
-      'Es un supuesto que puede cambiar; 1,25 es habitual en cargas continuas. Solo afecta a la ampacidad.',
+      'Es un supuesto que puede cambiar; en cargas continuas se suele añadir un 25 %. Solo afecta a la ampacidad.',
   },
   errors: {
     factorAsPercent: 'Introduzca un factor, no un porcentaje. ¿Quiso decir {{suggestion}}?',
     dropExceedsSupply:
-      'La caída sería el {{totalDrop}} de la tensión y no quedaría nada en la carga. Revise la longitud, la corriente y el conductor.',
+      'La caída sería el {{totalDrop}} de la tensión de alimentación y no llegaría nada a la carga. Revise la longitud, la corriente y el conductor.',
   },
   conductor: 'Conductor',
   pack: 'Catálogo de cables',
@@ -82,15 +82,15 @@ export const cables: typeof source = {
   totalDrop: 'Caída total',
   shortDrop: 'Caída',
   shortMargin: 'Margen',
-  notGiven: 'No se indica',
+  notGiven: 'Sin dato',
   unknown: 'Sin dato',
   oneWay: '{{length}} de ida',
-  parallelSets: '{{setCount}} juegos en paralelo',
+  parallelSets: '{{setCount}} conductores por fase',
   labelWithConductor: '{{label}} · {{conductor}}',
   smallestToPass: 'Sección mínima',
   verdict: {
-    nonePasses: 'Ninguna pasa',
-    noneConfirmed: 'Ninguna confirmada',
+    nonePasses: 'Ninguna basta',
+    noneConfirmed: 'Sin confirmar',
     nearest:
       'Todas las opciones superan algún límite. Estas cifras son de la más próxima, {{conductor}}.',
     ampacityMissing:
@@ -100,8 +100,8 @@ export const cables: typeof source = {
   },
   load: {
     title: 'Carga',
-    loadCurrent: 'Corriente de carga, para la caída',
-    designCurrent: 'Corriente de diseño, para la ampacidad',
+    loadCurrent: 'Corriente de carga (caída)',
+    designCurrent: 'Corriente de diseño (ampacidad)',
   },
   options: {
     gaugeNote: 'Las marcas indican el límite de caída y la corriente de diseño.',
@@ -118,55 +118,55 @@ export const cables: typeof source = {
   },
   checks: {
     branchDrop: 'Caída del tramo',
-    guidanceLimit: 'Límite orientativo {{limit}}',
-    ampacityLimit: 'Ampacidad corregida {{limit}}',
+    guidanceLimit: 'Límite orientativo: {{limit}}',
+    ampacityLimit: 'Ampacidad corregida: {{limit}}',
     ampacityMissing: 'El catálogo no indica la ampacidad',
   },
   steps: {
     resistiveDrop: 'Caída sin reactancia (como mínimo)',
     dropPercent: 'Caída en porcentaje',
-    allowedDrop: 'Caída que ambos límites dejan a este tramo',
-    requiredSetCount: 'Juegos en paralelo necesarios',
+    allowedDrop: 'Caída disponible para este tramo',
+    requiredSetCount: 'Conductores por fase necesarios',
   },
   warnings: {
     ampacityExceeded: {
       title: 'Ampacidad superada en {{excess}}',
-      body: '{{conductor}} tiene una ampacidad corregida de {{ampacity}}, pero necesita {{current}} y podría sobrecalentarse. Elija un conductor mayor o añada un juego en paralelo.',
+      body: 'El conductor {{conductor}} tiene una ampacidad corregida de {{ampacity}}, pero se necesitan {{current}} y podría sobrecalentarse. Elija una sección mayor o añada un conductor por fase.',
     },
     branchDropExceeded: {
       title: 'La caída de tensión supera el {{limit}}',
-      body: 'Con {{conductor}} la caída del tramo es {{drop}}, frente a un límite orientativo del {{limit}}. Elija un conductor mayor, acorte el tramo o añada un juego en paralelo.',
+      body: 'Con {{conductor}} la caída del tramo es {{drop}}, frente a un límite orientativo del {{limit}}. Elija una sección mayor, acorte el tramo o añada un conductor por fase.',
     },
     totalDropExceeded: {
       title: 'La caída total supera el {{limit}}',
-      body: '{{upstreamDrop}} aguas arriba y {{drop}} en este tramo suman {{totalDrop}}, frente a un límite orientativo del {{limit}}. Reduzca la caída con conductores mayores o tramos más cortos.',
+      body: 'Las caídas aguas arriba ({{upstreamDrop}}) y en este tramo ({{drop}}) suman {{totalDrop}}, frente a un límite orientativo del {{limit}}. Reduzca la caída con secciones mayores o tramos más cortos.',
     },
     approximationInvalid: {
       title: 'La fórmula no es fiable por encima del {{limit}}',
-      body: 'Con una caída de {{drop}} la aproximación deja de valer y la carga no tomará la corriente indicada. Revise la longitud y su unidad, o elija un conductor mayor.',
+      body: 'Con una caída de {{drop}} la aproximación deja de valer y la carga no tomará la corriente indicada. Revise la longitud y su unidad, o elija una sección mayor.',
     },
     dropExceedsSupply: {
       title: 'No llegaría tensión a la carga',
-      body: 'Con {{conductor}} la caída sería el {{totalDrop}} de la tensión. Revise la longitud, la corriente y sus unidades.',
+      body: 'Con {{conductor}} la caída sería el {{totalDrop}} de la tensión de alimentación. Revise la longitud, la corriente y sus unidades.',
     },
     reactanceMissing: {
       title: 'La caída real es mayor',
-      body: 'El catálogo no indica la reactancia de {{conductor}}. Con un factor de potencia de {{powerFactor}} la caída es {{drop}}, y puede ser mucho mayor en un conductor grueso. Añada la reactancia y calcule de nuevo.',
+      body: 'El catálogo no indica la reactancia de {{conductor}}. Con un factor de potencia de {{powerFactor}} la caída es {{drop}}, y puede ser mucho mayor en secciones grandes. Añada la reactancia y calcule de nuevo.',
     },
     noConductorPasses: {
-      title: 'Ningún conductor pasa',
-      body: 'Pruebe un conductor mayor, o al menos {{setCount}} juegos en paralelo de {{conductor}} con un factor de corrección por agrupamiento.',
+      title: 'Ningún conductor queda dentro de límites',
+      body: 'Pruebe una sección mayor, o al menos {{setCount}} conductores de {{conductor}} por fase con un factor de corrección por agrupamiento.',
     },
     noDropAllowance: {
       title: 'La caída aguas arriba agota el límite',
-      body: '{{upstreamDrop}} aguas arriba no deja nada del límite total del {{limit}}, así que ningún conductor puede pasar. Reduzca primero esa caída.',
+      body: 'El {{upstreamDrop}} aguas arriba ya agota el límite total del {{limit}}, así que ninguna sección basta. Reduzca primero esa caída.',
     },
   },
   assumptions: {
     continuousLoad:
       'La ampacidad se comprueba con {{designCurrent}}, la corriente de carga × {{factor}}. Ese factor es un supuesto que puede cambiar. La caída se calcula con la corriente de carga, {{loadCurrent}}.',
     simultaneousCharging:
-      'Todos los cargadores toman su corriente plena a la vez, al final del tramo y en las mismas fases, sin gestión de carga.',
+      'Todos los cargadores funcionan a plena corriente a la vez, al final del tramo y en las mismas fases, sin gestión de carga.',
     balancedLoad:
       'La carga es equilibrada e inductiva y está al final del tramo. La tensión y la caída son entre fases.',
     twoWireCircuit:
@@ -178,8 +178,8 @@ export const cables: typeof source = {
     upstreamDrop:
       'La tensión indicada es la de la fuente, antes de la caída aguas arriba. Todos los porcentajes se refieren a ella.',
     equalSets:
-      'Los juegos en paralelo son idénticos y se reparten la corriente por igual. Su agrupamiento solo cuenta a través del factor de corrección.',
+      'Los conductores en paralelo son idénticos y se reparten la corriente por igual. Su agrupamiento solo cuenta a través del factor de corrección.',
     screeningOnly:
-      'No se comprueban el cortocircuito, la protección contra sobrecorriente, los bornes ni el arranque de motores.',
+      'No se comprueban la capacidad de cortocircuito, la protección contra sobrecorriente, los límites de los bornes ni el arranque de motores.',
   },
 };

@@ -19,7 +19,7 @@ export const common: typeof source = {
   clearSearch: 'Borrar búsqueda',
   disclaimer: {
     title: 'Aviso legal',
-    text: 'Este informe solo documenta datos y resultados. No es una aprobación, un visado, un acta de inspección ni una garantía de cumplimiento. Un profesional cualificado debe verificar toda obra real según la normativa y las condiciones aplicables.',
+    text: 'Este informe solo documenta datos y resultados. No es una aprobación, un sello profesional, un acta de inspección ni una garantía de cumplimiento. Un profesional habilitado debe verificar toda instalación real según la normativa y las condiciones aplicables.',
   },
   groups: {
     power: 'Potencia',
@@ -27,18 +27,18 @@ export const common: typeof source = {
     transformers: 'Transformadores',
     instrumentTransformers: 'Transformadores de medida',
     powerQuality: 'Calidad de energía',
-    renewables: 'Renovables y almacenamiento',
+    renewables: 'Renovables y baterías',
     units: 'Unidades',
   },
   status: {
     pass: 'Dentro de límites',
     warning: 'Requiere atención',
-    fail: 'No cumple',
+    fail: 'Fuera de límites',
     notChecked: 'Sin comprobar',
   },
   dataSource: {
     example: 'Datos de ejemplo',
-    unverified: 'Datos de usuario sin verificar',
+    unverified: 'Datos sin verificar',
     none: 'Solo valores introducidos',
   },
   packDeleted: 'Catálogo eliminado',
@@ -52,7 +52,7 @@ export const common: typeof source = {
     steps: 'Cómo se calculó',
     assumptions: 'Supuestos',
     conductorOptions: 'Conductores',
-    limit: 'Límite {{limit}}',
+    limit: 'Límite: {{limit}}',
   },
   triangle: {
     title: 'Triángulo de potencias',
@@ -65,25 +65,25 @@ export const common: typeof source = {
     description:
       'Triángulo de potencias: {{active}} de activa, {{reactive}} de reactiva y {{apparent}} de aparente.',
     correctedDescription:
-      'Triángulo de potencias con {{active}}: la compensación reduce la reactiva de {{reactive}} a {{correctedReactive}} y la aparente de {{apparent}} a {{correctedApparent}}.',
+      'Triángulo de potencias con {{active}}: la corrección reduce la reactiva de {{reactive}} a {{correctedReactive}} y la aparente de {{apparent}} a {{correctedApparent}}.',
   },
   storageErrors: {
     diskFull:
-      'El teléfono no tiene espacio. Libere espacio e inténtelo de nuevo. No se cambió nada.',
+      'El almacenamiento del teléfono está lleno. Libere espacio e inténtelo de nuevo. No se cambió nada.',
     writeFailed: 'No se pudo guardar. No se cambió nada; inténtelo de nuevo.',
   },
 
   optional: '(opcional)',
   launchErrors: {
     newerDatabase: {
-      title: 'Actualice Kilovar para abrir su trabajo',
+      title: 'Actualice Kilovar para abrir sus cálculos',
       message:
-        'Su trabajo se guardó con una versión más reciente de la aplicación. No se ha modificado.',
+        'Sus cálculos se guardaron con una versión más reciente de la aplicación. No se han modificado.',
     },
     databaseUnavailable: {
-      title: 'No se pudo abrir su trabajo guardado',
+      title: 'No se pudieron abrir sus cálculos guardados',
       message:
-        'No se ha eliminado nada. Compruebe que el teléfono tiene espacio libre e inténtelo de nuevo.',
+        'No se ha eliminado nada. Compruebe que el teléfono tenga espacio libre e inténtelo de nuevo.',
     },
   },
 };

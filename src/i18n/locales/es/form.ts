@@ -11,7 +11,7 @@ export const form: typeof source = {
   activePower: 'Potencia activa',
   apparentPower: 'Potencia aparente',
   reactivePower: 'Potencia reactiva',
-  solveFor: 'Incógnita',
+  solveFor: 'Valor a calcular',
   conversionStep: '{{label}}: de {{fromUnit}} a {{toUnit}}',
   lineVoltageSuggestion: '{{voltage}} suele ser tensión fase-neutro.',
   useValue: 'Usar {{value}}',

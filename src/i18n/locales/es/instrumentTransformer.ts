@@ -9,8 +9,8 @@ export const instrumentTransformer: typeof source = {
   tolerance: 'Tolerancia',
   ratio: 'Relación',
   ratioError: 'Error de relación',
-  shareOfRating: 'Del nominal',
-  toleranceCaption: 'Tolerancia ±{{tolerance}}',
+  shareOfRating: '% del nominal',
+  toleranceCaption: 'Tolerancia: ±{{tolerance}}',
   figureTitle: 'Respecto a la placa',
   figureNote: 'La marca es el valor nominal.',
   valueOfRating: '{{value}} de {{rating}}',
@@ -18,10 +18,11 @@ export const instrumentTransformer: typeof source = {
     primary: '{{nameplate}} con {{value}} en el primario',
     secondary: '{{nameplate}} con {{value}} en el secundario',
   },
-  failedCaption: 'El secundario medido se desvía {{error}} de este valor y excede ±{{tolerance}}',
+  failedCaption:
+    'El secundario medido se desvía un {{error}} de este valor, fuera de ±{{tolerance}}',
   ratingsSwapped: {
     title: 'Los valores nominales parecen invertidos',
-    body: '{{nameplate}} tiene un secundario mayor que el primario, algo poco común. Si la placa indica {{swapped}}, intercambie los valores y vuelva a calcular.',
+    body: 'La relación {{nameplate}} tiene un secundario mayor que el primario, algo poco común. Si la placa indica {{swapped}}, intercambie los valores y vuelva a calcular.',
   },
   assumptions: {
     fieldCheck:
@@ -34,7 +35,7 @@ export const instrumentTransformer: typeof source = {
     secondaryValue: 'Corriente secundaria',
     ratingHint: 'En un TC de varias relaciones, use la toma conectada.',
     idealTransformer:
-      'El TC es ideal, con las espiras primarias de placa: sin saturación y con una carga dentro de la nominal.',
+      'Se supone un TC ideal, con las espiras primarias de placa, sin saturación y con una carga secundaria que no supera la nominal.',
     ctOpenSecondary: {
       title: 'Nunca abra el secundario de un TC energizado',
       body: 'El secundario de un TC energizado nunca debe quedar en circuito abierto. Con corriente en el primario, un secundario abierto puede alcanzar miles de voltios, capaces de causar la muerte, iniciar un arco y destruir el TC. Cortocircuite el secundario en la bornera de pruebas antes de desconectar un medidor o un relé. No le instale fusibles y manténgalo a tierra en un solo punto.',
@@ -44,8 +45,8 @@ export const instrumentTransformer: typeof source = {
       body: 'La corriente primaria es el {{share}} de la nominal. El TC puede sobrecalentarse, o saturarse y medir de menos. Revise su factor térmico continuo o use una relación mayor.',
     },
     ratioErrorExceeded: {
-      title: 'El error de relación de {{error}} excede ±{{tolerance}}',
-      body: 'Se midió {{measured}} en el secundario y se esperaba {{expected}}. Revise la toma, el número de espiras primarias, la carga y que no quede puesto un puente de cortocircuito.',
+      title: 'Error de relación del {{error}}, fuera de ±{{tolerance}}',
+      body: 'La lectura del secundario es {{measured}} y debería ser {{expected}}. Revise la toma, el número de espiras primarias, la carga secundaria y que no quede puesto un puente de cortocircuito.',
     },
   },
   pt: {
@@ -53,9 +54,9 @@ export const instrumentTransformer: typeof source = {
     summary: 'Tensión primaria y secundaria',
     primaryValue: 'Tensión primaria',
     secondaryValue: 'Tensión secundaria',
-    ratingHint: 'Si la placa divide por √3, aplíquelo a ambos valores o a ninguno.',
+    ratingHint: 'Si la placa indica /√3, divida ambos valores o ninguno.',
     idealTransformer:
-      'El TP es ideal, con una carga dentro de la nominal. Los valores nominales y las lecturas tienen la misma base: todos entre fases o todos fase-neutro.',
+      'Se supone un TP ideal, con una carga secundaria que no supera la nominal. Los valores nominales y las lecturas tienen la misma base: todos entre fases o todos fase-neutro.',
     ptShortedSecondary: {
       title: 'Nunca cortocircuite el secundario de un TP',
       body: 'El secundario de un TP energizado nunca debe cortocircuitarse. La corriente de falla puede quemarlo o hacerlo estallar en segundos. Mantenga el secundario protegido con fusibles y a tierra en un solo punto. Aíslelo antes de aplicar una tensión de prueba, porque alimentar el secundario genera la tensión plena en el primario.',
@@ -65,8 +66,8 @@ export const instrumentTransformer: typeof source = {
       body: 'La tensión primaria es el {{share}} de la nominal. Compruebe que ambas sean entre fases o ambas fase-neutro, y compárela con el factor de tensión continuo de la placa.',
     },
     ratioErrorExceeded: {
-      title: 'El error de relación de {{error}} excede ±{{tolerance}}',
-      body: 'Se midió {{measured}} en el secundario y se esperaba {{expected}}. Revise la toma, los fusibles, la carga y que ambas lecturas sean entre fases o ambas fase-neutro.',
+      title: 'Error de relación del {{error}}, fuera de ±{{tolerance}}',
+      body: 'La lectura del secundario es {{measured}} y debería ser {{expected}}. Revise la toma, los fusibles, la carga secundaria y que ambas lecturas sean entre fases o ambas fase-neutro.',
     },
   },
 };

@@ -3,7 +3,7 @@ import type { navigation as source } from '../en/navigation';
 export const navigation: typeof source = {
   screenError: {
     title: 'No se pudo mostrar esta pantalla',
-    message: 'Su trabajo guardado no ha cambiado. Vaya al inicio e inténtelo de nuevo.',
+    message: 'Sus cálculos guardados no han cambiado. Vaya al inicio e inténtelo de nuevo.',
     action: 'Ir al inicio',
   },
 };

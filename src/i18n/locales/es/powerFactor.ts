@@ -10,7 +10,7 @@ export const powerFactor: typeof source = {
     detuning: 'Reactor de {{value}}',
     impedance: 'Z {{value}}',
     rate: 'Precio {{value}}',
-    cost: 'Costo {{value}}',
+    cost: 'Inversión {{value}}',
   },
   highlights: {
     bank: 'Banco',
@@ -69,11 +69,11 @@ export const powerFactor: typeof source = {
     stageSize: 'Potencia por escalón',
     stageCount: 'Escalones instalados',
     stageCountHint:
-      'Para revisar un banco existente. El FP actual es entonces el medido con el banco desconectado.',
+      'Para revisar un banco existente. Indique el FP actual con el banco desconectado.',
     detuning: 'Reactor de rechazo',
     detuningSuggestion: 'Este campo es un porcentaje.',
     minimumLoad: 'Carga mínima',
-    minimumLoadHint: 'Comprueba la sobrecompensación de noche o en fin de semana.',
+    minimumLoadHint: 'Para detectar sobrecompensación de noche o en fin de semana.',
     capacitorVoltage: 'Tensión nominal del capacitor',
     capacitorVoltageHint:
       'Si indica tensión o frecuencia nominal, la potencia por escalón es la de la placa del capacitor. Si no, es la que entrega en esta red.',
@@ -90,12 +90,12 @@ export const powerFactor: typeof source = {
     achievedPowerFactor: 'Factor de potencia con el banco',
     achievedCurrent: 'Corriente de línea con el banco',
     bankCurrent: 'Corriente del banco',
-    conductorCurrent: 'Para conductores, 135 %',
+    conductorCurrent: 'Corriente de diseño (135 %)',
     tuningOrder: 'Orden de sintonía',
     tuningFrequency: 'Frecuencia de sintonía',
     terminalVoltage: 'Tensión en bornes del capacitor',
     minimumReactivePower: 'Potencia reactiva con carga mínima',
-    minimumLoadStageCount: 'Escalones admisibles con carga mínima',
+    minimumLoadStageCount: 'Máximo de escalones con carga mínima',
     keepNoStage:
       'Ningún escalón puede quedar conectado: desconecte todo el banco con esa carga o use escalones menores.',
     keepStages_one:
@@ -110,11 +110,11 @@ export const powerFactor: typeof source = {
     orderAtMost: 'Orden reson. máximo',
     output: 'Potencia entregada',
     stepLabel: '{{quantity}} con {{stages}}',
-    note: 'Los pasos de abajo desarrollan la primera fila, la última y las cercanas a una resonancia. Las demás usan las mismas fórmulas.',
+    note: 'Más abajo se desarrolla el cálculo de la primera fila, la última y las cercanas a una resonancia. Las demás usan las mismas fórmulas.',
   },
   harmonics: {
     title: 'Transformador y armónicos',
-    description: 'Comprobar la resonancia',
+    description: 'Riesgo de resonancia',
     rating: 'Potencia del transformador',
     impedance: 'Impedancia del transformador',
     upstreamPower: 'Potencia de cortocircuito de la red',
@@ -124,26 +124,26 @@ export const powerFactor: typeof source = {
     nonlinearLoadHint: 'Variadores, rectificadores, UPS e iluminación LED.',
     shortCircuitPower: 'Potencia de cortocircuito',
     order: 'Orden de resonancia',
-    fullOrder: 'Orden de resonancia, todo conectado',
+    fullOrder: 'Orden de resonancia con todo conectado',
     voltageRise: 'Elevación de tensión',
-    riseGuidance: 'Criterio habitual: hasta {{limit}}',
-    initialLoading: 'Carga del transformador antes',
-    correctedLoading: 'Carga del transformador después',
+    riseGuidance: 'Límite orientativo: {{limit}}',
+    initialLoading: 'Carga actual del transformador',
+    correctedLoading: 'Carga final del transformador',
     ordinals: {
-      h3: '3.º',
-      h5: '5.º',
-      h7: '7.º',
-      h11: '11.º',
-      h13: '13.º',
+      h3: '3',
+      h5: '5',
+      h7: '7',
+      h11: '11',
+      h13: '13',
     },
     and: '{{first}} y {{last}}',
-    singleOrder: 'el orden {{order}} ({{inService}})',
-    orderRange: 'los órdenes {{firstOrder}} a {{order}} ({{firstStageCount}} a {{inService}})',
+    singleOrder: 'orden {{order}} ({{inService}})',
+    orderRange: 'órdenes de {{firstOrder}} a {{order}} (de {{firstStageCount}} a {{inService}})',
     advice:
       'Esto amplifica las corrientes armónicas y puede destruir los capacitores. Mida los armónicos en la instalación y considere reactores de rechazo del 7 %, o del 14 % si hay tercer armónico.',
     thirdAdvice:
-      'La resonancia cerca del orden 3 es normal con reactores del 5,67 % y del 7 %. Solo importa si hay tercer armónico; en ese caso use reactores del 14 %.',
-    nearHarmonic: 'A 0,5 o menos del {{harmonic}} armónico',
+      'La resonancia cerca del orden 3 es normal con reactores de hasta el 7 %. Solo importa si hay tercer armónico; en ese caso use reactores del 14 %.',
+    nearHarmonic: 'A medio orden o menos del armónico {{harmonic}}',
     tunedBelowThird: 'El reactor está sintonizado por debajo del tercer armónico',
     clearOfHarmonics: 'Lejos de los órdenes 3, 5, 7, 11 y 13',
     upstreamNeeded:
@@ -186,10 +186,10 @@ export const powerFactor: typeof source = {
     rate: 'Precio',
     threshold: 'FP umbral',
     thresholdHint: 'La tarifa aplica un recargo por debajo de este factor de potencia.',
-    installedCost: 'Costo instalado',
-    installedCostHint: 'En la misma moneda que el precio.',
-    initialCharge: 'Cargo mensual antes',
-    correctedCharge: 'Cargo mensual después',
+    installedCost: 'Inversión total',
+    installedCostHint: 'Equipo e instalación, en la misma moneda que el precio.',
+    initialCharge: 'Cargo mensual actual',
+    correctedCharge: 'Cargo mensual final',
     monthlySaving: 'Ahorro mensual',
     yearlySaving: 'Ahorro anual',
     payback: 'Amortización',
@@ -209,7 +209,7 @@ export const powerFactor: typeof source = {
     leadingLoad:
       'Un valor negativo indica una carga capacitiva, que los capacitores empeorarían. Introduzca el valor inductivo.',
     tooManyStages:
-      '{{compensation}} requerirían {{stageCount}} escalones y el límite es {{limit}}. Introduzca un escalón mayor.',
+      'Para {{compensation}} harían falta {{stageCount}} escalones y el límite es {{limit}}. Introduzca una potencia por escalón mayor.',
     minimumLoadAboveLoad: 'La carga mínima no puede superar la carga de {{load}}.',
     tariffNeedsBill:
       'Esta tarifa necesita su consumo de energía. Elija «Factura» arriba u otra tarifa.',
@@ -221,23 +221,23 @@ export const powerFactor: typeof source = {
     },
     targetNotReached: {
       title: 'El banco no alcanza el objetivo',
-      body: 'El banco entrega {{bank}} de los {{compensation}} necesarios, así que el FP llega a {{powerFactor}} en vez de {{target}}. Añada escalones o borre los escalones instalados para dimensionar un banco nuevo.',
+      body: 'El banco entrega {{bank}} de los {{compensation}} necesarios, así que el FP llega a {{powerFactor}} en vez de {{target}}. Añada escalones o deje vacío «Escalones instalados» para dimensionar un banco nuevo.',
     },
     capacitorOvervoltage: {
       title: 'Tensión del capacitor superior a la nominal',
-      body: 'Los capacitores reciben {{voltage}} y su tensión nominal es {{rating}}, lo que acorta su vida. Elija una tensión nominal superior a {{voltage}}, con margen para armónicos y variaciones de la red.',
+      body: 'Los capacitores trabajan a {{voltage}} y su tensión nominal es {{rating}}, lo que acorta su vida. Elija una tensión nominal superior a {{voltage}}, con margen para armónicos y variaciones de la red.',
     },
     leadingAtMinimumLoad: {
       title: 'Sobrecompensación con carga mínima',
-      body: 'Con {{minimumLoad}} la carga consume {{load}}, menos que los {{bank}} del banco. {{advice}}',
+      body: 'Con {{minimumLoad}} la instalación consume {{load}}, menos que los {{bank}} del banco. {{advice}}',
     },
     harmonicResonance: {
-      title: 'Resonancia cerca del {{harmonics}} armónico',
-      body: 'Los capacitores resuenan en {{resonances}}. {{advice}}',
+      title: 'Resonancia cerca de armónicos de orden {{harmonics}}',
+      body: 'Los capacitores resuenan con la red: {{resonances}}. {{advice}}',
     },
     voltageRise: {
-      title: 'Elevación de tensión alta',
-      body: 'Con todos los capacitores conectados, la elevación de tensión es {{rise}}; el criterio habitual es hasta {{limit}}. Conéctelos por escalones según la carga y revise la toma del transformador.',
+      title: 'Elevación de tensión excesiva',
+      body: 'Con todos los capacitores conectados, la elevación de tensión es {{rise}}; el límite orientativo es del {{limit}}. Conéctelos por escalones según la carga y revise la toma del transformador.',
     },
     transformerOverloaded: {
       title: 'Transformador sobrecargado tras la corrección',
@@ -245,7 +245,7 @@ export const powerFactor: typeof source = {
     },
     overloadedWithoutCapacitors: {
       title: 'Transformador sobrecargado sin los capacitores',
-      body: 'La corrección baja la carga del {{before}} al {{after}}, pero la sobrecarga vuelve si los capacitores se desconectan. Prevea deslastrar carga si se disparan.',
+      body: 'La corrección baja la carga del {{before}} al {{after}}, pero la sobrecarga vuelve si los capacitores se desconectan. Prevea qué cargas desconectar si se dispara su protección.',
     },
     noSaving: {
       title: 'Sin ahorro no hay amortización',
@@ -262,27 +262,27 @@ export const powerFactor: typeof source = {
     storedCharge:
       'Los capacitores conservan una carga peligrosa tras desconectarse. Espere a que se descarguen y verifique la ausencia de tensión antes de tocarlos.',
     generatorSupply:
-      'Los capacitores deben desconectarse al alimentarse de un generador, donde una carga capacitiva puede causar sobretensión.',
+      'Desconecte los capacitores cuando la instalación se alimente de un generador: una carga capacitiva puede causar sobretensión.',
     steadyLoad: 'La carga es estable e inductiva, y la corrección no cambia su potencia activa.',
     balancedLoad: 'Las tres fases están equilibradas y la tensión es entre fases.',
     averagePowerFactorAtPeak:
       'Se supone que el factor de potencia medio de la factura se mantiene en la demanda máxima.',
     averageLoad:
-      'La carga es la media de las horas de operación. Se supone que el factor de potencia medio de la factura se mantiene en la punta, donde hacen falta más kvar.',
+      'La carga es la media de las horas de operación. Se supone que el factor de potencia medio de la factura se mantiene en la demanda máxima, cuando hacen falta más kvar.',
     deliveredStageSize:
       'La potencia por escalón es la que entrega en esta red, incluido el reactor si lo hay.',
     nameplateStageSize:
       'La potencia por escalón es la de la placa del capacitor a {{voltage}} y {{frequency}}.',
     existingBank: 'El factor de potencia actual es el que hay con el banco instalado desconectado.',
     conductorSizing:
-      'El criterio habitual dimensiona los conductores para el 135 % de la corriente del banco. Algunas normas piden el 150 %.',
+      'Criterio habitual: los conductores se dimensionan para el 135 % de la corriente del banco. Algunas normas piden el 150 %.',
     reactorVoltage:
-      'El reactor eleva la tensión del capacitor por encima de la de la red, y los armónicos se suman. Elija los capacitores para ambos efectos.',
+      'El reactor eleva la tensión del capacitor por encima de la de la red, y los armónicos se suman. Tenga en cuenta ambos efectos al elegir los capacitores.',
     minimumLoadPowerFactor: 'La carga mínima tiene el factor de potencia actual.',
     infiniteSource:
       'Se supone que la red aguas arriba del transformador no tiene impedancia. Los órdenes de resonancia reales son menores y la elevación de tensión es mayor.',
     resonanceScreening:
-      'Como criterio habitual, se señala la resonancia a 0,5 o menos de los órdenes 3, 5, 7, 11 o 13. Motores, cables y otros capacitores la desplazan, así que esto no sustituye un estudio de armónicos.',
+      'Como criterio habitual, se señala la resonancia a medio orden o menos de los armónicos 3, 5, 7, 11 o 13. Motores, cables y otros capacitores la desplazan, así que esto no sustituye un estudio de armónicos.',
     automaticBank:
       'Criterio habitual: use un banco automático si los capacitores superan el 15 % de la potencia del transformador.',
     fixedBank:
@@ -298,7 +298,7 @@ export const powerFactor: typeof source = {
     simplePayback:
       'Todos los meses se facturan con esta carga y este precio. El ahorro no incluye intereses, mantenimiento, impuestos ni cambios en las pérdidas.',
     monthlyBill:
-      'La factura abarca un mes y el factor de potencia corregido se mantiene durante todo él.',
+      'La factura abarca un mes y el factor de potencia corregido se mantiene todo el mes.',
     leadingIsBilled:
       'El banco completo queda conectado y un factor de potencia capacitivo se factura igual que uno inductivo del mismo valor.',
   },

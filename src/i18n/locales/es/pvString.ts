@@ -3,7 +3,7 @@ import type { pvString as source } from '../en/pvString';
 export const pvString: typeof source = {
   name: 'Cadena fotovoltaica',
   summary: 'Módulos y límites del inversor',
-  preCheck: 'Comprobación previa de placa',
+  preCheck: 'Comprobación previa según placa',
   layout_one: '{{count}} módulo',
   layout_other: '{{count}} módulos en serie',
   fields: {
@@ -30,57 +30,57 @@ export const pvString: typeof source = {
   hints: {
     vocCoefficient: 'El coeficiente es negativo: use la tecla ±.',
     coldFactor: 'Según el fabricante o su normativa, para la temperatura mínima del sitio.',
-    iscFactor: 'Un 25 % adicional es la pauta habitual para un sol más intenso que el de ensayo.',
-    vmpCoefficient: 'Si no figura el coeficiente de Vmp, el de Pmax es parecido.',
+    iscFactor: 'Se suele añadir un 25 % por si la irradiancia supera la de ensayo.',
+    vmpCoefficient: 'Si no figura el coeficiente de Vmp, use el de Pmax como aproximación.',
     maximumCellTemperature: 'A pleno sol, las celdas superan con mucho la temperatura del aire.',
-    shortCircuitSection: 'Compare Isc con el límite de la entrada',
-    hotVoltageSection: 'Compare Vmp con el mínimo del MPPT',
+    shortCircuitSection: 'Isc frente al límite de la entrada',
+    hotVoltageSection: 'Vmp frente al mínimo del MPPT',
   },
   checks: {
-    coldVoltage: 'Tensión de cadena en frío',
+    coldVoltage: 'Tensión de cadena con frío',
     inputCurrent: 'Corriente de entrada',
     shortCircuitCurrent: 'Corriente de cortocircuito',
-    hotVoltage: 'Tensión de cadena en caliente',
+    hotVoltage: 'Tensión de cadena con calor',
   },
   limits: {
-    maximum: 'Máximo {{limit}}',
-    minimum: 'Mínimo {{limit}}',
+    maximum: 'Máximo: {{limit}}',
+    minimum: 'Mínimo: {{limit}}',
   },
   highlights: {
     maximumModuleCount: 'Máx. módulos',
     coldModuleVoc: 'Por módulo',
   },
   steps: {
-    coldModuleVoc: 'Voc del módulo en frío',
+    coldModuleVoc: 'Voc del módulo con frío',
     maximumModuleCount: 'Máximo de módulos en serie',
-    hotModuleVmp: 'Vmp del módulo en caliente',
+    hotModuleVmp: 'Vmp del módulo con calor',
     minimumModuleCount: 'Mínimo de módulos en serie',
   },
   warnings: {
     coldVoltageExceeded: {
-      title: 'La tensión en frío supera los {{limit}} del inversor',
+      title: 'Con frío, la tensión supera los {{limit}} del inversor',
       body: '{{remedy}} En una mañana fría esta cadena alcanza {{value}}, lo que puede destruir el inversor.',
     },
     inputCurrentExceeded: {
       title: 'La corriente de entrada supera los {{limit}} del MPPT',
-      body: 'La entrada recibiría {{value}}, por lo que el inversor recorta la producción o se desconecta. Conecte menos cadenas a esta entrada o elija un inversor con más corriente de entrada.',
+      body: 'La entrada recibiría {{value}}, por lo que el inversor limitaría la producción o se desconectaría. Conecte menos cadenas a esta entrada o elija un inversor con más corriente de entrada.',
     },
     shortCircuitCurrentExceeded: {
       title: 'La corriente de cortocircuito supera los {{limit}} de la entrada',
-      body: 'El campo puede aportar {{value}} a una falla, lo que puede dañar la entrada. Conecte menos cadenas o elija un inversor que admita más corriente de cortocircuito.',
+      body: 'Las cadenas pueden aportar {{value}} a una falla, lo que puede dañar la entrada. Conecte menos cadenas o elija un inversor que admita más corriente de cortocircuito.',
     },
     hotVoltageTooLow: {
-      title: 'La tensión en caliente no llega a los {{limit}} del MPPT',
+      title: 'Con calor, la tensión no llega a los {{limit}} del MPPT',
       body: '{{remedy}} En un día caluroso esta cadena baja a {{value}} y el inversor pierde producción o se detiene.',
     },
   },
   remedies: {
     shortenString_one: 'Use solo {{count}} módulo por cadena.',
     shortenString_other: 'Use como máximo {{count}} módulos en serie.',
-    changeInverter: 'Incluso un solo módulo es demasiado: elija otro módulo u otro inversor.',
+    changeInverter: 'Un solo módulo ya supera el límite: elija otro módulo u otro inversor.',
     lengthenString: 'Use al menos {{minimum}} módulos en serie y como máximo {{maximum}}.',
     noCountFits:
-      'Ninguna longitud de cadena sirve: el calor exige {{minimum}} en serie y el frío permite {{maximum}}. Elija otro módulo u otro inversor.',
+      'Ningún número de módulos sirve: el calor exige al menos {{minimum}} en serie y el frío limita a {{maximum}}. Elija otro módulo u otro inversor.',
   },
   errors: {
     coefficientPositive:
@@ -89,10 +89,10 @@ export const pvString: typeof source = {
     coefficientOfCurrent:
       'Parece el coeficiente de Isc. Introduzca el de tensión, que es negativo.',
     coefficientInMillivolts:
-      'Parece estar en mV/°C. Divídalo por 10 veces la tensión del módulo para obtener %/°C.',
-    coefficientRange: 'Introduzca un valor entre {{minimum}} y {{maximum}} %/°C.',
+      'Parece estar en mV/°C. Divídalo entre la tensión del módulo y luego entre 10 para obtener %/°C.',
+    coefficientRange: 'Introduzca un valor entre {{minimum}} y {{maximum}} %/°C.',
     temperatureAboveReference:
-      'Introduzca la mínima del sitio, como máximo 25 °C (77 °F). Revise el signo y la unidad.',
+      'Introduzca la mínima del sitio, como máximo 25 °C (77 °F). Revise el signo y la unidad.',
     iscBelowImp: 'Isc no puede ser menor que Imp. Compruebe que no estén invertidas.',
     vmpAboveVoc: 'Vmp no puede ser mayor que Voc. Compruebe que no estén invertidas.',
     minimumAboveMaximum: 'El mínimo del MPPT no puede superar la tensión CC máxima del inversor.',
@@ -101,12 +101,12 @@ export const pvString: typeof source = {
     nameplatePreCheck:
       'Es una comprobación previa con datos de placa, no un diseño. No considera la tensión máxima de sistema del módulo, fusibles, cables, sombras ni ganancia bifacial.',
     linearCoefficient:
-      'Voc varía linealmente desde su valor a 25 °C, y al amanecer las celdas están tan frías como el aire.',
+      'Voc varía linealmente desde su valor a 25 °C, y al amanecer las celdas están tan frías como el aire.',
     enteredFactor:
       'El factor de corrección por frío se usa tal como se introdujo y debe cubrir la temperatura mínima del sitio.',
     identicalStrings:
       'Todas las cadenas son iguales y comparten una entrada MPPT. La corriente es la de condiciones estándar de ensayo.',
-    iscFactor: 'Isc se multiplica por {{factor}} para un sol más intenso que el de ensayo.',
+    iscFactor: 'Isc se multiplica por {{factor}} por si la irradiancia supera la de ensayo.',
     shortCircuitNotChecked: 'No se comprobó la corriente de cortocircuito.',
     hotVoltageNotChecked: 'No se comprobó la tensión mínima del MPPT.',
   },

@@ -13,7 +13,7 @@ export const report: typeof source = {
   inputs: 'Datos de entrada',
   conductorData: 'Datos de los conductores',
   sourceNote: 'Fuente: {{note}}',
-  notGiven: 'Sin indicar',
+  notGiven: 'Sin dato',
   screeningNote:
     'Conductores evaluados: {{total}}. Dentro de todos los límites: {{passing}}. Mostrados aquí, por ser los más próximos al resultado: {{listed}}.',
   notes: 'Notas',
@@ -32,7 +32,7 @@ export const report: typeof source = {
     ampacity: 'Ampacidad',
   },
   changed: {
-    badge: 'Difiere del guardado',
+    badge: 'Resultado distinto',
     title: 'Este resultado difiere del guardado',
     body: 'Se recalculó a partir de los datos guardados con esta versión de Kilovar y cambió al menos un valor o una conclusión. El resultado guardado era {{savedValue}}.',
   },
@@ -44,7 +44,7 @@ export const report: typeof source = {
   },
   omissionReasons: {
     unreadable: 'No se pueden leer los datos guardados.',
-    unknownCalculator: 'Esta versión de Kilovar no tiene su calculadora.',
+    unknownCalculator: 'Esta versión de Kilovar no incluye esa calculadora.',
     invalidInputs: 'Sus datos de entrada ya no son válidos.',
   },
   exportPdf: 'Exportar PDF',
@@ -68,10 +68,10 @@ export const report: typeof source = {
     problems: {
       failed: {
         title: 'No se pudo preparar el informe',
-        message: 'Sus datos y su trabajo guardado no han cambiado. Inténtelo de nuevo.',
+        message: 'Sus datos y sus cálculos guardados no han cambiado. Inténtelo de nuevo.',
       },
       missing: {
-        title: 'Esto ya no está en el trabajo guardado',
+        title: 'Este elemento ya no existe',
         message: 'Se eliminó. Vuelva y elija otro cálculo o proyecto.',
       },
       empty: {

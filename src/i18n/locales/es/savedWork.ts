@@ -1,7 +1,7 @@
 import type { savedWork as source } from '../en/savedWork';
 
 export const savedWork: typeof source = {
-  searchLabel: 'Buscar en el trabajo guardado',
+  searchLabel: 'Buscar en los cálculos guardados',
   searchPlaceholder: 'Título, proyecto, valor…',
   projectSearchPlaceholder: 'Nombre o notas del proyecto…',
   segments: {
@@ -16,7 +16,7 @@ export const savedWork: typeof source = {
     },
     favorites: {
       title: 'Aún no hay favoritos',
-      message: 'Active Favorito al guardar o use el menú de un cálculo en el historial.',
+      message: 'Active «Favorito» al guardar o use el menú de un cálculo en el historial.',
     },
     projects: {
       title: 'Reúna los cálculos de cada obra',
@@ -29,19 +29,19 @@ export const savedWork: typeof source = {
   },
   noMatch: {
     history: {
-      title: 'Ningún cálculo coincide',
+      title: 'No se encontraron cálculos',
       message: 'Pruebe con menos palabras, un valor como 480 o una palabra de una advertencia.',
     },
     favorites: {
-      title: 'Ningún favorito coincide',
+      title: 'No se encontraron favoritos',
       message: 'Solo se buscó en los favoritos. Puede haber coincidencias en el historial.',
     },
     projects: {
-      title: 'Ningún proyecto coincide',
+      title: 'No se encontraron proyectos',
       message: 'Los proyectos se buscan por su nombre y sus notas.',
     },
   },
-  showAll: 'Mostrar todo',
+  showAll: 'Ver todo',
   searchHistory: 'Buscar en el historial',
   openCalculator: 'Abrir una calculadora',
   lastSaved: 'Último guardado',
@@ -50,8 +50,8 @@ export const savedWork: typeof source = {
   favorite: 'Favorito',
   warningCount_one: '{{count}} advertencia',
   warningCount_other: '{{count}} advertencias',
-  failedCheckCount_one: '{{count}} comprobación fallida',
-  failedCheckCount_other: '{{count}} comprobaciones fallidas',
+  failedCheckCount_one: '{{count}} fuera de límites',
+  failedCheckCount_other: '{{count}} fuera de límites',
   calculationCount_one: '{{count}} cálculo',
   calculationCount_other: '{{count}} cálculos',
   form: {
@@ -62,11 +62,11 @@ export const savedWork: typeof source = {
     findProject: 'Buscar un proyecto',
     projectName: 'Nombre del proyecto',
     notes: 'Notas',
-    titleRequired: 'Escriba un título.',
-    nameRequired: 'Escriba un nombre para el proyecto.',
+    titleRequired: 'Introduzca un título.',
+    nameRequired: 'Introduzca un nombre para el proyecto.',
     nameTaken: 'Ya hay otro proyecto con este nombre.',
     tooLong: 'Use como máximo {{maximum}} caracteres.',
-    discardQuestion: '¿Descartar lo que escribió?',
+    discardQuestion: '¿Descartar lo escrito?',
   },
   save: {
     title: 'Guardar cálculo',
@@ -75,11 +75,11 @@ export const savedWork: typeof source = {
     saveAgain: 'Guardar otra copia',
     alreadySaved: 'Estos datos ya están guardados como «{{title}}».',
     saved: 'Guardado en el historial',
-    savedToProject: 'Guardado en {{project}}',
+    savedToProject: 'Guardado en «{{project}}»',
     updated: 'Cálculo actualizado',
   },
   actions: {
-    of: 'Acciones de {{title}}',
+    of: 'Acciones de «{{title}}»',
     rename: 'Cambiar el nombre',
     move: 'Mover a un proyecto',
     confirmMove: 'Mover',
@@ -92,7 +92,7 @@ export const savedWork: typeof source = {
     moved: 'Cálculo movido',
     favoriteAdded: 'Añadido a favoritos',
     favoriteRemoved: 'Quitado de favoritos',
-    duplicated: 'Copia guardada',
+    duplicated: 'Copia creada',
     deleted: 'Cálculo eliminado',
   },
   record: {
@@ -103,27 +103,27 @@ export const savedWork: typeof source = {
     changed: {
       title: 'El resultado cambió desde que se guardó',
       message:
-        'Esta versión de Kilovar calcula estos datos de otra forma. Revise el resultado y elija Guardar y Actualizar para conservarlo.',
+        'Esta versión de Kilovar calcula estos datos de otra forma. Revise el resultado y toque «Guardar» y luego «Actualizar» para conservarlo.',
       savedValue: 'Al guardar: {{value}}',
       sameValue: 'Ahora: {{value}}, pero cambian otros valores o comprobaciones',
       currentValue: 'Ahora: {{value}}',
     },
     invalidInputs: {
-      title: 'Estos datos ya no se aceptan',
-      message: 'El resultado guardado no cambia. Toque Calcular para ver qué dato debe revisar.',
+      title: 'Estos datos ya no son válidos',
+      message: 'El resultado guardado no cambia. Toque «Calcular» para ver qué dato debe revisar.',
     },
     missing: {
       title: 'Este cálculo se eliminó',
-      message: 'El resto de su trabajo guardado no cambia.',
+      message: 'Los demás cálculos guardados no cambian.',
     },
     unreadable: {
       badge: 'Ilegible',
       title: 'No se puede leer este cálculo',
       message:
-        'Los datos guardados de «{{title}}» están dañados. Puede eliminarlo; el resto de su trabajo no se ve afectado.',
+        'Los datos de «{{title}}» están dañados. Puede eliminar este cálculo; los demás no se ven afectados.',
     },
     unknownCalculator: {
-      badge: 'Requiere una versión más reciente',
+      badge: 'Requiere actualizar',
       title: 'Actualice Kilovar para abrir este cálculo',
       message:
         '«{{title}}» se hizo con una calculadora que esta versión no tiene. Su resultado guardado es {{value}}.',
@@ -134,15 +134,15 @@ export const savedWork: typeof source = {
     create: 'Crear proyecto',
     addNotes: 'Añadir notas',
     calculations: 'Cálculos',
-    failedChecks: 'Fallos',
+    failedChecks: 'Fuera de límites',
     exportAll: 'Exportar todo en un PDF',
     delete: 'Eliminar proyecto',
     deleteTitle: '¿Eliminar «{{name}}»?',
     deleteEmptyMessage: 'El proyecto no tiene cálculos. Se eliminan su nombre y sus notas.',
     deleteMessage_one:
-      'Se eliminan su nombre y sus notas. Su {{count}} cálculo queda en el historial, sin proyecto.',
+      'Se eliminan su nombre y sus notas. Queda {{count}} cálculo en el historial, sin proyecto.',
     deleteMessage_other:
-      'Se eliminan su nombre y sus notas. Sus {{count}} cálculos quedan en el historial, sin proyecto.',
+      'Se eliminan su nombre y sus notas. Quedan {{count}} cálculos en el historial, sin proyecto.',
     deleted: 'Proyecto eliminado',
     missing: {
       title: 'Este proyecto se eliminó',

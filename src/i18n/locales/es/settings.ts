@@ -18,7 +18,7 @@ export const settings: typeof source = {
   },
   lengthUnit: 'Unidad de longitud',
   unitsNote:
-    'Los campos vacíos empiezan en estas unidades. El métrico usa °C y mm²; el imperial, °F y AWG.',
+    'Los campos vacíos usan estas unidades. El sistema métrico usa °C y mm²; el imperial, °F y AWG.',
   reports: 'Informes',
   paperSize: 'Tamaño de papel',
   paperSizes: {
@@ -31,14 +31,14 @@ export const settings: typeof source = {
   version: 'Versión {{version}}',
   disclaimer: {
     title: 'Aviso legal',
-    text: 'Kilovar solo documenta datos y resultados. Un resultado no es una aprobación, un visado, un acta de inspección ni una garantía de cumplimiento. Un profesional cualificado debe verificar toda obra real según la normativa y las condiciones aplicables. No incluye tablas normativas con licencia.',
+    text: 'Kilovar solo documenta datos y resultados. Un resultado no es una aprobación, un sello profesional, un acta de inspección ni una garantía de cumplimiento. Un profesional habilitado debe verificar toda instalación real según la normativa y las condiciones aplicables. No incluye tablas normativas con licencia.',
   },
   privacy: {
     title: 'Privacidad',
-    text: 'Kilovar no usa cuentas, no se conecta a la red y no recopila nada. Su trabajo permanece en este teléfono salvo que usted lo comparta. En Android, un resumen enviado a un reloj fuera del alcance de Bluetooth puede pasar, cifrado, por los Servicios de Google Play.',
+    text: 'Kilovar no usa cuentas, no se conecta a la red y no recopila nada. Sus datos permanecen en este teléfono salvo que usted los comparta. En Android, un resumen enviado a un reloj fuera del alcance de Bluetooth puede pasar, cifrado, por los Servicios de Google Play.',
   },
   backup: {
     title: 'Copia de seguridad',
-    text: 'Si la copia de seguridad del teléfono está activada, incluye su trabajo guardado. Es la única copia si pierde el teléfono.',
+    text: 'Si la copia de seguridad del teléfono está activada, incluye sus cálculos guardados. Es la única copia si pierde el teléfono.',
   },
 };

@@ -11,7 +11,7 @@ export const transformer: typeof source = {
   primaryVoltage: 'Tensión primaria',
   primaryLineVoltage: 'Tensión primaria entre fases',
   impedance: 'Impedancia',
-  impedanceHint: '%Z o Ucc en la placa. Da la corriente de cortocircuito.',
+  impedanceHint: '%Z o Ucc en la placa. Permite calcular la corriente de cortocircuito.',
   load: 'Carga',
   loadModes: {
     none: 'Ninguna',
@@ -20,16 +20,16 @@ export const transformer: typeof source = {
   loadCurrent: 'Corriente de carga en el secundario',
   secondaryFullLoadCurrent: 'Corriente secundaria a plena carga',
   primaryFullLoadCurrent: 'Corriente primaria a plena carga',
-  fullLoadCurrent: 'Corriente nominal',
+  fullLoadCurrent: 'Corriente a plena carga',
   caption: '{{system}} · {{rating}} · secundario de {{voltage}}',
   faultCurrent: 'Corriente de cortocircuito',
   loading: 'Índice de carga',
-  spareCapacity: 'Capacidad libre',
+  spareCapacity: 'Capacidad disponible',
   loadOfRating: '{{load}} de {{rating}}',
   otherCurrents: 'Otras corrientes',
   warnings: {
     transformerOverloaded: {
-      title: 'Sobrecargado al {{loading}} de su potencia',
+      title: 'Sobrecarga: {{loading}} de la potencia nominal',
       body: 'La carga de {{load}} supera en {{excess}} los {{rating}} nominales y sobrecalienta el aislamiento. Reduzca la carga, corrija el factor de potencia o use un transformador mayor.',
     },
   },

@@ -2,10 +2,10 @@ import type { unitConversion as source } from '../en/unitConversion';
 
 export const unitConversion: typeof source = {
   name: 'Conversión de unidades',
-  summary: 'Caballos, calibres y más',
+  summary: 'HP, calibres, temperatura…',
   quantity: 'Magnitud',
-  fromUnit: 'De',
-  toUnit: 'A',
+  fromUnit: 'Unidad de origen',
+  toUnit: 'Unidad de destino',
   value: 'Valor',
   awgSize: 'Calibre AWG',
   caption: 'Equivale a {{entered}}',
@@ -23,24 +23,24 @@ export const unitConversion: typeof source = {
       '{{entered}} excede la escala AWG. Los calibres mayores se expresan en kcmil.',
     belowSmallestCaption: '{{entered}} es menor que el calibre más fino incluido.',
     figureTitle: 'Calibres AWG más próximos',
-    enteredSize: 'Su sección',
+    enteredSize: 'Valor introducido',
   },
   errors: {
     invalidAwgSize:
-      'Introduzca un calibre entero de 40 a 1, o de 1/0 a 4/0. Los mayores van en kcmil.',
+      'Introduzca un calibre entero de 1 a 40, o de 1/0 a 4/0. Los mayores van en kcmil.',
     belowAbsoluteZero: 'Está por debajo del cero absoluto, {{limit}}.',
   },
   assumptions: {
     exactFactors:
       'Los factores provienen de las definiciones exactas de las unidades. Solo se redondea lo que se muestra.',
     horsepower:
-      'Los caballos de un motor son potencia en el eje. La potencia eléctrica absorbida es mayor por las pérdidas.',
+      'Los HP o CV de un motor son potencia en el eje. La potencia eléctrica absorbida es mayor por las pérdidas.',
     conductorArea:
       'Las secciones son áreas nominales de metal. Una sección parecida no implica la misma ampacidad ni que un terminal la admita.',
     temperatureReading:
-      'El valor es una lectura. Para un calentamiento, como el de un devanado, elija Diferencia de temperatura.',
+      'El valor es una lectura. Para un calentamiento, como el de un devanado, elija «Diferencia de temperatura».',
     temperatureDifference:
-      'El valor es un aumento o un descenso, por lo que no se aplica el desfase de 32 °F.',
+      'El valor es un aumento o un descenso, por lo que no se suman ni se restan los 32 °F.',
     pressureReference:
       'La referencia no cambia: la presión manométrica sigue siendo manométrica, y la absoluta, absoluta.',
   },
@@ -58,7 +58,7 @@ export const unitConversion: typeof source = {
     resistance: 'Resistencia',
     resistancePerLength: 'Resistencia por longitud',
     capacitance: 'Capacitancia',
-    torque: 'Par',
+    torque: 'Par (torque)',
     mass: 'Masa',
     pressure: 'Presión',
   },

@@ -7,8 +7,8 @@ export const batteryPcs: typeof source = {
   usableWindow: '可用直流电压范围',
   voltageWindow: '电压范围',
   mismatch: '不匹配',
-  usableMinimum: '两者共同的最低电压',
-  usableMaximum: '两者共同的最高电压',
+  usableMinimum: '可用最低电压',
+  usableMaximum: '可用最高电压',
   dcPower: '所需直流功率',
   peakCurrent: '最大直流电流',
   fields: {
@@ -30,13 +30,13 @@ export const batteryPcs: typeof source = {
       minimum: 'PCS 下限 {{limit}}',
       maximum: 'PCS 上限 {{limit}}',
     },
-    batteryRating: '电池额定 {{limit}}',
+    batteryRating: '电池额定功率 {{limit}}',
   },
   figure: {
     title: '直流电压范围',
     battery: '电池',
     pcs: 'PCS',
-    note: '刻线为 PCS 的上下限，电池电压范围应位于两者之间。',
+    note: '标线为 PCS 的上下限，电池电压范围应位于两者之间。',
   },
   errors: {
     minimumAboveMaximum: '最低值大于最高值 {{limit}}，请检查两者是否填反。',
@@ -56,7 +56,7 @@ export const batteryPcs: typeof source = {
       body: 'PCS 在 {{limit}} 时停机，而电池可放电至 {{value}}。请根据放电曲线核算损失的容量，或改用下限更低的 PCS。',
     },
     batteryPowerExceeded: {
-      title: 'PCS 所需功率超过电池额定 {{limit}}',
+      title: 'PCS 所需功率超过电池额定功率 {{limit}}',
       body: '满功率时 PCS 需要 {{value}}，可能触发电池保护。请在设置中限制 PCS 功率，或增加并联电池簇。',
     },
   },
@@ -65,6 +65,6 @@ export const batteryPcs: typeof source = {
       '本结果仅为铭牌参数预校核，不是系统设计。未考虑直流电流限值、充电工况、温度降额、保护和 BMS 通信。',
     lossless: '效率按 {{efficiency}} 计。实际损耗会使直流功率和电流增大，建议输入规格书中的数值。',
     efficiency: 'PCS 放电效率恒为 {{efficiency}}。',
-    fullPower: '最大电流按 PCS 满功率、两者共同的最低电压计算。部分变流器在该电压下会降额。',
+    fullPower: '最大电流按 PCS 满功率、可用最低电压计算。部分变流器在该电压下会降额。',
   },
 };

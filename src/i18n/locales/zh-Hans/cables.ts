@@ -4,14 +4,14 @@ export const cables: typeof source = {
   examplePack: {
     name: '示例电缆库',
     sourceNote:
-      '仅作示例，并非取自规范表格。电阻按 75 °C 电阻率计算并计入 2 % 绞合系数；电抗取标称值 0.1 Ω/km；载流量为有意取低的估算值。实际工程请使用您自己的电缆数据。',
+      '仅作示例，并非取自规范表格。电阻按 75 °C 电阻率计算并计入 2 % 绞合系数；电抗取标称值 0.1 Ω/km；载流量为有意取低的估算值。实际工程请使用您自己的电缆数据。',
   },
   voltageDrop: {
     name: '电压降',
     summary: '压降、损耗和最大长度',
     run: '本段线路',
-    atLoad: '负载端电压',
-    loadVoltage: '负载端电压',
+    atLoad: '负荷端电压',
+    loadVoltage: '负荷端电压',
     powerLoss: '功率损耗',
     longestRun: '最大长度',
     longestRunWithinLimits: '满足两项压降限值的最大长度',
@@ -33,8 +33,8 @@ export const cables: typeof source = {
     chargerCurrent: '单台电流',
     chargerCurrentHint: '填单台充电桩铭牌上的交流输入电流，而非断路器额定值或直流输出电流。',
     chargerCount: '充电桩数量',
-    conductors: '要比较的导线',
-    loadCurrent: '负载电流',
+    conductors: '备选导线',
+    loadCurrent: '负荷电流',
     chargers_one: '{{current}} 充电桩',
     chargers_other: '{{count}} 台 {{current}} 充电桩',
   },
@@ -49,24 +49,24 @@ export const cables: typeof source = {
     continuousLoadFactor: '连续负荷系数',
   },
   summaries: {
-    branchLimit: '分支 {{value}}',
-    totalLimit: '总压降 {{value}}',
+    branchLimit: '本段 {{value}}',
+    totalLimit: '合计 {{value}}',
     continuousLoadFactor: '连续负荷 × {{value}}',
   },
   hints: {
     deratingFactor: '校正系数与载流量相乘，应同时计入环境温度和成束敷设的影响。',
     upstreamDropPercent: '从电源到本段线路起点已产生的压降。',
-    limits: '本段 3 %、合计 5 % 为常用参考值，请按项目要求填写。',
+    limits: '本段 3 %、合计 5 % 为常用参考值，请按项目要求填写。',
     continuousLoadFactor:
-      '此为可修改的假设值，连续负荷常取 1.25。仅用于载流量校验，不用于压降计算。',
+      '此为可修改的假设值，连续负荷常取 1.25。仅用于载流量校核，不用于压降计算。',
   },
   errors: {
     factorAsPercent: '请输入系数而非百分数。是否应为 {{suggestion}}？',
-    dropExceedsSupply: '压降将达电源电压的 {{totalDrop}}，负载端已无电压。请检查长度、电流和导线。',
+    dropExceedsSupply: '压降将达电源电压的 {{totalDrop}}，负荷端已无电压。请检查长度、电流和导线。',
   },
   conductor: '导线',
   pack: '电缆库',
-  sourceNote: '数据来源',
+  sourceNote: '数据出处',
   area: '截面积',
   resistance: '电阻',
   reactance: '电抗',
@@ -83,22 +83,22 @@ export const cables: typeof source = {
   oneWay: '单程 {{length}}',
   parallelSets: '{{setCount}} 根并联',
   labelWithConductor: '{{label}} · {{conductor}}',
-  smallestToPass: '通过校验的最小规格',
+  smallestToPass: '满足限值的最小规格',
   verdict: {
-    nonePasses: '均未通过',
+    nonePasses: '均超限',
     noneConfirmed: '无法确认',
-    nearest: '所有方案均有超限。以下为最接近的 {{conductor}} 的数据。',
+    nearest: '所有方案均有超限。以下数据来自最接近限值的 {{conductor}}。',
     ampacityMissing: '{{conductor}} 可能够用，但电缆库未提供其载流量。请补充后重新计算。',
     reactanceMissing: '{{conductor}} 可能够用，但电缆库未提供其电抗。请补充后重新计算。',
   },
   load: {
     title: '负荷',
-    loadCurrent: '负载电流（用于压降）',
+    loadCurrent: '负荷电流（用于压降）',
     designCurrent: '计算电流（用于载流量）',
   },
   options: {
-    gaugeNote: '刻线表示压降限值和计算电流。',
-    showAll: '查看全部 {{total}} 种导线',
+    gaugeNote: '标线表示压降限值和计算电流。',
+    showAll: '显示全部 {{total}} 种导线',
     all: '全部导线',
   },
   status: {
@@ -123,8 +123,8 @@ export const cables: typeof source = {
   },
   warnings: {
     ampacityExceeded: {
-      title: '超出载流量 {{excess}}',
-      body: '{{conductor}} 校正后载流量为 {{ampacity}}，而需要 {{current}}，可能过热。请加大截面或增加并联根数。',
+      title: '载流量不足，还差 {{excess}}',
+      body: '{{conductor}} 校正后载流量为 {{ampacity}}，低于所需的 {{current}}，可能过热。请加大截面或增加并联根数。',
     },
     branchDropExceeded: {
       title: '电压降超过 {{limit}}',
@@ -136,10 +136,10 @@ export const cables: typeof source = {
     },
     approximationInvalid: {
       title: '压降超过 {{limit}} 时公式不再可靠',
-      body: '压降达 {{drop}} 时近似公式不再成立，负载电流也会偏离输入值。请核对长度及其单位，或加大截面。',
+      body: '压降达 {{drop}} 时近似公式不再成立，负荷电流也会偏离输入值。请核对长度及其单位，或加大截面。',
     },
     dropExceedsSupply: {
-      title: '负载端将没有电压',
+      title: '负荷端将没有电压',
       body: '采用 {{conductor}} 时压降将达电源电压的 {{totalDrop}}。请核对长度、电流及其单位。',
     },
     reactanceMissing: {
@@ -147,25 +147,25 @@ export const cables: typeof source = {
       body: '电缆库未提供 {{conductor}} 的电抗。功率因数为 {{powerFactor}} 时压降为 {{drop}}，大截面导线的实际值可能高出很多。请补充电抗后重新计算。',
     },
     noConductorPasses: {
-      title: '没有导线通过校验',
+      title: '没有满足限值的导线',
       body: '请改用更大截面，或至少 {{setCount}} 根 {{conductor}} 并联，并计入成束敷设的校正系数。',
     },
     noDropAllowance: {
       title: '上级压降已用尽总限值',
-      body: '上级压降 {{upstreamDrop}} 已用尽 {{limit}} 的总限值，任何导线都无法通过。请先降低上级压降。',
+      body: '上级压降 {{upstreamDrop}} 已用尽 {{limit}} 的总限值，任何导线都会超限。请先降低上级压降。',
     },
   },
   assumptions: {
     continuousLoad:
-      '载流量按 {{designCurrent}}（负载电流 × {{factor}}）校验，该系数为可修改的假设值。压降按负载电流 {{loadCurrent}} 计算。',
+      '载流量按 {{designCurrent}}（负荷电流 × {{factor}}）校核，该系数为可修改的假设值。压降按负荷电流 {{loadCurrent}} 计算。',
     simultaneousCharging: '所有充电桩位于线路末端、接于相同相别并同时满载运行，未考虑负荷管理。',
-    balancedLoad: '负载三相平衡、呈感性且位于线路末端。电压和压降均为线电压值。',
-    twoWireCircuit: '负载呈感性且位于线路末端。系数 2 已计入同截面的回路导线。',
+    balancedLoad: '负荷三相平衡、呈感性且位于线路末端。电压和压降均为线电压值。',
+    twoWireCircuit: '负荷呈感性且位于线路末端。系数 2 对应往返两根同截面导线。',
     packValues: '电阻和电抗直接取自电缆库，未作温度修正。',
     guidanceLimits:
       '本段 {{branchLimit}}、合计 {{totalLimit}} 的限值仅供参考，适用规范可能另有规定。',
     upstreamDrop: '输入电压为电源端电压（未扣除上级压降），所有百分数均以其为基准。',
     equalSets: '各并联电缆完全相同且均分电流。成束敷设的影响仅通过校正系数计入。',
-    screeningOnly: '未校验短路热稳定、过电流保护、端子额定值和电动机起动。',
+    screeningOnly: '未校核短路热稳定、过电流保护、端子额定值和电动机起动。',
   },
 };

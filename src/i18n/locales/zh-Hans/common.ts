@@ -31,10 +31,10 @@ export const common: typeof source = {
     units: '单位',
   },
   status: {
-    pass: '未超限',
+    pass: '限值内',
     warning: '需注意',
-    fail: '未通过',
-    notChecked: '未校验',
+    fail: '超限',
+    notChecked: '未校核',
   },
   dataSource: {
     example: '示例数据',
@@ -48,7 +48,7 @@ export const common: typeof source = {
   },
   result: {
     warnings: '警告',
-    checks: '校验',
+    checks: '校核结果',
     steps: '计算过程',
     assumptions: '假设条件',
     conductorOptions: '导线比较',
@@ -67,18 +67,18 @@ export const common: typeof source = {
       '有功 {{active}} 时的功率三角形：补偿后无功由 {{reactive}} 降至 {{correctedReactive}}，视在功率由 {{apparent}} 降至 {{correctedApparent}}。',
   },
   storageErrors: {
-    diskFull: '手机存储空间不足。请清理空间后重试，数据未被更改。',
-    writeFailed: '未能保存。数据未被更改，请重试。',
+    diskFull: '手机存储空间不足。请清理空间后重试，数据未被修改。',
+    writeFailed: '未能保存。数据未被修改，请重试。',
   },
 
   optional: '（选填）',
   launchErrors: {
     newerDatabase: {
       title: '请更新 Kilovar 后再打开',
-      message: '您的数据由更新版本的应用保存，未被更改。',
+      message: '您的数据由较新版本的应用保存，未被修改。',
     },
     databaseUnavailable: {
-      title: '无法打开已保存的数据',
+      title: '无法打开已保存内容',
       message: '数据未被删除。请确认手机有可用存储空间后重试。',
     },
   },

@@ -1,7 +1,7 @@
 import type { home as source } from '../en/home';
 
 export const home: typeof source = {
-  savedWork: '已保存',
+  savedWork: '已保存内容',
   cablePacks: '电缆库',
   searchLabel: '搜索计算器',
   searchPlaceholder: '搜索：压降、无功、充电桩…',

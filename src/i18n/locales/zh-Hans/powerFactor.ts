@@ -24,11 +24,11 @@ export const powerFactor: typeof source = {
     note: '达到目标可释放 {{capacity}} 容量，上级线路的 I²R 损耗降低 {{losses}}。',
   },
   load: {
-    mode: '负载已知条件',
+    mode: '负荷输入方式',
     modes: {
       activePower: 'kW 和 cos φ',
       utilityBill: '电费单',
-      measured: '电压和电流',
+      measured: 'V、A 和 cos φ',
       apparentPower: 'kVA 和 cos φ',
       reactivePower: 'kW 和 kvar',
     },
@@ -38,12 +38,12 @@ export const powerFactor: typeof source = {
     peakDemand: '最大需量',
     operatingHours: '运行小时数',
     operatingHoursHint: '计费周期内带负荷运行的小时数，仅在未填最大需量时使用。',
-    initialPowerFactor: '当前功率因数',
+    initialPowerFactor: '补偿前功率因数',
     bankOffHint: '电容器组退出时的值。',
     targetPowerFactor: '目标功率因数',
     averagePower: '平均有功功率',
-    initialApparentPower: '当前视在功率',
-    initialReactivePower: '当前无功功率',
+    initialApparentPower: '补偿前视在功率',
+    initialReactivePower: '补偿前无功功率',
     targetReactivePower: '目标无功功率',
     targetApparentPower: '目标视在功率',
     compensation: '所需补偿容量',
@@ -55,7 +55,7 @@ export const powerFactor: typeof source = {
     description: '电流与电容量',
     frequency: '频率',
     detailsTitle: '{{compensation}} 所需电容器',
-    initialCurrent: '当前线电流',
+    initialCurrent: '补偿前线电流',
     targetCurrent: '目标线电流',
     capacitorCurrent: '电容器电流',
     capacitance: '电容量',
@@ -67,8 +67,8 @@ export const powerFactor: typeof source = {
     description: '投切级数与电抗器',
     stageSize: '每级容量',
     stageCount: '已装级数',
-    stageCountHint: '用于校核现有电容器组。此时当前功率因数应为电容器组退出时的值。',
-    detuning: '串联电抗率',
+    stageCountHint: '用于校核现有电容器组。补偿前功率因数请填电容器组退出时的值。',
+    detuning: '电抗率',
     detuningSuggestion: '此处应填百分数。',
     minimumLoad: '最小负荷',
     minimumLoadHint: '用于检查夜间或周末是否过补偿。',
@@ -78,7 +78,7 @@ export const powerFactor: typeof source = {
     capacitorFrequency: '电容器额定频率',
     stages_one: '{{count}} 级',
     stages_other: '{{count}} 级',
-    leading: '{{powerFactor}} 超前',
+    leading: '超前 {{powerFactor}}',
     detuningRatio: '电抗率',
     stageOutput: '每级实际输出',
     requiredStageCount: '所需级数',
@@ -105,7 +105,7 @@ export const powerFactor: typeof source = {
     orderAtMost: '谐振次数上限',
     output: '输出容量',
     stepLabel: '投入 {{stages}}时的{{quantity}}',
-    note: '下方计算步骤列出首行、末行及接近谐振的各行，其余各行公式相同。',
+    note: '下方计算过程列出首行、末行及接近谐振的各行，其余各行公式相同。',
   },
   harmonics: {
     title: '变压器与谐波',
@@ -120,7 +120,7 @@ export const powerFactor: typeof source = {
     order: '谐振次数',
     fullOrder: '全部投入时的谐振次数',
     voltageRise: '电压升高',
-    riseGuidance: '常用参考值：不超过 {{limit}}',
+    riseGuidance: '参考限值 {{limit}}',
     initialLoading: '补偿前变压器负载率',
     correctedLoading: '补偿后变压器负载率',
     ordinals: {
@@ -130,7 +130,7 @@ export const powerFactor: typeof source = {
       h11: '11 次',
       h13: '13 次',
     },
-    and: '{{first}}、{{last}}',
+    and: '{{first}}和 {{last}}',
     singleOrder: '{{order}} 次（投入 {{inService}}）',
     orderRange: '{{firstOrder}} 至 {{order}} 次（投入 {{firstStageCount}} 至 {{inService}}）',
     advice:
@@ -143,7 +143,7 @@ export const powerFactor: typeof source = {
     upstreamNeeded: '实际次数更低。请填写上级系统短路容量后再校核。',
   },
   guidance: {
-    title: '常用参考建议',
+    title: '常用参考',
     bankShare: '补偿容量占变压器容量',
     switching: '投切方式',
     automaticBank: '自动投切',
@@ -190,12 +190,12 @@ export const powerFactor: typeof source = {
     months_one: '{{months}} 个月',
     months_other: '{{months}} 个月',
     thresholdAlreadyMet:
-      '当前功率因数 {{powerFactor}} 已达到考核值 {{threshold}}，没有可减免的力调电费。请核对电价中的考核值。',
-    bankTooLarge: '过补偿的程度不低于当前的滞后程度，费用不会下降。请减少级数或减小每级容量。',
+      '补偿前功率因数 {{powerFactor}} 已达到考核值 {{threshold}}，没有可减免的力调电费。请核对电价中的考核值。',
+    bankTooLarge: '过补偿后的功率因数不高于补偿前，费用不会下降。请减少级数或减小每级容量。',
     bankTooSmall: '补偿量太小，不足以改变费用。请提高目标值或增大补偿容量。',
   },
   errors: {
-    noCorrectionNeeded: '当前功率因数 {{powerFactor}} 已达到此目标，无需补偿。',
+    noCorrectionNeeded: '补偿前功率因数 {{powerFactor}} 已达到此目标，无需补偿。',
     leadingLoad: '负值表示负荷已超前，加装电容器会更差。请输入感性（滞后）值。',
     tooManyStages:
       '{{compensation}} 需要 {{stageCount}} 级，超过 {{limit}} 级的上限。请增大每级容量。',
@@ -205,7 +205,7 @@ export const powerFactor: typeof source = {
   warnings: {
     leadingPowerFactor: {
       title: '全部投入后过补偿',
-      body: '电容器组输出 {{bank}}，而负荷只需 {{load}}，功率因数将变为超前 {{powerFactor}}。这会抬高电压，还可能被罚款。请减少级数或减小每级容量。',
+      body: '电容器组输出 {{bank}}，而负荷只需 {{load}}，功率因数将变为超前 {{powerFactor}}。这会抬高电压，还可能被加收力调电费。请减少级数或减小每级容量。',
     },
     targetNotReached: {
       title: '未达到目标功率因数',
@@ -225,7 +225,7 @@ export const powerFactor: typeof source = {
     },
     voltageRise: {
       title: '电压升高过大',
-      body: '电容器全部投入时电压升高 {{rise}}，常用参考值为不超过 {{limit}}。请随负荷分级投切，并核对变压器分接头位置。',
+      body: '电容器全部投入时电压升高 {{rise}}，参考限值为 {{limit}}。请随负荷分级投切，并核对变压器分接头位置。',
     },
     transformerOverloaded: {
       title: '补偿后变压器过载',
@@ -236,7 +236,7 @@ export const powerFactor: typeof source = {
       body: '补偿可使负载率由 {{before}} 降至 {{after}}，但电容器一旦退出，变压器将再次过载。请预先安排跳闸时的减载措施。',
     },
     noSaving: {
-      title: '没有节省，无法回收投资',
+      title: '电费没有减少，无法回收投资',
       body: '{{reason}}',
     },
     billLongerThanMonth: {
@@ -255,7 +255,7 @@ export const powerFactor: typeof source = {
       '负荷取运行小时内的平均值。假定高峰时功率因数等于电费单的平均值，高峰时所需补偿容量更大。',
     deliveredStageSize: '每级容量为该级在本电源下的实际输出（含电抗器的影响）。',
     nameplateStageSize: '每级容量为电容器在 {{voltage}}、{{frequency}} 下的铭牌值。',
-    existingBank: '当前功率因数为已装电容器组退出时的值。',
+    existingBank: '补偿前功率因数为已装电容器组退出时的值。',
     conductorSizing: '通常按电容器组电流的 135 % 选择导线，部分规范要求 150 %。',
     reactorVoltage:
       '串联电抗器会使电容器端电压高于电源电压，谐波还会使其进一步升高，选型时应一并考虑。',

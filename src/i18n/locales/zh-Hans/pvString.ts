@@ -47,14 +47,14 @@ export const pvString: typeof source = {
     minimum: '下限 {{limit}}',
   },
   highlights: {
-    maximumModuleCount: '最多组件数',
+    maximumModuleCount: '最大串联数',
     coldModuleVoc: '单块电压',
   },
   steps: {
     coldModuleVoc: '低温下组件开路电压',
-    maximumModuleCount: '最多串联组件数',
+    maximumModuleCount: '组件最大串联数',
     hotModuleVmp: '高温下组件工作电压',
-    minimumModuleCount: '最少串联组件数',
+    minimumModuleCount: '组件最小串联数',
   },
   warnings: {
     coldVoltageExceeded: {
@@ -80,15 +80,15 @@ export const pvString: typeof source = {
     changeInverter: '单块组件已超限，请更换组件或逆变器。',
     lengthenString: '串联组件应不少于 {{minimum}} 块，且不超过 {{maximum}} 块。',
     noCountFits:
-      '没有合适的串联数：高温要求 {{minimum}} 块，低温只允许 {{maximum}} 块。请更换组件或逆变器。',
+      '没有合适的串联数：高温下至少需要 {{minimum}} 块，低温下最多允许 {{maximum}} 块。请更换组件或逆变器。',
   },
   errors: {
     coefficientPositive: '温度越低电压越高，系数应为负值。是否应为 {{suggestion}}？',
     coefficientAsFraction: '该值像是小数而非 %/°C。是否应为 {{suggestion}}？',
     coefficientOfCurrent: '该值像是 Isc 温度系数。请输入电压温度系数，其值为负。',
     coefficientInMillivolts: '该值像是 mV/°C。将其除以组件电压的 10 倍即得 %/°C。',
-    coefficientRange: '请输入 {{minimum}} 至 {{maximum}} %/°C 之间的值。',
-    temperatureAboveReference: '请输入现场最低温度，不高于 25 °C（77 °F）。请检查正负号和单位。',
+    coefficientRange: '请输入 {{minimum}} 至 {{maximum}} %/°C 之间的值。',
+    temperatureAboveReference: '请输入现场最低温度，不高于 25 °C（77 °F）。请检查正负号和单位。',
     iscBelowImp: 'Isc 不能小于 Imp，请检查两者是否填反。',
     vmpAboveVoc: 'Vmp 不能大于 Voc，请检查两者是否填反。',
     minimumAboveMaximum: 'MPPT 最低电压不能高于逆变器最大直流电压。',
@@ -96,7 +96,7 @@ export const pvString: typeof source = {
   assumptions: {
     nameplatePreCheck:
       '本结果仅为铭牌参数预校核，不是系统设计。未考虑组件最大系统电压、熔断器、电缆、遮挡和双面增益。',
-    linearCoefficient: 'Voc 以 25 °C 额定值为基准线性变化，日出时电池片温度等于气温。',
+    linearCoefficient: 'Voc 以 25 °C 额定值为基准线性变化，日出时电池片温度等于气温。',
     enteredFactor: '低温修正系数按输入值采用，须涵盖现场最低温度。',
     identicalStrings: '各组串相同并接入同一路 MPPT，电流取标准测试条件下的值。',
     iscFactor: 'Isc 乘以 {{factor}}，以考虑高于测试条件的辐照度。',

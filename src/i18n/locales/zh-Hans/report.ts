@@ -12,7 +12,7 @@ export const report: typeof source = {
   dataSourceLabel: '数据来源：',
   inputs: '输入值',
   conductorData: '导线数据',
-  sourceNote: '来源：{{note}}',
+  sourceNote: '数据出处：{{note}}',
   notGiven: '未提供',
   screeningNote:
     '共筛选 {{total}} 种导线，其中 {{passing}} 种满足全部限值。此处列出最接近结果的 {{listed}} 种。',
@@ -37,9 +37,9 @@ export const report: typeof source = {
     body: '已用当前版本的 Kilovar 按保存的输入值重新计算，至少有一项数值或结论发生变化。保存时的结果为 {{savedValue}}。',
   },
   omitted: {
-    badge: '未包含',
-    title_one: '{{count}} 项计算未能包含',
-    title_other: '{{count}} 项计算未能包含',
+    badge: '未列入',
+    title_one: '有 {{count}} 项计算未能列入报告',
+    title_other: '有 {{count}} 项计算未能列入报告',
     body: '标题和原因见汇总表。',
   },
   omissionReasons: {
@@ -66,7 +66,7 @@ export const report: typeof source = {
     problems: {
       failed: {
         title: '无法生成报告',
-        message: '输入值和已保存的内容均未改变，请重试。',
+        message: '输入值和已保存内容均未改变，请重试。',
       },
       missing: {
         title: '此内容已不存在',
@@ -86,7 +86,7 @@ export const report: typeof source = {
       },
       unknownCalculator: {
         title: '请更新 Kilovar 后再导出',
-        message: '当前版本没有生成此计算的计算器。',
+        message: '当前版本没有此计算所用的计算器。',
       },
       invalidInputs: {
         title: '输入值已不再有效',

@@ -5,7 +5,7 @@ export const savedWork: typeof source = {
   searchPlaceholder: '标题、项目、数值、警告…',
   projectSearchPlaceholder: '项目名称或备注…',
   segments: {
-    history: '历史',
+    history: '历史记录',
     favorites: '收藏',
     projects: '项目',
   },
@@ -16,25 +16,25 @@ export const savedWork: typeof source = {
     },
     favorites: {
       title: '还没有收藏',
-      message: '保存时打开“收藏”，或在历史中使用计算的菜单。',
+      message: '保存时打开“收藏”，或在历史记录的菜单中选择“加入收藏”。',
     },
     projects: {
-      title: '按工程整理计算',
+      title: '按项目整理计算',
       message: '项目可汇集多项计算，并导出为一份 PDF。',
     },
     project: {
-      title: '还没有计算',
-      message: '保存时选择此项目，或从历史中移入计算。',
+      title: '还没有计算记录',
+      message: '保存时选择此项目，或从历史记录中移入计算。',
     },
   },
   noMatch: {
     history: {
-      title: '没有匹配的计算',
+      title: '没有匹配的计算记录',
       message: '请减少关键词，或输入数值（如 480）、警告中的词语。',
     },
     favorites: {
       title: '没有匹配的收藏',
-      message: '仅搜索了收藏，历史中可能有匹配项。',
+      message: '仅搜索了收藏，历史记录中可能有匹配项。',
     },
     projects: {
       title: '没有匹配的项目',
@@ -42,7 +42,7 @@ export const savedWork: typeof source = {
     },
   },
   showAll: '显示全部',
-  searchHistory: '在历史中搜索',
+  searchHistory: '在历史记录中搜索',
   openCalculator: '打开计算器',
   lastSaved: '最近保存',
   dayAndTime: '{{day}} {{time}}',
@@ -50,8 +50,8 @@ export const savedWork: typeof source = {
   favorite: '收藏',
   warningCount_one: '{{count}} 条警告',
   warningCount_other: '{{count}} 条警告',
-  failedCheckCount_one: '{{count}} 项校验未通过',
-  failedCheckCount_other: '{{count}} 项校验未通过',
+  failedCheckCount_one: '{{count}} 项超限',
+  failedCheckCount_other: '{{count}} 项超限',
   calculationCount_one: '{{count}} 项计算',
   calculationCount_other: '{{count}} 项计算',
   form: {
@@ -74,7 +74,7 @@ export const savedWork: typeof source = {
     saveAsNew: '另存为新记录',
     saveAgain: '再保存一份',
     alreadySaved: '这些输入已保存为“{{title}}”。',
-    saved: '已保存到历史',
+    saved: '已保存到历史记录',
     savedToProject: '已保存到“{{project}}”',
     updated: '计算已更新',
   },
@@ -92,7 +92,7 @@ export const savedWork: typeof source = {
     moved: '已移动',
     favoriteAdded: '已加入收藏',
     favoriteRemoved: '已取消收藏',
-    duplicated: '副本已保存',
+    duplicated: '已创建副本',
     deleted: '计算已删除',
   },
   record: {
@@ -103,13 +103,13 @@ export const savedWork: typeof source = {
     changed: {
       title: '结果与保存时不同',
       message:
-        '当前版本的 Kilovar 对这些输入的计算方式有所不同。请核对结果，再选择“保存”和“更新”予以保留。',
+        '当前版本的 Kilovar 对这些输入的计算方式有所不同。请核对结果，如需保留，请依次点按“保存”和“更新”。',
       savedValue: '保存时：{{value}}',
-      sameValue: '现在：{{value}}，但其他数值或校验有变化',
+      sameValue: '现在：{{value}}，但其他数值或校核有变化',
       currentValue: '现在：{{value}}',
     },
     invalidInputs: {
-      title: '这些输入已不再有效',
+      title: '输入值已不再有效',
       message: '已保存的结果不变。点按“计算”查看需要修改的输入。',
     },
     missing: {
@@ -122,7 +122,7 @@ export const savedWork: typeof source = {
       message: '“{{title}}”的数据已损坏。可以将其删除，其他已保存内容不受影响。',
     },
     unknownCalculator: {
-      badge: '需要更新版本',
+      badge: '需更新应用',
       title: '请更新 Kilovar 以打开此计算',
       message: '“{{title}}”使用了当前版本没有的计算器，保存的结果为 {{value}}。',
     },
@@ -131,20 +131,20 @@ export const savedWork: typeof source = {
     edit: '编辑项目',
     create: '创建项目',
     addNotes: '添加备注',
-    calculations: '计算',
-    failedChecks: '未通过校验',
+    calculations: '计算记录',
+    failedChecks: '超限项',
     exportAll: '全部导出为一份 PDF',
     delete: '删除项目',
     deleteTitle: '删除“{{name}}”？',
     deleteEmptyMessage: '此项目没有计算。项目名称和备注将被删除。',
     deleteMessage_one:
-      '项目名称和备注将被删除。其中 {{count}} 项计算仍保留在历史中，不属于任何项目。',
+      '项目名称和备注将被删除。其中 {{count}} 项计算仍保留在历史记录中，不属于任何项目。',
     deleteMessage_other:
-      '项目名称和备注将被删除。其中 {{count}} 项计算仍保留在历史中，不属于任何项目。',
+      '项目名称和备注将被删除。其中 {{count}} 项计算仍保留在历史记录中，不属于任何项目。',
     deleted: '项目已删除',
     missing: {
       title: '此项目已删除',
-      message: '其中的计算仍在历史中。',
+      message: '其中的计算仍在历史记录中。',
     },
   },
 };

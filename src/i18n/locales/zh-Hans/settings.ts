@@ -25,7 +25,7 @@ export const settings: typeof source = {
     Letter: 'Letter',
   },
   preparedBy: '编制人',
-  preparedByPlaceholder: '姓名或单位',
+  preparedByPlaceholder: '姓名或公司名称',
   about: '关于',
   version: '版本 {{version}}',
   disclaimer: {

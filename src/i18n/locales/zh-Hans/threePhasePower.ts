@@ -7,7 +7,7 @@ export const threePhasePower: typeof source = {
   caption: '{{system}} · {{voltage}} · 功率因数 {{powerFactor}}',
   assumptions: {
     balancedLoad: '三相电流平衡，电压为线电压。',
-    singlePhaseLoad: '负载为单相，电压为负载两端电压。',
+    singlePhaseLoad: '负荷为单相，电压为负荷两端电压。',
     sinusoidal: '电压和电流为稳态正弦波。功率指输入电功率，而非电动机轴功率。',
   },
 };

@@ -12,12 +12,12 @@ export const transformer: typeof source = {
   primaryLineVoltage: '一次线电压',
   impedance: '阻抗电压',
   impedanceHint: '即铭牌上的 Uk%，用于计算短路电流。',
-  load: '负载',
+  load: '负荷',
   loadModes: {
     none: '不填',
-    activePower: 'kW 和功率因数',
+    activePower: 'kW 和 cos φ',
   },
-  loadCurrent: '二次侧负载电流',
+  loadCurrent: '二次侧负荷电流',
   secondaryFullLoadCurrent: '二次侧满载电流',
   primaryFullLoadCurrent: '一次侧满载电流',
   fullLoadCurrent: '满载电流',
@@ -30,7 +30,7 @@ export const transformer: typeof source = {
   warnings: {
     transformerOverloaded: {
       title: '过载，负载率 {{loading}}',
-      body: '负载 {{load}} 比额定容量 {{rating}} 高出 {{excess}}，会使绝缘过热。请减少负载、进行无功补偿或改用更大容量的变压器。',
+      body: '负荷 {{load}} 比额定容量 {{rating}} 高出 {{excess}}，会使绝缘过热。请减少负荷、进行无功补偿或改用更大容量的变压器。',
     },
   },
   assumptions: {
@@ -39,6 +39,6 @@ export const transformer: typeof source = {
       '短路电流为二次侧端子处金属性短路的对称值，按无穷大电源计算，不计电动机反馈。电动机反馈和阻抗偏差会使其增大。',
     centerTapFault: '按整个绕组两端短路计算。二次侧带中心抽头时，相线对中性线短路电流可能更大。',
     noDerating: '负载率按视在功率与铭牌容量之比计算，未考虑环境温度、海拔和谐波降容。',
-    balancedLoad: '负载三相平衡。即使总负载未超过额定容量，单相仍可能过载。',
+    balancedLoad: '负荷三相平衡。即使总负荷未超过额定容量，某一相仍可能过载。',
   },
 };

@@ -24,7 +24,7 @@ export const unitConversion: typeof source = {
     enteredSize: '输入的规格',
   },
   errors: {
-    invalidAwgSize: '请输入 40 至 1 的整数线号，或 1/0 至 4/0。更大的规格请用 kcmil。',
+    invalidAwgSize: '请输入 1 至 40 的整数线号，或 1/0 至 4/0。更大的规格请用 kcmil。',
     belowAbsoluteZero: '该值低于绝对零度 {{limit}}。',
   },
   assumptions: {
@@ -32,7 +32,7 @@ export const unitConversion: typeof source = {
     horsepower: '电动机的马力指轴输出功率，输入电功率还需加上电动机损耗。',
     conductorArea: '规格指导体标称截面积。截面积相近并不代表载流量相同，也不代表端子适配。',
     temperatureReading: '该值为温度读数。换算绕组温升等差值时，请选择“温差”。',
-    temperatureDifference: '该值为温升或温降，因此不计 32 °F 的偏移量。',
+    temperatureDifference: '该值为温升或温降，因此不计 32 °F 的偏移量。',
     pressureReference: '压力基准不变：表压仍为表压，绝对压力仍为绝对压力。',
   },
   quantities: {
@@ -48,7 +48,7 @@ export const unitConversion: typeof source = {
     energy: '能量',
     resistance: '电阻',
     resistancePerLength: '单位长度电阻',
-    capacitance: '电容',
+    capacitance: '电容量',
     torque: '扭矩',
     mass: '质量',
     pressure: '压力',
