@@ -23,6 +23,12 @@ async function pressElement(role, name) {
 }
 
 export const pressButton = (name) => pressElement('button', name);
+
+/** Presses a button of the open sheet whose name is also on the screen behind it. */
+export async function pressSheetButton(name) {
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
+}
+
 export const selectOption = (name) => pressElement('radio', name);
 
 /** Returns the text input with this label, which a button or option may share. */

@@ -8,6 +8,7 @@ import {
   calculateExample,
   enterText,
   pressButton,
+  pressSheetButton,
   relaunchApp,
   renderApp,
   selectOption,
@@ -34,7 +35,7 @@ async function saveEveryCalculator() {
       await pressButton('New project');
       await enterText('Project name', 'Depot');
     }
-    await pressButton('Save');
+    await pressSheetButton('Save');
     await pressButton('Back');
   }
 }

@@ -53,5 +53,5 @@ export function CalculatorView({ controller, recordId, children }: CalculatorVie
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  result: { gap: spacing.md, marginTop: spacing.xs },
+  result: { marginTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
-import { createContext } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { createContext, useCallback, useSyncExternalStore } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { resolveDynamic, type Field } from '@/calculators/core/fields';
 import type { Draft } from '@/stores/draftStore';
@@ -29,7 +29,12 @@ export function useFieldText(name: string): string {
   return useDraftSelector((draft) => (typeof draft[name] === 'string' ? draft[name] : ''));
 }
 
+/** Unlike `useFormState`, this renders again only when the error of this field changes. */
 export function useFieldError(name: string): string | undefined {
-  const { control } = useCalculatorController().form;
-  return useFormState({ control, name, exact: true }).errors[name]?.message;
+  const { form } = useCalculatorController();
+  const subscribe = useCallback(
+    (callback: () => void) => form.subscribe({ formState: { errors: true }, callback }),
+    [form],
+  );
+  return useSyncExternalStore(subscribe, () => form.getFieldState(name).error?.message);
 }

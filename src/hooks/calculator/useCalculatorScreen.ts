@@ -16,9 +16,6 @@ import { useCalculatorForm, type CalculatorFormOptions } from './useCalculatorFo
 import { useFieldFocus } from './useFieldFocus';
 import { useScrollToView } from './useScrollToView';
 
-/** A new object for each request, so that the same target can be requested twice. */
-type ScrollRequest = { type: 'result' } | { type: 'top' } | { type: 'field'; name: string };
-
 export function useCalculatorScreen(options: CalculatorFormOptions) {
   const { definition, savedInputs } = options;
   const { services, toastStore } = useAppEnvironment();
@@ -30,20 +27,22 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
   const { scrollViewRef, contentRef, scrollToView } = useScrollToView();
   const resultRef = useRef<View>(null);
   const [openSections, setOpenSections] = useState<readonly Section[]>([]);
-  const [scrollRequest, setScrollRequest] = useState<ScrollRequest>();
+  // A new object for each request, so that the same field can be requested twice.
+  const [focusRequest, setFocusRequest] = useState<{ name: string }>();
 
-  const performScroll = useEffectEvent((request: ScrollRequest) => {
-    if (request.type === 'result') scrollToView(resultRef.current);
-    if (request.type === 'top') scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-    if (request.type === 'field') {
-      fieldFocus.inputs.get(request.name)?.focus();
-      scrollToView(fieldFocus.containers.get(request.name));
-    }
+  const focusField = useEffectEvent((name: string) => {
+    fieldFocus.inputs.get(name)?.focus();
+    scrollToView(fieldFocus.containers.get(name));
   });
-  // Runs after the render that mounts the result, or opens the section of the field.
+  // Runs after the render that opens the section of the field.
   useEffect(() => {
-    if (scrollRequest) performScroll(scrollRequest);
-  }, [scrollRequest]);
+    if (focusRequest) focusField(focusRequest.name);
+  }, [focusRequest]);
+
+  function scrollToResult() {
+    // A new result is mounted by the next frame.
+    requestAnimationFrame(() => scrollToView(resultRef.current));
+  }
 
   // A toast about this form, and its Undo, would be out of context on any other screen.
   useFocusEffect(useCallback(() => toastStore.getState().hideToast, [toastStore]));
@@ -61,7 +60,7 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
       .setResult(result, getDraftFingerprint(definition.sections, form.getValues()));
     Keyboard.dismiss();
     fieldFocus.focusStore.getState().clearFocus();
-    setScrollRequest({ type: 'result' });
+    scrollToResult();
     services.haptics.signalSuccess();
 
     const { headline, status } = result;
@@ -87,7 +86,7 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
     }
     const [firstField] = invalidFields;
     if (!firstField) return;
-    setScrollRequest({ type: 'field', name: firstField.name });
+    setFocusRequest({ name: firstField.name });
     AccessibilityInfo.announceForAccessibility(
       t('calculator.labeledText', {
         label: t(resolveDynamic(firstField.labelKey, form.getValues())),
@@ -100,7 +99,7 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
     form.reset(refreshDraft(draft));
     resultStore.getState().clearResult();
     setOpenSections([]);
-    setScrollRequest({ type: 'top' });
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   function resetForm() {
@@ -126,7 +125,7 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
     resetForm,
     calculate: () => void form.handleSubmit(showResult, showErrors)(),
     fillExample: () => replaceDraft(createDraft(definition.exampleValues)),
-    scrollToResult: () => setScrollRequest({ type: 'result' }),
+    scrollToResult,
   };
 }
 

@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { CalculationResult } from '@/calculators/core/result';
@@ -22,22 +22,14 @@ import { TableCard } from './TableCard';
 import { WarningList } from './WarningList';
 import { WatchAction } from './WatchAction';
 
-const Findings = memo(function Findings({ result }: { result: CalculationResult }) {
+const Explanation = memo(function Explanation({ result }: { result: CalculationResult }) {
   return (
     <>
-      <WarningList warnings={result.warnings} />
       {result.conductorOptions && <ConductorOptionsCard options={result.conductorOptions} />}
       {result.checks.length > 0 && <ChecksCard checks={result.checks} />}
       {result.figures.map((figure, index) => (
         <FigureCard key={index} figure={figure} />
       ))}
-    </>
-  );
-});
-
-const Working = memo(function Working({ result }: { result: CalculationResult }) {
-  return (
-    <>
       {result.tables.map((table) => (
         <TableCard key={table.title.key} table={table} />
       ))}
@@ -55,11 +47,15 @@ export function ResultView({ recordId }: { recordId?: string }) {
   const { definition, resultStore } = useCalculatorController();
   const result = useStore(resultStore, (state) => state.result);
   const isOutdated = useStore(resultStore, (state) => state.isOutdated);
+  // The answer and its warnings are painted first; the long explanation follows them.
+  const explainedResult = useDeferredValue(result);
+  const { height: windowHeight } = useWindowDimensions();
   if (!result) return null;
 
   const actionProps = { calculatorId: definition.id, result, recordId, isDisabled: isOutdated };
   return (
-    <>
+    // The minimum height lets the result scroll to the top before its explanation has mounted.
+    <View style={[styles.result, !explainedResult && { minHeight: windowHeight }]}>
       {isOutdated && (
         <Callout tone="info" icon="time" title={t('calculator.outdated')}>
           <ThemedText color="textSecondary">{t('calculator.outdatedMessage')}</ThemedText>
@@ -71,12 +67,13 @@ export function ResultView({ recordId }: { recordId?: string }) {
         <ExportAction {...actionProps} />
         <WatchAction {...actionProps} />
       </View>
-      <Findings result={result} />
-      <Working result={result} />
-    </>
+      <WarningList warnings={result.warnings} />
+      {explainedResult && <Explanation result={explainedResult} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  result: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
