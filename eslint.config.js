@@ -80,7 +80,7 @@ module.exports = defineConfig(
   restrictImports(['src/stores/**'], UI_LAYERS),
   restrictImports(['src/storage/**', 'src/services/**'], [...UI_LAYERS, '@/stores/*']),
   restrictImports(
-    ['src/{calculators,cable-packs,reports,i18n}/**'],
+    ['src/{calculators,cable-packs,reports,watch,i18n}/**'],
     [...UI_LAYERS, '@/stores/*', '@/storage/*', '@/services/*', ...FRAMEWORKS],
   ),
 );

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { createCountMessage } from '@/cable-packs/describePack';
 import { Button } from '@/components/common/Button';
@@ -6,7 +6,7 @@ import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GroupLabel } from '@/components/common/GroupLabel';
 import { IconButton } from '@/components/common/IconButton';
-import { Screen, ScreenFooter, useContentStyle } from '@/components/common/Screen';
+import { Screen, ScreenFooter, useListContentStyle } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PackCard } from '@/components/packs/PackCard';
 import { PackImportSheet } from '@/components/packs/PackImportSheet';
@@ -50,8 +50,13 @@ export function CablePacksScreen() {
       <FlatList
         data={userPacks}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PackCard pack={item} controller={controller} />}
-        contentContainerStyle={useContentStyle()}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <PackCard pack={item} controller={controller} />
+          </View>
+        )}
+        ListHeaderComponentStyle={styles.cell}
+        contentContainerStyle={useListContentStyle()}
         ListHeaderComponent={
           hasUserPacks ? <GroupLabel>{t('packs.list.yourPacks')}</GroupLabel> : null
         }
@@ -100,4 +105,8 @@ export function CablePacksScreen() {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 }, builtIn: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  cell: { paddingBottom: spacing.md },
+  builtIn: { gap: spacing.md },
+});

@@ -11,6 +11,7 @@ import {
   getInput,
   openCalculator,
   pressButton,
+  pressSheetButton,
   relaunchApp,
   renderApp,
   selectOption,
@@ -44,7 +45,7 @@ const openRow = (title) => pressButton(matchRow(title));
 
 /** The sheet's button has the name of the tile that opened it, and comes after it. */
 const getSheetSaveButton = () => screen.getAllByRole('button', { name: 'Save' }).at(-1);
-const confirmSave = () => act(async () => fireEvent.press(getSheetSaveButton()));
+const confirmSave = () => pressSheetButton('Save');
 
 async function openSaveSheet(calculatorName) {
   await calculateExample(calculatorName);

@@ -26,13 +26,15 @@ export function useColumnStyle(): ViewStyle {
   };
 }
 
-/** The `contentContainerStyle` of a screen's scroll view or list. */
-export function useContentStyle(): ViewStyle {
+/**
+ * The `contentContainerStyle` of a screen's list. Rows space themselves with padding, because
+ * FlatList finds no cell at an offset inside a `gap`, and then mounts every row from the first.
+ */
+export function useListContentStyle(): ViewStyle {
   const insets = useSafeAreaInsets();
   return {
     ...useColumnStyle(),
     flexGrow: 1,
-    gap: spacing.md,
     paddingTop: spacing.lg,
     paddingBottom: spacing.xl + insets.bottom,
   };
@@ -51,7 +53,7 @@ export function ScreenScrollView({ children, ref }: ScreenScrollViewProps) {
       bottomOffset={sizes.footer + sizes.control}
       disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentStyle()}
+      contentContainerStyle={[useListContentStyle(), { gap: spacing.md }]}
     >
       {children}
     </KeyboardAwareScrollView>

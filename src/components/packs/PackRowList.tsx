@@ -14,7 +14,7 @@ import { radii, sizes, spacing } from '@/theme/metrics';
 import { Divider } from '../common/Card';
 import { GroupLabel } from '../common/GroupLabel';
 import { IconButton } from '../common/IconButton';
-import { useContentStyle } from '../common/Screen';
+import { useListContentStyle } from '../common/Screen';
 import { ConductorSummary } from './ConductorSummary';
 
 interface RowProps {
@@ -84,7 +84,7 @@ export function PackRowList({ rows, header, emptyState, actions, ref }: PackRowL
       )}
       renderScrollComponent={renderScrollView}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useContentStyle(), styles.content]}
+      contentContainerStyle={useListContentStyle()}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
@@ -99,7 +99,6 @@ export function PackRowList({ rows, header, emptyState, actions, ref }: PackRowL
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { gap: 0 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   cell: { paddingHorizontal: spacing.lg, backgroundColor: colors.cardBackground },
   firstCell: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { usePagedQuery, type PageReader } from '@/hooks/saved-work/usePagedQuery';
 import { sizes, spacing } from '@/theme/metrics';
 
-import { useContentStyle } from '../common/Screen';
+import { useListContentStyle } from '../common/Screen';
 
 export interface PagedListProps<Row> {
   readPage: PageReader<Row>;
@@ -59,14 +59,12 @@ export function PagedList<Row extends { id: string }>({
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useContentStyle(), styles.content]}
+      contentContainerStyle={useListContentStyle()}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // FlatList finds no cell at an offset inside a gap, and then mounts every row from the first.
-  content: { gap: 0 },
   cell: { paddingBottom: spacing.md },
   placeholder: { height: 2 * sizes.control },
 });
