@@ -25,6 +25,8 @@ test('500 kcmil is 253.35 mm²', () => {
 test.each([
   ['6', 6],
   ['#6', 6],
+  ['# 6', 6],
+  ['２／０', -1],
   [' １２ ', 12],
   ['0', 0],
   ['1/0', 0],
@@ -36,7 +38,7 @@ test.each([
   expect(parseAwgNumber(sizeLabel)).toBe(expectedNumber);
 });
 
-test.each(['', '5/0', '00000', '41', '06', '-1', '2.5', '1/2', '1²'])(
+test.each(['', '5/0', '00000', '41', '06', '-1', '2.5', '1/2', '1²', '1⁰', '1 0'])(
   '"%s" is not an AWG size',
   (sizeLabel) => {
     expect(parseAwgNumber(sizeLabel)).toBeUndefined();

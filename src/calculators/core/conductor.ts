@@ -1,6 +1,7 @@
 import type { DisplayValue } from '@/i18n/displayValue';
 
 import { convertUnit } from './convertUnit';
+import { normalizeCharacters } from './parseDecimal';
 
 export const SIZE_SYSTEMS = ['AWG', 'kcmil', 'mm2'] as const;
 export const MATERIALS = ['Cu', 'Al'] as const;
@@ -34,8 +35,10 @@ const LARGEST_AWG_NUMBER = 40;
 
 /** Returns the gauge number n of `6`, `#6`, `2/0` or `00` (1/0 is 0, 4/0 is −3), else undefined. */
 export function parseAwgNumber(sizeLabel: string): number | undefined {
-  const text = sizeLabel.normalize('NFKC').replace(/\s/g, '').replace(/^#/, '');
-  if (/[²³¹]/.test(sizeLabel) || !/^(0+|[1-9]\/0|[1-9]\d?)$/.test(text)) return undefined;
+  const text = normalizeCharacters(sizeLabel)
+    .replace(/^[#＃] */, '')
+    .replace(/ *\/ */, '/');
+  if (!/^(0+|[1-9]\/0|[1-9]\d?)$/.test(text)) return undefined;
 
   let awgNumber = Number(text);
   if (text.endsWith('/0')) awgNumber = 1 - Number(text[0]);

@@ -25,6 +25,7 @@ describe.each(['.', ','])('on a device whose decimal separator is "%s"', (decima
     ['12\u202F500,25', 12_500.25],
     ["12'500", 12_500],
     ['12,50,000', 1_250_000],
+    ['1,25,000.5', 125_000.5],
   ])('"%s" is %d', (text, expectedValue) => {
     expect(parseDecimal(text, decimalSeparator)).toEqual({ ok: true, value: expectedValue });
   });
@@ -46,6 +47,10 @@ describe.each(['.', ','])('on a device whose decimal separator is "%s"', (decima
     '1,25.5',
     '1,250,5',
     '1.250 000',
+    '1.25.000',
+    '1 25 000',
+    '12,50,000,5',
+    '1.250,',
     'Infinity',
     '9'.repeat(400),
   ])('"%s" is not a number', (text) => {

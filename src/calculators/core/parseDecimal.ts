@@ -8,12 +8,12 @@ export type ParsedDecimal =
 const MAXIMUM_TEXT_LENGTH = 40;
 const FULL_WIDTH_OFFSET = 0xfee0;
 const UNGROUPED_PATTERN = /^(\d*)(?:([.,])(\d*))?$/;
-/** Thousands (1,250,000) or Indian grouping (12,50,000), then an optional fraction. */
+/** Thousands (1,250,000) or Indian grouping with commas (12,50,000), then an optional fraction. */
 const GROUPED_PATTERN =
-  /^([1-9]\d{0,2}([., '])(?:(?:\d{3}\2)*|(?:\d{2}\2)+)\d{3})(?:([.,])(\d*))?$/;
+  /^([1-9]\d{0,2}([., '])(?:\d{3}\2)*\d{3}|[1-9]\d?,(?:\d{2},)+\d{3})(?:([.,])(\d+))?$/;
 
 /** NFKC is not used here because it would turn `10²` into `102`. */
-function normalizeCharacters(text: string): string {
+export function normalizeCharacters(text: string): string {
   return text
     .replace(/[＋-９]/g, (character) =>
       String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
@@ -54,7 +54,7 @@ export function parseDecimal(text: string, decimalSeparator: DecimalSeparator): 
     return { ok: true, value };
   }
 
-  const [, groupedWhole, groupSeparator, separator, fraction] =
+  const [, groupedWhole, groupSeparator = ',', separator, fraction] =
     GROUPED_PATTERN.exec(unsigned) ?? [];
   if (groupedWhole === undefined || separator === groupSeparator) {
     return { ok: false, code: 'notNumeric' };
