@@ -40,6 +40,22 @@ test('a value equal to its limit after unit conversion is accepted', () => {
   expect(getResult({ voltage: '1000', voltageUnit: 'kV' }).outputs.voltageV).toBe(1_000_000);
 });
 
+test('an empty field does not take its default', () => {
+  expect(getErrors({ phaseCount: '' })).toMatchObject([{ field: 'phaseCount' }]);
+});
+
+test('the fields of a section whose switch is false are ignored', () => {
+  const formValues = {
+    activePower: '500',
+    initialPowerFactor: '0.78',
+    hasBank: false,
+    stageSize: '50',
+  };
+  expect(calculateResult('power-factor-correction', formValues).outputs).not.toHaveProperty(
+    'bankKvar',
+  );
+});
+
 test('a hidden field is ignored', () => {
   expect(getResult({ activePower: 'abc' }).formValues).not.toHaveProperty('activePower');
 });

@@ -2,7 +2,7 @@ import { describePackName } from '@/cable-packs/examplePack';
 import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
 import { formatInputNumber, type DecimalSeparator } from '@/i18n/formatNumber';
 
-import { describeConductor, type ConductorSnapshot } from './conductor';
+import { describeConductor, type Conductor, type ConductorSnapshot } from './conductor';
 import {
   getUnitFieldName,
   resolveDynamic,
@@ -74,11 +74,29 @@ function validateChoiceField(field: ChoiceField, state: FormState): FieldValidat
   return { ok: true, input: { field, formValues, displayValue: option.label, text } };
 }
 
+/** Gives an omitted reactance or ampacity the value null, which marks it as missing. */
+function completeConductor(conductor: ConductorSnapshot): ConductorSnapshot {
+  const { reactanceOhmPerKm = null, ampacityA = null } = conductor;
+  return { ...conductor, reactanceOhmPerKm, ampacityA };
+}
+
+function hasValidRatings({ resistanceOhmPerKm, reactanceOhmPerKm, ampacityA }: Conductor): boolean {
+  const isPositive = (value: number) => Number.isFinite(value) && value > 0;
+  return (
+    isPositive(resistanceOhmPerKm) &&
+    (reactanceOhmPerKm === null || reactanceOhmPerKm === 0 || isPositive(reactanceOhmPerKm)) &&
+    (ampacityA === null || isPositive(ampacityA))
+  );
+}
+
 function validateConductorField(field: ConductorField, values: FormValues): FieldValidation {
   const value = values[field.name];
-  const conductors = value && typeof value === 'object' ? [value].flat() : [];
+  const conductors =
+    value && typeof value === 'object' ? [value].flat().map(completeConductor) : [];
   const [firstConductor] = conductors;
-  if (!firstConductor) return { ok: false, message: createMessage('validation.conductorRequired') };
+  if (!firstConductor || !conductors.every(hasValidRatings)) {
+    return { ok: false, message: createMessage('validation.conductorRequired') };
+  }
 
   const limit = field.selection === 'single' ? 1 : (field.maximumCount ?? Infinity);
   if (conductors.length > limit) {

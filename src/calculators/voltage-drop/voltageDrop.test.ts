@@ -149,8 +149,8 @@ describe('ampacity', () => {
     expect(formatText(describeWarning(warning).title)).toBe('Ampacity exceeded by 5 A');
   });
 
-  test('a conductor without ampacity never passes', () => {
-    expect(calculateDrop({}, { ampacityA: null }).status).toBe('notChecked');
+  test.each([null, undefined])('an ampacity of %p never passes', (ampacityA) => {
+    expect(calculateDrop({}, { ampacityA }).status).toBe('notChecked');
   });
 });
 
@@ -160,6 +160,11 @@ describe('missing reactance', () => {
 
   test('raises a warning below unity power factor', () => {
     expect(getWarningCodes(calculateWithoutReactance('0.8'))).toEqual(['reactanceMissing']);
+  });
+
+  test('is also an omitted value', () => {
+    const result = calculateDrop({ powerFactor: '0.8' }, { reactanceOhmPerKm: undefined });
+    expect(getWarningCodes(result)).toEqual(['reactanceMissing']);
   });
 
   test('makes the drop a lower bound', () => {
@@ -196,6 +201,16 @@ describe('errors', () => {
     expect(calculateDropErrors(formValues, { resistanceOhmPerKm })).toMatchObject([
       { field: 'length', code: 'dropExceedsSupply' },
     ]);
+  });
+
+  test.each([
+    { resistanceOhmPerKm: 0 },
+    { resistanceOhmPerKm: -2 },
+    { resistanceOhmPerKm: undefined },
+    { reactanceOhmPerKm: -0.1 },
+    { ampacityA: NaN },
+  ])('a conductor with %p is refused', (conductor) => {
+    expect(calculateDropErrors({}, conductor)).toMatchObject([{ field: 'conductor' }]);
   });
 
   test('the system and the power factor have no default', () => {
