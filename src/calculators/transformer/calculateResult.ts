@@ -48,7 +48,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
     voltage: { value: secondaryVoltageV, unit: 'V', style: 'exact' },
   });
   return builder.build({
-    headline: { ...solved, caption: load?.failure ?? nameplateCaption },
+    headline: { ...solved, caption: load?.overload ?? nameplateCaption },
     highlights: load ? [load.loading, load.spareCapacity] : currents,
   });
 }

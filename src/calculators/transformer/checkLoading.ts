@@ -12,7 +12,7 @@ export interface Loading {
   loading: LabeledValue;
   spareCapacity: LabeledValue;
   /** One line that states the overload; undefined within the rating. */
-  failure?: Message;
+  overload?: Message;
 }
 
 function solveLoadKva(context: Context): number | undefined {
@@ -80,7 +80,7 @@ export function checkLoading(context: Context, ratedPowerKva: number): Loading |
   builder.addCheck({
     id: 'loading',
     label: loadingLabel,
-    status: isOverloaded ? 'fail' : 'pass',
+    status: isOverloaded ? 'warning' : 'pass',
     value: loadingPercent,
     limit: FULL_LOAD_PERCENT,
     unit: 'percent',
@@ -94,7 +94,7 @@ export function checkLoading(context: Context, ratedPowerKva: number): Loading |
   return {
     loading: { label: loadingLabel, value: parameters.loading },
     spareCapacity: { label: spareCapacityLabel, value: { value: spareCapacityKva, unit: 'kVA' } },
-    failure: isOverloaded
+    overload: isOverloaded
       ? createMessage('transformer.warnings.transformerOverloaded.title', parameters)
       : undefined,
   };

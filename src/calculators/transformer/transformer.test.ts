@@ -102,7 +102,7 @@ describe('loading', () => {
 
   test('kW within the rating overloads at a low power factor', () => {
     const result = calculate({ loadMode: 'activePower', activePower: '480', powerFactor: '0.8' });
-    expect(getCheckStatus(result, 'loading')).toBe('fail');
+    expect(getCheckStatus(result, 'loading')).toBe('warning');
     expect(getWarningCodes(result)).toEqual(['transformerOverloaded']);
   });
 
