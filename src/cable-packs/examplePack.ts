@@ -8,7 +8,7 @@ import {
 } from '@/calculators/core/conductor';
 import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
-import type { CablePack } from './cablePack';
+import { createSnapshots, type CablePack } from './cablePack';
 import { validateSize } from './conductorRules';
 import packFile from './examplePack.json';
 
@@ -43,12 +43,7 @@ export const EXAMPLE_PACK: CablePack = {
   conductors: packFile.conductors.map(createConductor),
 };
 
-export const EXAMPLE_SNAPSHOTS = EXAMPLE_PACK.conductors.map((conductor): ConductorSnapshot => ({
-  ...conductor,
-  packName: EXAMPLE_PACK.name,
-  sourceNote: EXAMPLE_PACK.sourceNote,
-  verification: EXAMPLE_PACK.verification,
-}));
+export const EXAMPLE_SNAPSHOTS = createSnapshots(EXAMPLE_PACK);
 
 /** The example pack's name is translated; a user's own text is shown verbatim. */
 export function describePackName(pack: PackProvenance): DisplayValue {

@@ -1,6 +1,7 @@
 import { createMessage, type Message, type Quantity } from '@/i18n/displayValue';
 
 import { isAbove, isBelow } from '../core/comparison';
+import { describeAgainstLimit } from '../core/describeAgainstLimit';
 import { createGauge } from '../core/figures';
 import type { CheckStatus } from '../core/result';
 import type { ResultBuilder } from '../core/ResultBuilder';
@@ -71,10 +72,7 @@ export function checkPowerRating(
   batteryPowerKw: number,
 ): CheckOutcome {
   const status = isAbove(dcPowerKw, batteryPowerKw) ? 'warning' : 'pass';
-  const parameters = {
-    value: { value: dcPowerKw, unit: 'kW', limits: [batteryPowerKw] },
-    limit: { value: batteryPowerKw, unit: 'kW', limits: [dcPowerKw] },
-  } satisfies Record<string, Quantity>;
+  const parameters = describeAgainstLimit(dcPowerKw, batteryPowerKw, 'kW');
   builder.addCheck({
     id: 'powerRating',
     label: createMessage('batteryPcs.dcPower'),

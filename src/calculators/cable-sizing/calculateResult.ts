@@ -6,7 +6,7 @@ import { addDesignLoad } from '../cables/designLoad';
 import {
   findGoverningCriterion,
   screenConductors,
-  selectLeadingScreening,
+  selectReportedScreening,
 } from '../cables/selectConductor';
 import type { CalculatorInputs } from '../core/inputs';
 import type { CalculationResult } from '../core/result';
@@ -21,17 +21,17 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   const circuit = readCircuit(inputs, load);
 
   const screenings = screenConductors(circuit, inputs.getConductors(fields.conductors));
-  const leading = selectLeadingScreening(circuit, screenings);
-  const leadingIndex = screenings.indexOf(leading);
+  const reported = selectReportedScreening(circuit, screenings);
+  const reportedIndex = screenings.indexOf(reported);
   const captionFacts: DisplayValue[] = [
-    createMessage(`cables.cableSizing.criteria.${findGoverningCriterion(screenings, leading)}`),
+    createMessage(`cables.cableSizing.criteria.${findGoverningCriterion(screenings, reported)}`),
     { value: currentA, unit: 'A' },
   ];
   return buildComparisonResult(builder, {
     circuit,
     screenings,
-    leading,
-    unfolded: screenings.filter((_screening, index) => Math.abs(index - leadingIndex) <= 1),
+    reported,
+    unfolded: screenings.filter((_screening, index) => Math.abs(index - reportedIndex) <= 1),
     captionFacts,
   });
 }

@@ -16,7 +16,7 @@ import {
   listCircuitFacts,
   listRatingFacts,
 } from './descriptions';
-import { addChecks, addCircuitAssumptions, addWarnings } from './findings';
+import { addScreeningChecks, addCircuitAssumptions, addScreeningWarnings } from './findings';
 import { getScreeningOutputs, type Screening } from './screenConductor';
 import { calculateUtilization } from './selectConductor';
 import { addAllowedDropStep, addScreeningSteps } from './steps';
@@ -25,7 +25,7 @@ interface Comparison {
   circuit: Circuit;
   screenings: Screening[];
   /** The row that the checks, warnings and details describe. */
-  leading: Screening;
+  reported: Screening;
   /** The rows that are listed at once and explained in the steps. */
   unfolded: Screening[];
   /** Opens the caption of a passing result. */
@@ -43,12 +43,12 @@ function describeRow({ conductor }: Screening, rows: Screening[]): DisplayValue 
 }
 
 function addRequiredSetCountStep(builder: ResultBuilder, comparison: Comparison): number {
-  const { circuit, leading, unfolded } = comparison;
+  const { circuit, reported, unfolded } = comparison;
   const { parallelSetCount, allowedDropPercent, designCurrentA } = circuit;
-  const { dropPercent, ampacity } = leading;
+  const { dropPercent, ampacity } = reported;
   addAllowedDropStep(builder, circuit);
   return builder.addStep({
-    label: createLabel('cables.steps.requiredSetCount', describeRow(leading, unfolded)),
+    label: createLabel('cables.steps.requiredSetCount', describeRow(reported, unfolded)),
     symbol: 'n_min',
     formula: ampacity ? 'ceil(n × max(u ÷ u_max, I_d ÷ I_z))' : 'ceil(n × u ÷ u_max)',
     operands: {
@@ -57,13 +57,13 @@ function addRequiredSetCountStep(builder: ResultBuilder, comparison: Comparison)
       u_max: allowedDropPercent,
       ...(ampacity && { I_d: designCurrentA, I_z: ampacity.usableA }),
     },
-    value: roundUpCount(parallelSetCount * calculateUtilization(circuit, leading)),
+    value: roundUpCount(parallelSetCount * calculateUtilization(circuit, reported)),
   });
 }
 
 /** Says what would help where every row exceeds a limit. */
 function addNonePassesWarning(builder: ResultBuilder, comparison: Comparison): void {
-  const { circuit, leading } = comparison;
+  const { circuit, reported } = comparison;
   if (circuit.allowedDropPercent === 0) {
     builder.addWarning('cables.warnings.noDropAllowance', {
       upstreamDrop: describeEnteredPercent(circuit.upstreamDropPercent),
@@ -72,7 +72,7 @@ function addNonePassesWarning(builder: ResultBuilder, comparison: Comparison): v
     return;
   }
   builder.addWarning('cables.warnings.noConductorPasses', {
-    conductor: describeConductor(leading.conductor),
+    conductor: describeConductor(reported.conductor),
     setCount: addRequiredSetCountStep(builder, comparison),
   });
 }
@@ -82,8 +82,8 @@ function getVerdictCaptionKey({ status, ampacity }: Screening) {
   return ampacity ? 'cables.verdict.reactanceMissing' : 'cables.verdict.ampacityMissing';
 }
 
-function createHeadline({ circuit, leading, captionFacts }: Comparison): Headline {
-  const { conductor, status } = leading;
+function createHeadline({ circuit, reported, captionFacts }: Comparison): Headline {
+  const { conductor, status } = reported;
   const label = createMessage('cables.smallestToPass');
   if (status === 'pass') {
     const caption = joinFacts([...captionFacts, ...listCircuitFacts(circuit)]);
@@ -94,18 +94,18 @@ function createHeadline({ circuit, leading, captionFacts }: Comparison): Headlin
     value: createMessage(
       status === 'notChecked' ? 'cables.verdict.noneConfirmed' : 'cables.verdict.nonePasses',
     ),
-    caption: createMessage(getVerdictCaptionKey(leading), {
+    caption: createMessage(getVerdictCaptionKey(reported), {
       conductor: describeConductor(conductor),
     }),
   };
 }
 
-function listHighlights({ circuit, leading }: Comparison): LabeledValue[] {
+function listHighlights({ circuit, reported }: Comparison): LabeledValue[] {
   const designCurrent = { value: circuit.designCurrentA, unit: 'A' } as const;
   return [
     { label: createMessage('cables.designCurrent'), value: designCurrent },
-    { label: createMessage('cables.drop'), value: describeDropPercent(circuit, leading) },
-    { label: createMessage('cables.shortMargin'), value: describeMargin(leading) },
+    { label: createMessage('cables.drop'), value: describeDropPercent(circuit, reported) },
+    { label: createMessage('cables.shortMargin'), value: describeMargin(reported) },
   ];
 }
 
@@ -114,17 +114,17 @@ export function buildComparisonResult(
   builder: ResultBuilder,
   comparison: Comparison,
 ): CalculationResult {
-  const { circuit, screenings, leading, unfolded } = comparison;
-  const hasPassingRow = leading.status === 'pass';
+  const { circuit, screenings, reported, unfolded } = comparison;
+  const hasPassingRow = reported.status === 'pass';
 
-  for (const row of [leading, ...unfolded.filter((other) => other !== leading)]) {
+  for (const row of [reported, ...unfolded.filter((other) => other !== reported)]) {
     addScreeningSteps(builder, circuit, row, describeRow(row, unfolded));
   }
-  if (hasPassingRow) builder.addOutputs(getScreeningOutputs(leading));
-  else if (leading.status !== 'notChecked') addNonePassesWarning(builder, comparison);
-  addWarnings(builder, circuit, leading);
-  addChecks(builder, circuit, leading, describeConductor(leading.conductor));
-  builder.addDetails(describeConductorData(leading.conductor));
+  if (hasPassingRow) builder.addOutputs(getScreeningOutputs(reported));
+  else if (reported.status !== 'notChecked') addNonePassesWarning(builder, comparison);
+  addScreeningWarnings(builder, circuit, reported);
+  addScreeningChecks(builder, circuit, reported, describeConductor(reported.conductor));
+  builder.addDetails(describeConductorData(reported.conductor));
   addCircuitAssumptions(builder, circuit);
 
   return builder.build({
@@ -132,7 +132,7 @@ export function buildComparisonResult(
     highlights: listHighlights(comparison),
     conductorOptions: screenings.map((screening) =>
       createConductorOption(circuit, screening, {
-        isHeadline: hasPassingRow && screening === leading,
+        isHeadline: hasPassingRow && screening === reported,
         isFolded: !unfolded.includes(screening),
       }),
     ),

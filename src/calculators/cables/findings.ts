@@ -2,6 +2,7 @@ import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
 import { isAbove } from '../core/comparison';
 import { describeConductor } from '../core/conductor';
+import { describeAgainstLimit } from '../core/describeAgainstLimit';
 import { warnOfLineToNeutralVoltage } from '../core/electricalFields';
 import { createGauge } from '../core/figures';
 import type { Check } from '../core/result';
@@ -45,7 +46,7 @@ function describeCurrentAgainstAmpacity({ designCurrentA }: Circuit, { ampacity 
   };
 }
 
-export function addChecks(
+export function addScreeningChecks(
   builder: ResultBuilder,
   circuit: Circuit,
   screening: Screening,
@@ -106,13 +107,18 @@ function addDropWarnings(builder: ResultBuilder, circuit: Circuit, screening: Sc
   }
 }
 
-export function addWarnings(builder: ResultBuilder, circuit: Circuit, screening: Screening): void {
+export function addScreeningWarnings(
+  builder: ResultBuilder,
+  circuit: Circuit,
+  screening: Screening,
+): void {
   const { conductor, ampacity, ampacityStatus } = screening;
   if (ampacity && ampacityStatus === 'fail') {
+    const { value, limit } = describeAgainstLimit(circuit.designCurrentA, ampacity.usableA, 'A');
     builder.addWarning('cables.warnings.ampacityExceeded', {
       conductor: describeConductor(conductor),
-      current: { value: circuit.designCurrentA, unit: 'A', limits: [ampacity.usableA] },
-      ampacity: { value: ampacity.usableA, unit: 'A', limits: [circuit.designCurrentA] },
+      current: value,
+      ampacity: limit,
       excess: { value: -ampacity.marginA, unit: 'A' },
     });
   }

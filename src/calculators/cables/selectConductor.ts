@@ -32,7 +32,7 @@ export function calculateUtilization(circuit: Circuit, screening: Screening): nu
  * Returns the row that a result describes: the smallest that passes, else the smallest that only
  * lacks data, else the one nearest to passing. `screenings` is ordered and not empty.
  */
-export function selectLeadingScreening(circuit: Circuit, screenings: Screening[]): Screening {
+export function selectReportedScreening(circuit: Circuit, screenings: Screening[]): Screening {
   const smallestCandidate =
     screenings.find(({ status }) => status === 'pass') ??
     screenings.find(({ status }) => status === 'notChecked');

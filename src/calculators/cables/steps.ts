@@ -2,24 +2,23 @@ import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
 import { explainAwgArea, parseAwgNumber, type Conductor } from '../core/conductor';
 import { explainConversion } from '../core/convertUnit';
-import type { Step } from '../core/result';
+import { explainPercentage } from '../core/derivations';
+import { type Derivation, type Step } from '../core/result';
 import type { ResultBuilder } from '../core/ResultBuilder';
 import type { Circuit } from './circuit';
 import { createLabel } from './descriptions';
 import type { Screening } from './screenConductor';
 
-type Working = Pick<Step, 'formula' | 'operands' | 'value'>;
-
 /** Completes a product of L in m and Ω/km: divides it by 1000, and by the set count if above 1. */
-export function divideByLengthScale(circuit: Circuit, working: Working): Working {
-  const { formula, operands, value } = working;
+export function divideByLengthScale(circuit: Circuit, derivation: Derivation): Derivation {
+  const { formula, operands, value } = derivation;
   const { parallelSetCount } = circuit;
   return parallelSetCount === 1
     ? { formula: `${formula} ÷ 1000`, operands, value }
     : { formula: `${formula} ÷ (1000 × n)`, operands: { ...operands, n: parallelSetCount }, value };
 }
 
-function explainDrop(circuit: Circuit, { conductor, dropV }: Screening): Working {
+function explainDrop(circuit: Circuit, { conductor, dropV }: Screening): Derivation {
   const { resistanceOhmPerKm: R, reactanceOhmPerKm: X } = conductor;
   const impedance = X === null ? 'R × PF' : '(R × PF + X × sin(acos(PF)))';
   const operands = { I: circuit.loadCurrentA, L: circuit.lengthM, R, PF: circuit.powerFactor };
@@ -30,7 +29,7 @@ function explainDrop(circuit: Circuit, { conductor, dropV }: Screening): Working
   });
 }
 
-function explainArea({ sizeLabel, sizeSystem }: Conductor): Working | undefined {
+function explainArea({ sizeLabel, sizeSystem }: Conductor): Derivation | undefined {
   if (sizeSystem === 'kcmil') return explainConversion(Number(sizeLabel), 'kcmil', 'mm2');
   const awgNumber = sizeSystem === 'AWG' ? parseAwgNumber(sizeLabel) : undefined;
   return awgNumber === undefined ? undefined : explainAwgArea(awgNumber);
@@ -48,10 +47,7 @@ function listDropSteps(circuit: Circuit, screening: Screening, name?: DisplayVal
     {
       label: createLabel('cables.steps.dropPercent', name),
       symbol: 'u',
-      formula: '100 × ΔV ÷ V',
-      operands: { ΔV: dropV, V: circuit.voltageV },
-      value: dropPercent,
-      unit: 'percent',
+      ...explainPercentage(['ΔV', dropV], ['V', circuit.voltageV]),
     },
   ];
   if (circuit.upstreamDropPercent > 0) {
@@ -89,7 +85,7 @@ function listAmpacitySteps(circuit: Circuit, { ampacity }: Screening, name?: Dis
   ];
 }
 
-/** Adds the working of `screenConductor`, and of the conductor's mm² equivalent. */
+/** Adds the derivation of `screenConductor`, and of the conductor's mm² equivalent. */
 export function addScreeningSteps(
   builder: ResultBuilder,
   circuit: Circuit,
@@ -102,10 +98,10 @@ export function addScreeningSteps(
   ];
   for (const step of steps) builder.addStep(step);
 
-  const areaWorking = explainArea(screening.conductor);
-  if (!areaWorking) return;
+  const areaDerivation = explainArea(screening.conductor);
+  if (!areaDerivation) return;
   const label = createLabel('cables.area', conductorName);
-  builder.addStep({ label, symbol: 'A', ...areaWorking, unit: 'mm2' });
+  builder.addStep({ label, symbol: 'A', ...areaDerivation, unit: 'mm2' });
 }
 
 export function addAllowedDropStep(builder: ResultBuilder, circuit: Circuit): void {

@@ -2,6 +2,7 @@ import type { DisplayValue } from '@/i18n/displayValue';
 
 import { convertUnit } from './convertUnit';
 import { normalizeCharacters } from './parseDecimal';
+import type { Derivation } from './result';
 
 export const SIZE_SYSTEMS = ['AWG', 'kcmil', 'mm2'] as const;
 export const MATERIALS = ['Cu', 'Al'] as const;
@@ -30,8 +31,8 @@ export interface ConductorSnapshot extends Conductor {
   verification: Verification;
 }
 
-const SMALLEST_AWG_NUMBER = -3;
-const LARGEST_AWG_NUMBER = 40;
+/** 4/0 and 40 AWG. A higher number is a smaller conductor. */
+export const AWG_NUMBERS = { largestSize: -3, smallestSize: 40 };
 
 /** Returns the gauge number n of `6`, `#6`, `2/0` or `00` (1/0 is 0, 4/0 is −3), else undefined. */
 export function parseAwgNumber(sizeLabel: string): number | undefined {
@@ -43,7 +44,7 @@ export function parseAwgNumber(sizeLabel: string): number | undefined {
   let awgNumber = Number(text);
   if (text.endsWith('/0')) awgNumber = 1 - Number(text[0]);
   if (text.startsWith('0')) awgNumber = 1 - text.length;
-  return awgNumber >= SMALLEST_AWG_NUMBER && awgNumber <= LARGEST_AWG_NUMBER
+  return awgNumber >= AWG_NUMBERS.largestSize && awgNumber <= AWG_NUMBERS.smallestSize
     ? awgNumber
     : undefined;
 }
@@ -58,14 +59,14 @@ export function calculateAwgAreaMm2(awgNumber: number): number {
   return (Math.PI / 4) * diameterMm ** 2;
 }
 
-/** Returns the working of `calculateAwgAreaMm2`, to be completed with a label and a symbol. */
-export function explainAwgArea(awgNumber: number) {
+/** Returns the derivation of `calculateAwgAreaMm2`. */
+export function explainAwgArea(awgNumber: number): Derivation {
   return {
     formula: 'π ÷ 4 × (0.127 × 92^((36 − AWG) ÷ 39))²',
     operands: { AWG: awgNumber },
     value: calculateAwgAreaMm2(awgNumber),
     unit: 'mm2',
-  } as const;
+  };
 }
 
 export function calculateKcmilAreaMm2(sizeKcmil: number): number {

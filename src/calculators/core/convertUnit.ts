@@ -1,5 +1,5 @@
 import { calculateDifference } from './comparison';
-import type { Step } from './result';
+import type { Derivation } from './result';
 import { UNITS, type UnitId } from './units';
 
 const TEMPERATURE_FORMULAS: Partial<Record<`${UnitId}>${UnitId}`, string>> = {
@@ -23,12 +23,8 @@ export function convertUnit(value: number, fromUnit: UnitId, toUnit: UnitId): nu
   return calculateDifference(scaled, getOffset(toUnit));
 }
 
-/** Returns the working of `convertUnit`, to be completed with a label and a symbol. */
-export function explainConversion(
-  value: number,
-  fromUnit: UnitId,
-  toUnit: UnitId,
-): Omit<Step, 'label' | 'symbol'> {
+/** Returns the derivation of `convertUnit`. */
+export function explainConversion(value: number, fromUnit: UnitId, toUnit: UnitId): Derivation {
   const temperatureFormula = TEMPERATURE_FORMULAS[`${fromUnit}>${toUnit}`];
   const factor = UNITS[fromUnit].factor / UNITS[toUnit].factor;
   return {

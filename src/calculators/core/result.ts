@@ -33,6 +33,9 @@ export interface Step {
   unit?: UnitId;
 }
 
+/** A step without its label and symbol, which the caller adds. */
+export type Derivation = Omit<Step, 'label' | 'symbol'>;
+
 export interface Check {
   id: string;
   label: Message;

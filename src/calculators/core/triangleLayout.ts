@@ -35,21 +35,21 @@ const MARGIN = 4;
 /** The smallest corrected triangle that has room for its label inside. */
 const INNER_LABEL_MINIMUM = { width: 180, height: 56 };
 
-const toKw = (value: number): DisplayValue => ({ value, unit: 'kW' });
-const toKva = (value: number): DisplayValue => ({ value, unit: 'kVA' });
-const toKvar = (value: number): DisplayValue => ({ value, unit: 'kvar' });
+const describeKw = (value: number): DisplayValue => ({ value, unit: 'kW' });
+const describeKva = (value: number): DisplayValue => ({ value, unit: 'kVA' });
+const describeKvar = (value: number): DisplayValue => ({ value, unit: 'kvar' });
 
 function describeTriangle({ activePowerKw, initial, corrected }: TriangleFigure): Message {
   const parameters = {
-    active: toKw(activePowerKw),
-    reactive: toKvar(initial.reactivePowerKvar),
-    apparent: toKva(initial.apparentPowerKva),
+    active: describeKw(activePowerKw),
+    reactive: describeKvar(initial.reactivePowerKvar),
+    apparent: describeKva(initial.apparentPowerKva),
   };
   return corrected
     ? createMessage('common.triangle.correctedDescription', {
         ...parameters,
-        correctedReactive: toKvar(corrected.reactivePowerKvar),
-        correctedApparent: toKva(corrected.apparentPowerKva),
+        correctedReactive: describeKvar(corrected.reactivePowerKvar),
+        correctedApparent: describeKva(corrected.apparentPowerKva),
       })
     : createMessage('common.triangle.description', parameters);
 }
@@ -86,7 +86,13 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
       { from: corner, to: initialApex, thickness: 2, role: 'axis' },
     ],
     labels: [
-      { x: centerX, y: baseLabelY, anchor: 'middle', role: 'axis', lines: [toKw(activePowerKw)] },
+      {
+        x: centerX,
+        y: baseLabelY,
+        anchor: 'middle',
+        role: 'axis',
+        lines: [describeKw(activePowerKw)],
+      },
     ],
   };
 
@@ -110,7 +116,7 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
     role: outerRole,
     lines: [
       createMessage(corrected ? 'common.triangle.before' : 'common.triangle.apparent'),
-      toKva(initial.apparentPowerKva),
+      describeKva(initial.apparentPowerKva),
     ],
   });
 
@@ -120,7 +126,10 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
     corrected ? LABEL_HEIGHT + MARGIN : 0,
   );
   if (!corrected) {
-    const lines = [createMessage('common.triangle.reactive'), toKvar(initial.reactivePowerKvar)];
+    const lines = [
+      createMessage('common.triangle.reactive'),
+      describeKvar(initial.reactivePowerKvar),
+    ];
     layout.labels.push({ x: sideX, y: lowerLabelY, anchor: 'start', role: 'axis', lines });
     return layout;
   }
@@ -141,18 +150,21 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
       y: capacitorLabelY,
       anchor: 'start',
       role: 'capacitor',
-      lines: [createMessage('common.triangle.capacitor'), toKvar(corrected.compensationKvar)],
+      lines: [createMessage('common.triangle.capacitor'), describeKvar(corrected.compensationKvar)],
     },
     {
       x: sideX,
       y: lowerLabelY,
       anchor: 'start',
       role: 'axis',
-      lines: [createMessage('common.triangle.remaining'), toKvar(corrected.reactivePowerKvar)],
+      lines: [
+        createMessage('common.triangle.remaining'),
+        describeKvar(corrected.reactivePowerKvar),
+      ],
     },
   );
 
-  const apparentLabel = toKva(corrected.apparentPowerKva);
+  const apparentLabel = describeKva(corrected.apparentPowerKva);
   if (baseWidth >= INNER_LABEL_MINIMUM.width && correctedHeight >= INNER_LABEL_MINIMUM.height) {
     const y = baseline - LINE_HEIGHT - MARGIN;
     layout.labels.push({

@@ -76,8 +76,11 @@ function validateChoiceField(field: ChoiceField, state: FormState): FieldValidat
 
 /** Gives an omitted reactance or ampacity the value null, which marks it as missing. */
 function completeConductor(conductor: ConductorSnapshot): ConductorSnapshot {
-  const { reactanceOhmPerKm = null, ampacityA = null } = conductor;
-  return { ...conductor, reactanceOhmPerKm, ampacityA };
+  return {
+    ...conductor,
+    reactanceOhmPerKm: conductor.reactanceOhmPerKm ?? null,
+    ampacityA: conductor.ampacityA ?? null,
+  };
 }
 
 function hasValidRatings({ resistanceOhmPerKm, reactanceOhmPerKm, ampacityA }: Conductor): boolean {

@@ -3,7 +3,7 @@ import { createMessage } from '@/i18n/displayValue';
 import { buildComparisonResult } from '../cables/buildComparisonResult';
 import { readCircuit } from '../cables/circuit';
 import { addDesignLoad } from '../cables/designLoad';
-import { screenConductors, selectLeadingScreening } from '../cables/selectConductor';
+import { screenConductors, selectReportedScreening } from '../cables/selectConductor';
 import type { CalculatorInputs } from '../core/inputs';
 import type { CalculationResult } from '../core/result';
 import { ResultBuilder } from '../core/ResultBuilder';
@@ -34,7 +34,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   return buildComparisonResult(builder, {
     circuit,
     screenings,
-    leading: selectLeadingScreening(circuit, screenings),
+    reported: selectReportedScreening(circuit, screenings),
     unfolded: screenings,
     captionFacts: [chargers],
   });

@@ -1,6 +1,8 @@
 import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
 import { isAbove } from '../core/comparison';
+import { explainPercentage } from '../core/derivations';
+import { describeAgainstLimit } from '../core/describeAgainstLimit';
 import { assertSolvedValueInRange } from '../core/electricalFields';
 import { createGauge } from '../core/figures';
 import type { CalculatorInputs } from '../core/inputs';
@@ -69,17 +71,14 @@ function compareWithRatings({ kind, builder, ratings }: Context, values: SideVal
   const percentOfRating = builder.addStep({
     label,
     symbol: 'k',
-    formula: `100 × ${symbol}_p ÷ ${symbol}_pn`,
-    operands: { [`${symbol}_p`]: values.primary, [`${symbol}_pn`]: ratings.primary },
-    value: (100 * values.primary) / ratings.primary,
-    unit: 'percent',
+    ...explainPercentage([`${symbol}_p`, values.primary], [`${symbol}_pn`, ratings.primary]),
   });
   const share = { value: percentOfRating, unit: 'percent', limits: [100] } as const;
   const isAboveRating = isAbove(values.primary, ratings.primary);
-  const describeSide = (side: keyof SideValues) => ({
-    value: { value: values[side], unit, limits: [ratings[side]] },
-    rating: { value: ratings[side], unit, limits: [values[side]] },
-  });
+  const describeSide = (side: keyof SideValues) => {
+    const { value, limit } = describeAgainstLimit(values[side], ratings[side], unit);
+    return { value, rating: limit };
+  };
 
   builder.addOutputs({ percentOfRating });
   builder.addFigure({

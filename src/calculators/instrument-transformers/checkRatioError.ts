@@ -1,6 +1,7 @@
 import { createMessage, type Quantity } from '@/i18n/displayValue';
 
 import { calculateDifference, isAbove } from '../core/comparison';
+import { describeAgainstLimit } from '../core/describeAgainstLimit';
 import type { Gauge } from '../core/figures';
 import type { ResultBuilder } from '../core/ResultBuilder';
 import type { TransformerKind } from './transformerKinds';
@@ -62,11 +63,12 @@ export function checkRatioError(
     gauge: createCenteredGauge(ratioErrorPercent, tolerancePercent),
   });
   if (isExceeded) {
+    const comparison = describeAgainstLimit(measured, expected, unit);
     builder.addWarning(`instrumentTransformer.${name}.ratioErrorExceeded`, {
       error,
       tolerance,
-      measured: { value: measured, unit, limits: [expected] },
-      expected: { value: expected, unit, limits: [measured] },
+      measured: comparison.value,
+      expected: comparison.limit,
     });
   }
   builder.addAssumption('instrumentTransformer.assumptions.fieldCheck');

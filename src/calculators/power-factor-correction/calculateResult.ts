@@ -7,7 +7,10 @@ import { addStageTable } from './bank/addStageTable';
 import { bankSection } from './bank/fields';
 import { listStages } from './bank/listStages';
 import { sizeBank } from './bank/sizeBank';
-import { addTransformerResults, resolveSource } from './harmonics/addTransformerResults';
+import {
+  addTransformerResults,
+  resolveShortCircuitSource,
+} from './harmonics/addTransformerResults';
 import { transformerSection } from './harmonics/fields';
 import { calculateCorrection } from './load/calculateCorrection';
 import { resolveLoad } from './load/resolveLoad';
@@ -50,7 +53,9 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   const currents = supply && addSupplyResults(context, supply);
   const bank = inputs.hasSection(bankSection) ? sizeBank(context) : undefined;
   const installation = getInstallation(correction, bank);
-  const source = inputs.hasSection(transformerSection) ? resolveSource(context) : undefined;
+  const source = inputs.hasSection(transformerSection)
+    ? resolveShortCircuitSource(context)
+    : undefined;
   const stages = bank ? listStages(context, bank, source) : [];
   if (source) addTransformerResults(context, source, installation, stages);
   const savings = inputs.hasSection(savingsSection)

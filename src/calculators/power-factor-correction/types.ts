@@ -55,7 +55,7 @@ export interface Installation {
   symbols: { kvar: string; reactivePower: string; apparentPower: string; powerFactor: string };
 }
 
-export interface Source {
+export interface ShortCircuitSource {
   shortCircuitKva: number;
   /** If false, `shortCircuitKva` and the resonant orders are upper bounds. */
   isUpstreamKnown: boolean;

@@ -6,6 +6,7 @@ import {
 } from '@/i18n/displayValue';
 
 import { isAbove, isBelow } from '../core/comparison';
+import { describeAgainstLimit } from '../core/describeAgainstLimit';
 import { createGauge } from '../core/figures';
 import type { ResultBuilder } from '../core/ResultBuilder';
 
@@ -35,8 +36,8 @@ export function addLimitCheck(
 ): CheckOutcome {
   const { unit, limitType, warningCode } = CHECK_RULES[id];
   const hasFailed = limitType === 'maximum' ? isAbove(value, limit) : isBelow(value, limit);
-  const quantity = { value, unit, limits: [limit] };
-  const parameters = { value: quantity, limit: { value: limit, unit, limits: [value] } };
+  const parameters = describeAgainstLimit(value, limit, unit);
+  const quantity = parameters.value;
 
   builder.addCheck({
     id,

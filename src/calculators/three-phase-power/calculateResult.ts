@@ -1,13 +1,12 @@
 import { createMessage } from '@/i18n/displayValue';
 
+import { calculateVoltageV, getPhaseFactorText, type PhaseCount } from '../core/acFormulas';
 import {
-  calculateApparentPowerKva,
-  calculateCurrentA,
-  calculateReactivePowerKvar,
-  calculateVoltageV,
-  getPhaseFactorText,
-  type PhaseCount,
-} from '../core/acFormulas';
+  explainActivePower,
+  explainApparentPower,
+  explainCurrentFromActivePower,
+  explainReactivePower,
+} from '../core/derivations';
 import {
   assertSolvedValueInRange,
   describePhaseCount,
@@ -38,10 +37,7 @@ function solvePower({ inputs, builder, phaseCount, powerFactor }: Context): Oper
   const activePowerKw = builder.addStep({
     label: createMessage('form.activePower'),
     symbol: 'P',
-    formula: `${getPhaseFactorText(phaseCount)}V × I × PF ÷ 1000`,
-    operands: { V: voltageV, I: currentA, PF: powerFactor },
-    value: calculateApparentPowerKva(phaseCount, voltageV, currentA) * powerFactor,
-    unit: 'kW',
+    ...explainActivePower(phaseCount, voltageV, currentA, ['PF', powerFactor]),
   });
   return { activePowerKw, voltageV, currentA };
 }
@@ -52,10 +48,7 @@ function solveCurrent({ inputs, builder, phaseCount, powerFactor }: Context): Op
   const currentA = builder.addStep({
     label: createMessage('form.current'),
     symbol: 'I',
-    formula: `1000 × P ÷ (${getPhaseFactorText(phaseCount)}V × PF)`,
-    operands: { P: activePowerKw, V: voltageV, PF: powerFactor },
-    value: calculateCurrentA(phaseCount, activePowerKw / powerFactor, voltageV),
-    unit: 'A',
+    ...explainCurrentFromActivePower(phaseCount, activePowerKw, voltageV, ['PF', powerFactor]),
   });
   assertSolvedValueInRange(currentA, fields.current, fields.activePower);
   return { activePowerKw, voltageV, currentA };
@@ -89,18 +82,12 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   const apparentPowerKva = builder.addStep({
     label: createMessage('form.apparentPower'),
     symbol: 'S',
-    formula: 'P ÷ PF',
-    operands: { P: activePowerKw, PF: powerFactor },
-    value: activePowerKw / powerFactor,
-    unit: 'kVA',
+    ...explainApparentPower(activePowerKw, ['PF', powerFactor]),
   });
   const reactivePowerKvar = builder.addStep({
     label: createMessage('form.reactivePower'),
     symbol: 'Q',
-    formula: 'P × tan(acos(PF))',
-    operands: { P: activePowerKw, PF: powerFactor },
-    value: calculateReactivePowerKvar(activePowerKw, powerFactor),
-    unit: 'kvar',
+    ...explainReactivePower(activePowerKw, ['PF', powerFactor]),
   });
 
   builder.addOutputs({ ...point, apparentPowerKva, reactivePowerKvar });

@@ -1,18 +1,14 @@
 import { createMessage, type Message } from '@/i18n/displayValue';
 
-import {
-  calculateApparentPowerKva,
-  calculateCurrentA,
-  getPhaseFactorText,
-  type PhaseCount,
-} from '../core/acFormulas';
+import { calculateApparentPowerKva, getPhaseFactorText, type PhaseCount } from '../core/acFormulas';
+import { explainCurrentFromApparentPower } from '../core/derivations';
 import { assertSolvedValueInRange, currentField } from '../core/electricalFields';
 import type { CalculatorInputs } from '../core/inputs';
 import type { LabeledValue } from '../core/result';
 import type { ResultBuilder } from '../core/ResultBuilder';
 import { fields } from './fields';
 
-export interface Context {
+export interface TransformerContext {
   inputs: CalculatorInputs;
   builder: ResultBuilder;
   phaseCount: PhaseCount;
@@ -27,20 +23,20 @@ export interface Rating {
 const WINDING_NUMBERS = { primary: 1, secondary: 2 };
 
 function solveFullLoadCurrent(
-  { builder, phaseCount }: Context,
+  { builder, phaseCount }: TransformerContext,
   side: keyof typeof WINDING_NUMBERS,
   ratedPowerKva: number,
   voltageV: number,
 ): number {
   const voltageSymbol = `V_${WINDING_NUMBERS[side]}`;
-  const divisor = phaseCount === '3' ? `(√3 × ${voltageSymbol})` : voltageSymbol;
   const currentA = builder.addStep({
     label: createMessage(`transformer.${side}FullLoadCurrent`),
     symbol: `I_${WINDING_NUMBERS[side]}`,
-    formula: `1000 × S_n ÷ ${divisor}`,
-    operands: { S_n: ratedPowerKva, [voltageSymbol]: voltageV },
-    value: calculateCurrentA(phaseCount, ratedPowerKva, voltageV),
-    unit: 'A',
+    ...explainCurrentFromApparentPower(
+      phaseCount,
+      ['S_n', ratedPowerKva],
+      [voltageSymbol, voltageV],
+    ),
   });
   assertSolvedValueInRange(currentA, currentField, fields[`${side}Voltage`]);
   return currentA;
@@ -48,7 +44,7 @@ function solveFullLoadCurrent(
 
 /** Adds the step from a current on the secondary to its apparent power. */
 export function solveSecondaryPower(
-  { builder, phaseCount, secondaryVoltageV }: Context,
+  { builder, phaseCount, secondaryVoltageV }: TransformerContext,
   currentA: number,
   names: { label: Message; symbol: string; currentSymbol: string },
 ): number {
@@ -63,7 +59,7 @@ export function solveSecondaryPower(
   });
 }
 
-export function solveRating(context: Context): Rating {
+export function solveRating(context: TransformerContext): Rating {
   const { inputs, secondaryVoltageV } = context;
   if (inputs.getChoice(fields.solveFor) === 'current') {
     const ratedPowerKva = inputs.getNumber(fields.ratedPower);
@@ -87,7 +83,10 @@ export function solveRating(context: Context): Rating {
 }
 
 /** Returns undefined without a primary voltage. */
-export function solvePrimaryCurrent(context: Context, rating: Rating): LabeledValue | undefined {
+export function solvePrimaryCurrent(
+  context: TransformerContext,
+  rating: Rating,
+): LabeledValue | undefined {
   const voltageV = context.inputs.findNumber(fields.primaryVoltage);
   if (voltageV === undefined) return undefined;
 
@@ -104,7 +103,10 @@ export function solvePrimaryCurrent(context: Context, rating: Rating): LabeledVa
  * The limit on currents does not apply, since real transformers exceed 100 kA. Returns undefined
  * without an impedance.
  */
-export function solveFaultCurrent(context: Context, rating: Rating): LabeledValue | undefined {
+export function solveFaultCurrent(
+  context: TransformerContext,
+  rating: Rating,
+): LabeledValue | undefined {
   const { inputs, builder, phaseCount } = context;
   const impedancePercent = inputs.findNumber(fields.impedancePercent);
   if (impedancePercent === undefined) return undefined;

@@ -1,9 +1,11 @@
 import { createMessage, type Message, type Quantity } from '@/i18n/displayValue';
 
 import { calculateDifference, isAbove } from '../core/comparison';
+import { explainApparentPower, explainPercentage } from '../core/derivations';
+import { describeAgainstLimit } from '../core/describeAgainstLimit';
 import { createGauge } from '../core/figures';
 import type { LabeledValue } from '../core/result';
-import { solveSecondaryPower, type Context } from './calculateNameplate';
+import { solveSecondaryPower, type TransformerContext } from './calculateNameplate';
 import { fields } from './fields';
 
 const FULL_LOAD_PERCENT = 100;
@@ -15,7 +17,7 @@ export interface Loading {
   overload?: Message;
 }
 
-function solveLoadKva(context: Context): number | undefined {
+function solveLoadKva(context: TransformerContext): number | undefined {
   const { inputs, builder } = context;
   const label = createMessage('transformer.load');
   switch (inputs.getChoice(fields.loadMode)) {
@@ -29,10 +31,7 @@ function solveLoadKva(context: Context): number | undefined {
       return builder.addStep({
         label,
         symbol: 'S',
-        formula: 'P ÷ PF',
-        operands: { P: activePowerKw, PF: powerFactor },
-        value: activePowerKw / powerFactor,
-        unit: 'kVA',
+        ...explainApparentPower(activePowerKw, ['PF', powerFactor]),
       });
     }
     case 'loadCurrent': {
@@ -43,36 +42,37 @@ function solveLoadKva(context: Context): number | undefined {
 }
 
 /** Loading compares apparent power, not active power. Returns undefined without a load. */
-export function checkLoading(context: Context, ratedPowerKva: number): Loading | undefined {
+export function checkLoading(
+  context: TransformerContext,
+  ratedPowerKva: number,
+): Loading | undefined {
   const { builder, phaseCount } = context;
   const loadKva = solveLoadKva(context);
   if (loadKva === undefined) return undefined;
 
   const loadingLabel = createMessage('transformer.loading');
   const spareCapacityLabel = createMessage('transformer.spareCapacity');
-  const operands = { S: loadKva, S_n: ratedPowerKva };
+
   const loadingPercent = builder.addStep({
     label: loadingLabel,
     symbol: 'k',
-    formula: '100 × S ÷ S_n',
-    operands,
-    value: (100 * loadKva) / ratedPowerKva,
-    unit: 'percent',
+    ...explainPercentage(['S', loadKva], ['S_n', ratedPowerKva]),
   });
   const spareCapacityKva = builder.addStep({
     label: spareCapacityLabel,
     symbol: 'S_spare',
     formula: 'S_n − S',
-    operands,
+    operands: { S: loadKva, S_n: ratedPowerKva },
     value: calculateDifference(ratedPowerKva, loadKva),
     unit: 'kVA',
   });
 
   const isOverloaded = isAbove(loadingPercent, FULL_LOAD_PERCENT);
+  const { value: load, limit: rating } = describeAgainstLimit(loadKva, ratedPowerKva, 'kVA');
   const parameters = {
     loading: { value: loadingPercent, unit: 'percent', limits: [FULL_LOAD_PERCENT] },
-    load: { value: loadKva, unit: 'kVA', limits: [ratedPowerKva] },
-    rating: { value: ratedPowerKva, unit: 'kVA', limits: [loadKva] },
+    load,
+    rating,
     excess: { value: -spareCapacityKva, unit: 'kVA' },
   } satisfies Record<string, Quantity>;
 

@@ -1,12 +1,14 @@
 import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
 
 import { isNearlyEqual } from '../core/comparison';
-import { calculateAwgAreaMm2, explainAwgArea, formatAwgLabel } from '../core/conductor';
+import {
+  AWG_NUMBERS,
+  calculateAwgAreaMm2,
+  explainAwgArea,
+  formatAwgLabel,
+} from '../core/conductor';
 import type { Bar } from '../core/figures';
 import type { ResultBuilder } from '../core/ResultBuilder';
-
-/** 4/0 and 40 AWG. A higher number is a smaller conductor. */
-const AWG_NUMBERS = { largestSize: -3, smallestSize: 40 };
 
 interface AwgSize {
   label: string;

@@ -26,7 +26,7 @@ import {
 import { QUANTITIES, type ListedUnit, type QuantityName } from './quantities';
 
 /** The entered value in a unit that `convertUnit` accepts. An AWG size is given as its area. */
-interface Source {
+interface SourceValue {
   value: number;
   unit: ListedUnit & UnitId;
   entered: DisplayValue;
@@ -41,7 +41,7 @@ function readSource(
   builder: ResultBuilder,
   quantityName: QuantityName,
   unit: ListedUnit,
-): Source {
+): SourceValue {
   if (unit !== 'AWG') {
     const value = inputs.getNumber(createValueField(quantityName, unit));
     return { value, unit, entered: { value, unit, style: 'exact' } };
@@ -53,7 +53,7 @@ function readSource(
   return { value: areaMm2, unit: 'mm2', entered: `${label}\u00A0AWG` };
 }
 
-function convertToAwg(builder: ResultBuilder, { value, unit, entered }: Source): Conversion {
+function convertToAwg(builder: ResultBuilder, { value, unit, entered }: SourceValue): Conversion {
   const position = locateAwgPosition(builder, convertUnit(value, unit, 'mm2'));
   addAwgFigure(builder, position);
   return {
@@ -65,19 +65,19 @@ function convertToAwg(builder: ResultBuilder, { value, unit, entered }: Source):
   };
 }
 
-function convertSource(builder: ResultBuilder, source: Source, unit: ListedUnit): Conversion {
+function convertSource(builder: ResultBuilder, source: SourceValue, unit: ListedUnit): Conversion {
   if (unit === 'AWG') return convertToAwg(builder, source);
 
-  const working = explainConversion(source.value, source.unit, unit);
+  const derivation = explainConversion(source.value, source.unit, unit);
   if (unit !== source.unit) {
     const symbols = { fromUnit: getUnitSymbol(source.unit), toUnit: getUnitSymbol(unit) };
     const label = createMessage('unitConversion.step', symbols);
-    builder.addStep({ label, symbol: 'y', ...working });
+    builder.addStep({ label, symbol: 'y', ...derivation });
   }
   return {
-    convertedValue: working.value,
+    convertedValue: derivation.value,
     label: describeUnit(unit),
-    value: { value: working.value, unit },
+    value: { value: derivation.value, unit },
     caption: createMessage('unitConversion.caption', { entered: source.entered }),
   };
 }

@@ -12,7 +12,11 @@ import {
   listCircuitFacts,
 } from '../cables/descriptions';
 import { circuitFields } from '../cables/fields';
-import { addChecks, addCircuitAssumptions, addWarnings } from '../cables/findings';
+import {
+  addScreeningChecks,
+  addCircuitAssumptions,
+  addScreeningWarnings,
+} from '../cables/findings';
 import { getScreeningOutputs, screenConductor, type Screening } from '../cables/screenConductor';
 import { addAllowedDropStep, addScreeningSteps, divideByLengthScale } from '../cables/steps';
 import { describeConductor } from '../core/conductor';
@@ -104,8 +108,8 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   const loadVoltage = addLoadVoltage(builder, circuit, screening);
   const powerLoss = addPowerLoss(builder, circuit, screening);
   const longestRun = addLongestRun(builder, circuit, screening);
-  addWarnings(builder, circuit, screening);
-  addChecks(builder, circuit, screening);
+  addScreeningWarnings(builder, circuit, screening);
+  addScreeningChecks(builder, circuit, screening);
   builder.addDetails({
     title: createMessage('cables.voltageDrop.run'),
     entries: [

@@ -1,6 +1,7 @@
-import { createMessage, type Quantity } from '@/i18n/displayValue';
+import { createMessage } from '@/i18n/displayValue';
 
 import { isAbove, isBelow, roundDownCount } from '../../core/comparison';
+import { describeAgainstLimit } from '../../core/describeAgainstLimit';
 import { InvalidInputError } from '../../core/fieldError';
 import { describePowerFactor, isLeading } from '../describeValues';
 import type { Bank, SectionContext } from '../types';
@@ -8,25 +9,22 @@ import { bankFields } from './fields';
 import { findNameplate } from './findNameplate';
 import { calculateTerminalVoltageV } from './formulas';
 
-/** A reactive power that never displays as equal to the one that it is compared with. */
-function describeKvar(value: number, comparedKvar: number): Quantity {
-  return { value, unit: 'kvar', limits: [comparedKvar] };
-}
-
 function checkFullLoad({ builder, correction }: SectionContext, bank: Bank): void {
   const { initial, target, compensationKvar } = correction;
   const { bankKvar, achieved } = bank;
   if (isLeading(achieved)) {
+    const { value, limit } = describeAgainstLimit(bankKvar, initial.reactivePowerKvar, 'kvar');
     builder.addWarning('powerFactor.warnings.leadingPowerFactor', {
-      bank: describeKvar(bankKvar, initial.reactivePowerKvar),
-      load: describeKvar(initial.reactivePowerKvar, bankKvar),
+      bank: value,
+      load: limit,
       powerFactor: { value: achieved.powerFactor, limits: [1] },
     });
   }
   if (isBelow(bankKvar, compensationKvar)) {
+    const { value, limit } = describeAgainstLimit(bankKvar, compensationKvar, 'kvar');
     builder.addWarning('powerFactor.warnings.targetNotReached', {
-      bank: describeKvar(bankKvar, compensationKvar),
-      compensation: describeKvar(compensationKvar, bankKvar),
+      bank: value,
+      compensation: limit,
       powerFactor: describePowerFactor(achieved, target.powerFactor),
       target: { value: target.powerFactor, style: 'exact' },
     });
@@ -39,9 +37,10 @@ function checkCapacitorVoltage(context: SectionContext, { detuningRatio }: Bank)
   if (!supply || !nameplate) return;
   const terminalVoltageV = calculateTerminalVoltageV(supply.voltageV, detuningRatio);
   if (!isAbove(terminalVoltageV, nameplate.voltageV)) return;
+  const { value, limit } = describeAgainstLimit(terminalVoltageV, nameplate.voltageV, 'V');
   builder.addWarning('powerFactor.warnings.capacitorOvervoltage', {
-    voltage: { value: terminalVoltageV, unit: 'V', limits: [nameplate.voltageV] },
-    rating: { value: nameplate.voltageV, unit: 'V', limits: [terminalVoltageV] },
+    voltage: value,
+    rating: limit,
   });
 }
 
@@ -78,10 +77,11 @@ function checkMinimumLoad({ inputs, builder, correction }: SectionContext, bank:
   builder.addAssumption('powerFactor.assumptions.minimumLoadPowerFactor');
 
   if (minimumLoadStageCount === stageCount) return;
+  const { value, limit } = describeAgainstLimit(bankKvar, minimumLoadKvar, 'kvar');
   builder.addWarning('powerFactor.warnings.leadingAtMinimumLoad', {
     minimumLoad: { value: minimumLoadKw, unit: 'kW' },
-    load: describeKvar(minimumLoadKvar, bankKvar),
-    bank: describeKvar(bankKvar, minimumLoadKvar),
+    load: limit,
+    bank: value,
     advice:
       minimumLoadStageCount === 0
         ? createMessage('powerFactor.bank.keepNoStage')

@@ -2,7 +2,7 @@ import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
 import type { TableCell } from '../../core/result';
 import { describePowerFactor, describeTableHeading, isLeading } from '../describeValues';
-import type { SectionContext, Source } from '../types';
+import type { SectionContext, ShortCircuitSource } from '../types';
 import type { Stage } from './listStages';
 
 /** Above this stage count, repeating four formulas for every row would bury the other steps. */
@@ -31,7 +31,7 @@ function createRow(stage: Stage, targetPowerFactor: number): TableCell[] {
 export function addStageTable(
   { builder, supply, correction }: SectionContext,
   stages: Stage[],
-  source: Source | undefined,
+  source: ShortCircuitSource | undefined,
 ): void {
   const isFullyExplained = stages.length <= MAXIMUM_FULLY_EXPLAINED_STAGE_COUNT;
   stages

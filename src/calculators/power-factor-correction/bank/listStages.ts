@@ -1,13 +1,13 @@
 import { createMessage } from '@/i18n/displayValue';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
-import { calculateCurrentA, getPhaseFactorText } from '../../core/acFormulas';
 import { calculateDifference } from '../../core/comparison';
+import { explainCurrentFromActivePower } from '../../core/derivations';
 import type { Step } from '../../core/result';
 import { describeStageCount } from '../describeValues';
 import { explainResonanceOrder, findNearbyHarmonic, type Harmonic } from '../harmonics/resonance';
 import { calculatePowerFactor } from '../load/formulas';
-import type { Bank, SectionContext, Source } from '../types';
+import type { Bank, SectionContext, ShortCircuitSource } from '../types';
 
 /** The state of the installation with the first `stageNumber` stages in service. */
 export interface Stage {
@@ -20,14 +20,14 @@ export interface Stage {
   /** Needs a transformer. */
   resonanceOrder?: number;
   nearbyHarmonic?: Harmonic;
-  /** The working of these values, which the result shows for some stages only. */
+  /** The derivation of these values, which the result shows for some stages only. */
   steps: Step[];
 }
 
 function calculateStage(
   { supply, correction }: SectionContext,
   { stageOutputKvar, detuningRatio }: Bank,
-  source: Source | undefined,
+  source: ShortCircuitSource | undefined,
   stageNumber: number,
 ): Stage {
   const { activePowerKw, initial } = correction;
@@ -59,21 +59,18 @@ function calculateStage(
 
   if (supply) {
     const { phaseCount, voltageV } = supply;
-    stage.currentA = calculateCurrentA(phaseCount, activePowerKw / powerFactor, voltageV);
-    steps.push({
-      label: createLabel('form.current'),
-      symbol: 'I_k',
-      formula: `1000 × P ÷ (${getPhaseFactorText(phaseCount)}V × PF_k)`,
-      operands: { P: activePowerKw, V: voltageV, PF_k: powerFactor },
-      value: stage.currentA,
-      unit: 'A',
-    });
+    const derivation = explainCurrentFromActivePower(phaseCount, activePowerKw, voltageV, [
+      'PF_k',
+      powerFactor,
+    ]);
+    stage.currentA = derivation.value;
+    steps.push({ label: createLabel('form.current'), symbol: 'I_k', ...derivation });
   }
   if (source) {
-    const working = explainResonanceOrder(source, { kvar, detuningRatio }, 'Q_k');
-    stage.resonanceOrder = working.value;
-    stage.nearbyHarmonic = findNearbyHarmonic(working.value, detuningRatio);
-    steps.push({ label: createLabel('powerFactor.harmonics.order'), symbol: 'h_k', ...working });
+    const derivation = explainResonanceOrder(source, { kvar, detuningRatio }, 'Q_k');
+    stage.resonanceOrder = derivation.value;
+    stage.nearbyHarmonic = findNearbyHarmonic(derivation.value, detuningRatio);
+    steps.push({ label: createLabel('powerFactor.harmonics.order'), symbol: 'h_k', ...derivation });
   }
   return stage;
 }
@@ -81,7 +78,7 @@ function calculateStage(
 export function listStages(
   context: SectionContext,
   bank: Bank,
-  source: Source | undefined,
+  source: ShortCircuitSource | undefined,
 ): Stage[] {
   return Array.from({ length: bank.stageCount }, (_stage, index) =>
     calculateStage(context, bank, source, index + 1),

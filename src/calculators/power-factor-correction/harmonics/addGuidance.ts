@@ -1,6 +1,7 @@
 import { createMessage } from '@/i18n/displayValue';
 
 import { isAbove } from '../../core/comparison';
+import { explainPercentage } from '../../core/derivations';
 import type { LabeledValue } from '../../core/result';
 import type { Installation, SectionContext } from '../types';
 import { transformerFields } from './fields';
@@ -28,10 +29,7 @@ function addSwitchingGuidance(context: SectionContext, installation: Installatio
   const bankSharePercent = builder.addStep({
     label,
     symbol: 'r_Q',
-    formula: `100 × ${symbols.kvar} ÷ S_t`,
-    operands: { [symbols.kvar]: kvar, S_t: ratingKva },
-    value: (100 * kvar) / ratingKva,
-    unit: 'percent',
+    ...explainPercentage([symbols.kvar, kvar], ['S_t', ratingKva]),
   });
   builder.addOutputs({ bankSharePercent });
 
@@ -57,10 +55,7 @@ function addCapacitorGuidance({ inputs, builder }: SectionContext): LabeledValue
   const nonlinearSharePercent = builder.addStep({
     label,
     symbol: 'r_nl',
-    formula: '100 × S_nl ÷ S_t',
-    operands: { S_nl: nonlinearLoadKva, S_t: ratingKva },
-    value: (100 * nonlinearLoadKva) / ratingKva,
-    unit: 'percent',
+    ...explainPercentage(['S_nl', nonlinearLoadKva], ['S_t', ratingKva]),
   });
   builder.addOutputs({ nonlinearSharePercent });
 

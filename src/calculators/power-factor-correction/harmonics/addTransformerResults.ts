@@ -1,10 +1,11 @@
 import { createMessage, type Quantity } from '@/i18n/displayValue';
 
 import { isAbove } from '../../core/comparison';
+import { explainPercentage } from '../../core/derivations';
 import { createGauge } from '../../core/figures';
 import type { LabeledValue } from '../../core/result';
 import type { Stage } from '../bank/listStages';
-import type { Installation, SectionContext, Source } from '../types';
+import type { Installation, SectionContext, ShortCircuitSource } from '../types';
 import { addGuidance } from './addGuidance';
 import { checkResonance } from './checkResonance';
 import { transformerFields } from './fields';
@@ -15,12 +16,12 @@ const VOLTAGE_RISE_LIMIT_PERCENT = 3;
 const LOADING_LIMIT_PERCENT = 100;
 
 /** Calculates the short-circuit power at the bus that the capacitors connect to. */
-export function resolveSource({ inputs, builder }: SectionContext): Source {
+export function resolveShortCircuitSource({ inputs, builder }: SectionContext): ShortCircuitSource {
   const ratingKva = inputs.getNumber(transformerFields.transformerRating);
   const impedancePercent = inputs.getNumber(transformerFields.transformerImpedancePercent);
   const upstreamMva = inputs.findNumber(transformerFields.upstreamShortCircuitPower);
   const operands = { S_t: ratingKva, Z: impedancePercent };
-  const working =
+  const derivation =
     upstreamMva === undefined
       ? {
           formula: '100 × S_t ÷ Z',
@@ -36,7 +37,7 @@ export function resolveSource({ inputs, builder }: SectionContext): Source {
     label: createMessage('powerFactor.harmonics.shortCircuitPower'),
     symbol: 'S_sc',
     unit: 'kVA',
-    ...working,
+    ...derivation,
   });
   builder.addOutputs({ shortCircuitKva });
 
@@ -48,17 +49,14 @@ export function resolveSource({ inputs, builder }: SectionContext): Source {
 
 function checkVoltageRise(
   { builder }: SectionContext,
-  { shortCircuitKva, isUpstreamKnown }: Source,
+  { shortCircuitKva, isUpstreamKnown }: ShortCircuitSource,
   { kvar, symbols }: Installation,
 ): void {
   const label = createMessage('powerFactor.harmonics.voltageRise');
   const value = builder.addStep({
     label,
     symbol: 'ΔV',
-    formula: `100 × ${symbols.kvar} ÷ S_sc`,
-    operands: { [symbols.kvar]: kvar, S_sc: shortCircuitKva },
-    value: (100 * kvar) / shortCircuitKva,
-    unit: 'percent',
+    ...explainPercentage([symbols.kvar, kvar], ['S_sc', shortCircuitKva]),
   });
   builder.addOutputs({ voltageRisePercent: value });
 
@@ -91,21 +89,15 @@ function checkLoading(context: SectionContext, { point, symbols }: Installation)
   const ratingKva = inputs.getNumber(transformerFields.transformerRating);
   const initialLabel = createMessage('powerFactor.harmonics.initialLoading');
   const correctedLabel = createMessage('powerFactor.harmonics.correctedLoading');
-  const explainLoading = (powerSymbol: string, powerKva: number) => ({
-    formula: `100 × ${powerSymbol} ÷ S_t`,
-    operands: { [powerSymbol]: powerKva, S_t: ratingKva },
-    value: (100 * powerKva) / ratingKva,
-    unit: 'percent' as const,
-  });
   const initialLoadingPercent = builder.addStep({
     label: initialLabel,
     symbol: 'L_before',
-    ...explainLoading('S_1', correction.initial.apparentPowerKva),
+    ...explainPercentage(['S_1', correction.initial.apparentPowerKva], ['S_t', ratingKva]),
   });
   const correctedLoadingPercent = builder.addStep({
     label: correctedLabel,
     symbol: 'L_after',
-    ...explainLoading(symbols.apparentPower, point.apparentPowerKva),
+    ...explainPercentage([symbols.apparentPower, point.apparentPowerKva], ['S_t', ratingKva]),
   });
   builder.addOutputs({ initialLoadingPercent, correctedLoadingPercent });
 
@@ -136,7 +128,7 @@ function checkLoading(context: SectionContext, { point, symbols }: Installation)
 /** Adds resonance, voltage rise, loading and guidance. `stages` is empty without a bank. */
 export function addTransformerResults(
   context: SectionContext,
-  source: Source,
+  source: ShortCircuitSource,
   installation: Installation,
   stages: Stage[],
 ): void {

@@ -4,7 +4,7 @@ import type { Check } from '../../core/result';
 import type { ResultBuilder } from '../../core/ResultBuilder';
 import type { Stage } from '../bank/listStages';
 import { describeStageCount } from '../describeValues';
-import type { Installation, Source } from '../types';
+import type { Installation, ShortCircuitSource } from '../types';
 import {
   describeOrder,
   findNearbyHarmonic,
@@ -33,7 +33,7 @@ function joinWithAnd(items: DisplayValue[]): DisplayValue {
 }
 
 /** The order falls with every stage, so the stages near one harmonic are consecutive. */
-function listStageResonances(stages: Stage[], source: Source): Resonance[] {
+function listStageResonances(stages: Stage[], source: ShortCircuitSource): Resonance[] {
   const resonances = new Map<Harmonic, Resonance & { firstStageNumber: number }>();
   for (const { stageNumber, resonanceOrder, nearbyHarmonic: harmonic } of stages) {
     if (harmonic === undefined || resonanceOrder === undefined) continue;
@@ -59,7 +59,11 @@ function listStageResonances(stages: Stage[], source: Source): Resonance[] {
   return [...resonances.values()];
 }
 
-function listUnstagedResonances(order: number, kvar: number, source: Source): Resonance[] {
+function listUnstagedResonances(
+  order: number,
+  kvar: number,
+  source: ShortCircuitSource,
+): Resonance[] {
   const harmonic = findNearbyHarmonic(order, 0);
   if (harmonic === undefined) return [];
   const description = createMessage('powerFactor.harmonics.singleOrder', {
@@ -86,8 +90,8 @@ function addResonanceWarning(
   });
 }
 
-function judgeClearResonance(
-  source: Source,
+function evaluateWithoutResonance(
+  source: ShortCircuitSource,
   detuningRatio: number,
 ): Pick<Check, 'status' | 'caption'> {
   if (listExcitableHarmonics(detuningRatio).length === 0) {
@@ -101,7 +105,7 @@ function judgeClearResonance(
 /** Checks every stage, or `resonanceOrder` alone if `stages` is empty because there is no bank. */
 export function checkResonance(
   builder: ResultBuilder,
-  source: Source,
+  source: ShortCircuitSource,
   { kvar, detuningRatio }: Installation,
   stages: Stage[],
   resonanceOrder: number,
@@ -119,7 +123,7 @@ export function checkResonance(
 
   const [firstResonance] = resonances;
   if (!firstResonance) {
-    const verdict = judgeClearResonance(source, detuningRatio);
+    const verdict = evaluateWithoutResonance(source, detuningRatio);
     builder.addCheck({ ...check, ...verdict, value: resonanceOrder });
     return;
   }

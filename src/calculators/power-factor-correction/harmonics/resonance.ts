@@ -1,9 +1,9 @@
 import type { Quantity } from '@/i18n/displayValue';
 
 import { isAbove, isBelow } from '../../core/comparison';
-import type { Step } from '../../core/result';
+import type { Derivation } from '../../core/result';
 import { calculateTuningOrder } from '../bank/formulas';
-import type { Installation, Source } from '../types';
+import type { Installation, ShortCircuitSource } from '../types';
 import { calculateResonanceOrder } from './formulas';
 
 /** The orders that single-phase electronics (3) and six-pulse converters inject. */
@@ -25,12 +25,12 @@ export function findNearbyHarmonic(order: number, detuningRatio: number): Harmon
   );
 }
 
-/** Returns the working of the resonant order, to be completed with a label and a symbol. */
+/** Returns the derivation of the resonant order. */
 export function explainResonanceOrder(
-  { shortCircuitKva }: Source,
+  { shortCircuitKva }: ShortCircuitSource,
   { kvar, detuningRatio }: Pick<Installation, 'kvar' | 'detuningRatio'>,
   kvarSymbol: string,
-): Omit<Step, 'label' | 'symbol'> {
+): Derivation {
   return {
     formula:
       detuningRatio > 0 ? `1 ÷ √(p + ${kvarSymbol} × (1 − p) ÷ S_sc)` : `√(S_sc ÷ ${kvarSymbol})`,
@@ -40,10 +40,10 @@ export function explainResonanceOrder(
 }
 
 /** The bound of a value that falls as upstream impedance is added. */
-export function getUpperBound({ isUpstreamKnown }: Source): Quantity['bound'] {
+export function getUpperBound({ isUpstreamKnown }: ShortCircuitSource): Quantity['bound'] {
   return isUpstreamKnown ? undefined : 'atMost';
 }
 
-export function describeOrder(order: number, source: Source): Quantity {
+export function describeOrder(order: number, source: ShortCircuitSource): Quantity {
   return { value: order, bound: getUpperBound(source) };
 }

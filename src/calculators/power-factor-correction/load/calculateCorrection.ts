@@ -1,7 +1,7 @@
 import { createMessage } from '@/i18n/displayValue';
 
-import { calculateReactivePowerKvar } from '../../core/acFormulas';
 import { isAbove } from '../../core/comparison';
+import { explainApparentPower, explainReactivePower } from '../../core/derivations';
 import { InvalidInputError } from '../../core/fieldError';
 import type { ResultBuilder } from '../../core/ResultBuilder';
 import type { Correction, Load, LoadContext, OperatingPoint } from '../types';
@@ -15,10 +15,7 @@ function completeInitialPoint(builder: ResultBuilder, load: Load): OperatingPoin
     builder.addStep({
       label: createMessage('powerFactor.load.initialApparentPower'),
       symbol: 'S_1',
-      formula: 'P ÷ PF_1',
-      operands: { P: activePowerKw, PF_1: powerFactor },
-      value: activePowerKw / powerFactor,
-      unit: 'kVA',
+      ...explainApparentPower(activePowerKw, ['PF_1', powerFactor]),
     });
   return { powerFactor, reactivePowerKvar, apparentPowerKva };
 }
@@ -36,14 +33,10 @@ export function calculateCorrection({ inputs, builder }: LoadContext, load: Load
     );
   }
 
-  const operands = { P: activePowerKw, PF_2: powerFactor };
   const reactivePowerKvar = builder.addStep({
     label: createMessage('powerFactor.load.targetReactivePower'),
     symbol: 'Q_2',
-    formula: 'P × tan(acos(PF_2))',
-    operands,
-    value: calculateReactivePowerKvar(activePowerKw, powerFactor),
-    unit: 'kvar',
+    ...explainReactivePower(activePowerKw, ['PF_2', powerFactor]),
   });
   const compensationKvar = builder.addStep({
     label: createMessage('powerFactor.load.compensation'),
@@ -57,10 +50,7 @@ export function calculateCorrection({ inputs, builder }: LoadContext, load: Load
   const apparentPowerKva = builder.addStep({
     label: createMessage('powerFactor.load.targetApparentPower'),
     symbol: 'S_2',
-    formula: 'P ÷ PF_2',
-    operands,
-    value: activePowerKw / powerFactor,
-    unit: 'kVA',
+    ...explainApparentPower(activePowerKw, ['PF_2', powerFactor]),
   });
   const releasedCapacityKva = builder.addStep({
     label: createMessage('powerFactor.load.releasedCapacity'),

@@ -1,10 +1,6 @@
 import { createMessage } from '@/i18n/displayValue';
 
-import {
-  calculateApparentPowerKva,
-  calculateReactivePowerKvar,
-  getPhaseFactorText,
-} from '../../core/acFormulas';
+import { explainActivePower, explainReactivePower } from '../../core/derivations';
 import { assertSolvedValueInRange } from '../../core/electricalFields';
 import { getSupply } from '../supply/addSupplyResults';
 import type { Load, LoadContext } from '../types';
@@ -73,10 +69,7 @@ function readMeasurement({ inputs, builder }: LoadContext): StatedLoad {
   const activePowerKw = builder.addStep({
     label: createMessage('form.activePower'),
     symbol: 'P',
-    formula: `${getPhaseFactorText(phaseCount)}V × I × PF_1 ÷ 1000`,
-    operands: { V: voltageV, I: currentA, PF_1: powerFactor },
-    value: calculateApparentPowerKva(phaseCount, voltageV, currentA) * powerFactor,
-    unit: 'kW',
+    ...explainActivePower(phaseCount, voltageV, currentA, ['PF_1', powerFactor]),
   });
   assertSolvedValueInRange(activePowerKw, loadFields.activePower, loadFields.current);
   return { activePowerKw, powerFactor };
@@ -127,10 +120,7 @@ export function resolveLoad(context: LoadContext): Load {
     builder.addStep({
       label: createMessage('powerFactor.load.initialReactivePower'),
       symbol: 'Q_1',
-      formula: 'P × tan(acos(PF_1))',
-      operands: { P: activePowerKw, PF_1: powerFactor },
-      value: calculateReactivePowerKvar(activePowerKw, powerFactor),
-      unit: 'kvar',
+      ...explainReactivePower(activePowerKw, ['PF_1', powerFactor]),
     });
   return { ...statedLoad, reactivePowerKvar };
 }

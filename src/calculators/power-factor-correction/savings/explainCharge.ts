@@ -1,18 +1,18 @@
-import type { Step } from '../../core/result';
+import type { Derivation } from '../../core/result';
 import { loadFields } from '../load/fields';
 import type { Installation, OperatingPoint, SectionContext } from '../types';
 import { savingsFields } from './fields';
 import { calculateAdjustedDemandKw, calculateExcessEnergyKvarh } from './formulas';
 
 /**
- * Returns the working of the monthly charge at `point`, whose values the formula calls `symbols`.
+ * Returns the derivation of the monthly charge at `point`, whose values the formula calls `symbols`.
  * Every tariff bills a leading power factor like a lagging one of the same magnitude.
  */
 export function explainCharge(
   { inputs, correction: { activePowerKw } }: SectionContext,
   point: OperatingPoint,
   symbols: Omit<Installation['symbols'], 'kvar'>,
-): Omit<Step, 'label' | 'symbol'> {
+): Derivation {
   const tariffType = inputs.getChoice(savingsFields.tariffType);
   const rate = inputs.getNumber(savingsFields.tariffRate);
   if (tariffType === 'kvaDemand') {

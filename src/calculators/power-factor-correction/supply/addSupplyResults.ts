@@ -33,7 +33,7 @@ export function findSupply(inputs: CalculatorInputs): Supply | undefined {
 /** Returns the steps by the name of their output. */
 function createCapacitanceSteps(supply: Supply, compensationKvar: number): Record<string, Step> {
   const { phaseCount, voltageV, frequencyHz } = supply;
-  const working = {
+  const derivation = {
     formula: '10^9 × Q_c ÷ (2 × π × f × V²)',
     operands: { Q_c: compensationKvar, f: frequencyHz, V: voltageV },
     value: calculateCapacitanceUf(compensationKvar, voltageV, frequencyHz),
@@ -41,20 +41,20 @@ function createCapacitanceSteps(supply: Supply, compensationKvar: number): Recor
   } as const;
   if (phaseCount === '1') {
     const label = createMessage('powerFactor.supply.capacitance');
-    return { capacitanceUf: { label, symbol: 'C', ...working } };
+    return { capacitanceUf: { label, symbol: 'C', ...derivation } };
   }
   return {
     starCapacitanceUf: {
       label: createMessage('powerFactor.supply.starCapacitance'),
       symbol: 'C_Y',
-      ...working,
+      ...derivation,
     },
     deltaCapacitanceUf: {
       label: createMessage('powerFactor.supply.deltaCapacitance'),
       symbol: 'C_D',
       formula: 'C_Y ÷ 3',
-      operands: { C_Y: working.value },
-      value: working.value / 3,
+      operands: { C_Y: derivation.value },
+      value: derivation.value / 3,
       unit: 'uF',
     },
   };
