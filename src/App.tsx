@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,8 +12,9 @@ import { LaunchErrorScreen } from '@/screens/LaunchErrorScreen';
 import type { Services } from '@/services';
 
 function Workspace() {
-  const { locale } = useAppEnvironment();
+  const { locale, services } = useAppEnvironment();
   const { theme } = useSettings();
+  useEffect(() => services.setNativeTheme(theme), [services, theme]);
   return (
     <AppearanceProvider theme={theme} separators={locale}>
       <NavigationRoot />

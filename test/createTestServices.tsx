@@ -26,6 +26,7 @@ export async function createTestServices({ locale = {}, ...overrides } = {}) {
     createId: () => `id-${++idCount}`,
     getCurrentTime: () => TEST_TIME,
     getLocale: () => ({ ...US_LOCALE, ...locale }),
+    setNativeTheme: jest.fn(),
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
     filePicker: { pickTextFile: jest.fn().mockResolvedValue({ status: 'canceled' }) },
     fileSharer: { shareJsonFile: jest.fn().mockResolvedValue(undefined) },

@@ -34,6 +34,9 @@ export async function createPreviewServices(urlParameters: URLSearchParams): Pro
     createId: () => crypto.randomUUID(),
     getCurrentTime: () => new Date(),
     getLocale: getBrowserLocale,
+    setNativeTheme: (theme) => {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
     haptics: { signalSuccess: () => undefined, signalError: () => undefined },
     filePicker: browserFilePicker,
     fileSharer: browserFileSharer,

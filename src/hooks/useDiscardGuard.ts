@@ -19,7 +19,7 @@ export function useDiscardGuard(hasUnsavedEdits: boolean) {
   });
 
   return {
-    isAsking: pendingAction !== undefined,
+    isConfirmingDiscard: pendingAction !== undefined,
     keepEditing: () => setPendingAction(undefined),
     leaveScreen: () => {
       setPendingAction(undefined);

@@ -1,11 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { FormValues } from '@/calculators/core/fields';
-
-export type ReportSource =
-  | { type: 'inputs'; calculatorId: string; formValues: FormValues; recordId?: string }
-  | { type: 'record'; recordId: string }
-  | { type: 'project'; projectId: string };
+import type { ReportSource } from '@/reports/report';
 
 // A type alias, because React Navigation needs the implicit index signature.
 export type RouteParameters = {

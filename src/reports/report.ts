@@ -1,3 +1,4 @@
+import type { FormValues } from '@/calculators/core/fields';
 import type { CalculationResult } from '@/calculators/core/result';
 import type { DisplayValue, Message } from '@/i18n/displayValue';
 import type { Formatter } from '@/i18n/formatter';
@@ -27,3 +28,8 @@ export interface OmittedCalculation {
   title: string;
   omissionReason: OmissionReason;
 }
+
+export type ReportSource =
+  | { type: 'inputs'; calculatorId: string; formValues: FormValues; recordId?: string }
+  | { type: 'record'; recordId: string }
+  | { type: 'project'; projectId: string };

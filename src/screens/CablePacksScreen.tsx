@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { createCountMessage } from '@/cable-packs/describePack';
 import { Button } from '@/components/common/Button';
@@ -22,14 +22,14 @@ export function CablePacksScreen() {
   const { userPacks, builtInPacks, deletion } = controller;
   const hasUserPacks = userPacks.length > 0;
 
-  const addButtons = (
+  const renderAddButtons = (style?: ViewStyle) => (
     <>
-      <Button label={t('packs.newPack')} style={styles.button} onPress={controller.createPack} />
+      <Button label={t('packs.newPack')} style={style} onPress={controller.createPack} />
       <Button
         variant="secondary"
         label={t('packs.import.action')}
         isBusy={packImport.isBusy}
-        style={styles.button}
+        style={style}
         onPress={packImport.pickFile}
       />
     </>
@@ -66,7 +66,7 @@ export function CablePacksScreen() {
             title={t('packs.list.emptyTitle')}
             message={t('packs.list.emptyMessage')}
           >
-            {addButtons}
+            {renderAddButtons()}
           </EmptyState>
         }
         ListFooterComponentStyle={styles.builtIn}
@@ -79,7 +79,7 @@ export function CablePacksScreen() {
           </>
         }
       />
-      {hasUserPacks && <ScreenFooter>{addButtons}</ScreenFooter>}
+      {hasUserPacks && <ScreenFooter>{renderAddButtons(styles.footerButton)}</ScreenFooter>}
       {packImport.step && (
         <PackImportSheet
           step={packImport.step}
@@ -106,7 +106,7 @@ export function CablePacksScreen() {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  footerButton: { flexGrow: 1 },
   cell: { paddingBottom: spacing.md },
   builtIn: { gap: spacing.md },
 });

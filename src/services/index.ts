@@ -15,6 +15,8 @@ export interface Services {
   createId: () => string;
   getCurrentTime: () => Date;
   getLocale: () => DeviceLocale;
+  /** Sets the appearance of system sheets, menus and bars. */
+  setNativeTheme: (theme: 'system' | 'light' | 'dark') => void;
   haptics: Haptics;
   filePicker: FilePicker;
   fileSharer: FileSharer;

@@ -20,7 +20,10 @@ export function prepareDatabase(database: Database): void {
   ).user_version;
   if (schemaVersion > MIGRATIONS.length) throw new NewerDatabaseError(schemaVersion);
 
-  database.execute('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  // A draft is written on every keystroke, and NORMAL spares each of those writes an fsync.
+  database.execute(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON',
+  );
   MIGRATIONS.forEach((migration, index) => {
     if (index < schemaVersion) return;
     runTransaction(database, () => {

@@ -20,6 +20,8 @@ export function createAppEnvironment(services: Services) {
       settingsStore: createSettingsStore(database, locale),
       draftStore: createDraftStore(database),
       toastStore: createToastStore(),
+      /** The mounted sheets, of which only the first is presented. */
+      sheetQueueStore: createStore<{ sheetIds: string[] }>(() => ({ sheetIds: [] })),
       /** Counts writes to saved work and packs, so that screens read them again. */
       revisionStore: createStore(() => ({ revision: 0 })),
     };

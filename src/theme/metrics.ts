@@ -24,6 +24,7 @@ export const sizes = {
   contentMaximumWidth: 720,
   /** The narrowest window, at normal text size, in which two fields share a row. */
   twoColumnMinimumWidth: 350,
+  shortWindowHeight: 480,
 } as const;
 
 export const iconSizes = { small: 14, medium: 18, large: 22, illustration: 32 } as const;

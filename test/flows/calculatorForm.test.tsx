@@ -169,6 +169,13 @@ describe('settings', () => {
     expect(screen.getByRole('button', { name: '设置' })).toBeOnTheScreen();
   });
 
+  test('the theme reaches the native controls', async () => {
+    const services = await renderApp();
+    await pressButton('Settings');
+    await selectOption('Dark');
+    expect(services.setNativeTheme).toHaveBeenLastCalledWith('dark');
+  });
+
   test('the unit system sets the length unit of an empty field', async () => {
     await renderApp();
     await pressButton('Settings');

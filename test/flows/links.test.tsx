@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeIncomingLinks } from '../../dev/services/createFakeIncomingLinks';
 import { createTestServices } from '../createTestServices';
@@ -8,6 +8,7 @@ import {
   getInput,
   openCalculator,
   pressButton,
+  pressSheetButton,
   relaunchApp,
   renderApp,
   selectOption,
@@ -106,20 +107,33 @@ describe('on a warm start', () => {
   });
 });
 
+async function editSavedCalculation() {
+  const services = await renderApp();
+  await calculateExample('Three-phase power');
+  await pressButton('Save');
+  await enterText('Title', 'Bay 3');
+  await pressSheetButton('Save');
+  await pressButton('Back');
+  await pressButton(/Bay 3/);
+  await enterText('Current', '63');
+  return services;
+}
+
+test('the discard question of a link waits until an open sheet has closed', async () => {
+  const services = await editSavedCalculation();
+  await pressButton('Unit of Current: A');
+  await receiveUrl(services, TRANSFORMER_URL);
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  await pressButton('Close');
+  expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
 describe.each([
   ['on top', []],
   ['under its report', ['Calculate', 'Export PDF']],
 ])('with an edited saved calculation %s', (_position, buttonNames) => {
   beforeEach(async () => {
-    const services = await renderApp();
-    await calculateExample('Three-phase power');
-    await pressButton('Save');
-    await enterText('Title', 'Bay 3');
-    const [, confirmButton] = screen.getAllByRole('button', { name: 'Save' });
-    await act(async () => fireEvent.press(confirmButton));
-    await pressButton('Back');
-    await pressButton(/Bay 3/);
-    await enterText('Current', '63');
+    const services = await editSavedCalculation();
     for (const buttonName of buttonNames) await pressButton(buttonName);
     await receiveUrl(services, TRANSFORMER_URL);
   });

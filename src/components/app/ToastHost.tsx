@@ -22,7 +22,8 @@ function ToastView({ toast, hideToast }: { toast: Toast; hideToast: () => void }
   const { text, status = 'pass', action } = toast;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.announcement ?? toast.text);
+    const spokenText = toast.action ? `${toast.text}. ${toast.action.label}` : toast.text;
+    AccessibilityInfo.announceForAccessibility(toast.announcement ?? spokenText);
     const needsReadingTime = toast.action !== undefined || toast.status !== undefined;
     const timer = setTimeout(
       hideToast,
@@ -34,7 +35,7 @@ function ToastView({ toast, hideToast }: { toast: Toast; hideToast: () => void }
   return (
     <Animated.View
       role="status"
-      style={[styles.toast, !action && styles.untouchable, entranceStyle]}
+      style={[styles.toast, !action && styles.nonInteractive, entranceStyle]}
     >
       <Icon name={STATUS_APPEARANCES[status].icon} size="medium" color="toastText" />
       <ThemedText weight="semibold" color="toastText" style={styles.text}>
@@ -85,7 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.toastBackground,
     boxShadow: shadows.raised,
   },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   text: { paddingVertical: spacing.md },
   action: { marginLeft: spacing.sm },
 }));

@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, message, tone = 'accent', children }: 
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <View style={[styles.halo, { backgroundColor: colors[TONES[tone].background] }]}>
+      <View style={[styles.iconBackground, { backgroundColor: colors[TONES[tone].background] }]}>
         <View style={styles.tile}>
           <Icon name={icon} size="illustration" color={TONES[tone].foreground} />
         </View>
@@ -49,7 +49,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  halo: {
+  iconBackground: {
     width: sizes.illustration,
     height: sizes.illustration,
     marginBottom: spacing.md,

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/metrics';
 
 import { Icon } from './Icon';
@@ -13,9 +13,7 @@ interface ErrorTextProps {
 }
 
 export function ErrorText({ text, isSilent = false }: ErrorTextProps) {
-  useEffect(() => {
-    if (!isSilent) AccessibilityInfo.announceForAccessibility(text);
-  }, [text, isSilent]);
+  useAnnouncement(isSilent ? undefined : text);
 
   return (
     <View accessible role="alert" style={styles.row}>

@@ -1,35 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
-import { borderWidths, radii, sizes, spacing } from '@/theme/metrics';
-
-import { ThemedText } from './ThemedText';
-
-interface FieldLabelProps {
-  label: string;
-  isOptional?: boolean;
-  children: ReactNode;
-}
-
-/** Puts a label above a control. */
-export function LabeledControl({ label, isOptional = false, children }: FieldLabelProps) {
-  const { t } = useFormatter();
-  return (
-    <View style={useStyles().column}>
-      <ThemedText weight="semibold">
-        {label}
-        {isOptional && (
-          <ThemedText variant="caption" color="textTertiary">
-            {` ${t('common.optional')}`}
-          </ThemedText>
-        )}
-      </ThemedText>
-      {children}
-    </View>
-  );
-}
+import { borderWidths, radii, sizes } from '@/theme/metrics';
 
 interface FieldFrameProps {
   isFocused?: boolean;
@@ -48,7 +21,6 @@ export function FieldFrame({ isFocused = false, hasError = false, children }: Fi
 }
 
 const useStyles = createStylesHook((colors) => ({
-  column: { gap: spacing.sm },
   frame: {
     minHeight: sizes.control,
     flexDirection: 'row',

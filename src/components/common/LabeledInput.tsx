@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { use, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type View } from 'react-native';
 
+import { SheetContext } from '@/hooks/useSheet';
 import { sizes, spacing } from '@/theme/metrics';
 
 import { ErrorText } from './ErrorText';
-import { FieldFrame, LabeledControl } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
+import { LabeledControl } from './LabeledControl';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 
 export interface LabeledInputProps extends ThemedTextInputProps {
@@ -24,22 +26,31 @@ export function LabeledInput({
   errorText,
   hasError = errorText !== undefined,
   trailing,
+  autoFocus = false,
   ...inputProps
 }: LabeledInputProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const containerRef = useRef<View>(null);
+  const sheet = use(SheetContext);
+  const shouldFocus = autoFocus && (sheet?.isShown ?? true);
   return (
-    <LabeledControl label={label} isOptional={isOptional}>
+    <LabeledControl ref={containerRef} label={label} isOptional={isOptional}>
       <FieldFrame isFocused={isFocused} hasError={hasError}>
         <ThemedTextInput
+          // `autoFocus` acts only on mount, so the input mounts again once its sheet is shown.
+          key={String(shouldFocus)}
+          autoFocus={shouldFocus}
           aria-label={label}
           {...inputProps}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           onFocus={(event) => {
             setIsFocused(true);
+            sheet?.setFocusedView(containerRef.current);
             inputProps.onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            sheet?.setFocusedView(null);
             inputProps.onBlur?.(event);
           }}
         />
@@ -54,6 +65,7 @@ const styles = StyleSheet.create({
   input: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   multiline: {
     minHeight: 2 * sizes.control,
+    maxHeight: 3 * sizes.control,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

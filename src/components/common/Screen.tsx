@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWindowShort } from '@/hooks/useShortWindow';
 import { createStylesHook } from '@/hooks/useTheme';
 import { borderWidths, sizes, spacing } from '@/theme/metrics';
 
@@ -45,12 +46,16 @@ interface ScreenScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-/** Keeps the focused input, and the message below it, above the keyboard and the footer. */
+/** The room to keep between the focused input and the keyboard: the footer, and a message. */
+export function useKeyboardClearance(): number {
+  return sizes.footer + (useIsWindowShort() ? 0 : sizes.control);
+}
+
 export function ScreenScrollView({ children, ref }: ScreenScrollViewProps) {
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={sizes.footer + sizes.control}
+      bottomOffset={useKeyboardClearance()}
       disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useListContentStyle(), { gap: spacing.md }]}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsHeaderCollapsed } from '@/hooks/useShortWindow';
 import { createStylesHook } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -22,10 +23,17 @@ interface HeaderPanelProps {
 export function HeaderPanel({ leading, actions, children }: HeaderPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCollapsed = useIsHeaderCollapsed();
   return (
-    <View style={[styles.panel, { paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.panel,
+        { paddingTop: insets.top },
+        isCollapsed && !children && styles.collapsed,
+      ]}
+    >
       <View style={[useColumnStyle(), styles.column]}>
-        <View style={styles.row}>
+        <View style={[styles.row, isCollapsed && styles.collapsed]}>
           <View style={styles.leading}>{leading}</View>
           {actions}
         </View>
@@ -86,5 +94,6 @@ const useStyles = createStylesHook((colors) => ({
   column: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   leading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  collapsed: { display: 'none' },
   titles: { flex: 1 },
 }));

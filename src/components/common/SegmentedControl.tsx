@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              value === undefined && index > 0 && styles.undecided,
+              value === undefined && index > 0 && styles.noSelection,
               isSelected && styles.selected,
             ]}
           >
@@ -78,7 +78,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
   },
   // Until one is chosen, a rule shows that the segments are separate buttons.
-  undecided: {
+  noSelection: {
     borderRadius: 0,
     borderLeftWidth: borderWidths.thin,
     borderLeftColor: colors.inputBorder,

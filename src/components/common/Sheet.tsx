@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
 import { useFormatter } from '@/hooks/useFormatter';
+import { SheetContext, useIsSheetPresentable, useSheetInputs } from '@/hooks/useSheet';
+import { useIsHeaderCollapsed } from '@/hooks/useShortWindow';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { BACKDROP_BLUR_INTENSITY, radii, sizes, spacing } from '@/theme/metrics';
 
@@ -24,17 +26,21 @@ interface SheetProps {
   hasOwnList?: boolean;
 }
 
-/**
- * A modal sheet, open for as long as it is mounted. iOS presents one modal at a time, so a flow of
- * several steps changes the content of one sheet instead of opening another.
- */
-export function Sheet({ title, onClose, children, footer, hasOwnList = false }: SheetProps) {
+/** A modal sheet, open while it is mounted. A flow of several steps changes the content of one. */
+export function Sheet(props: SheetProps) {
+  return useIsSheetPresentable() ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({ title, onClose, children, footer, hasOwnList = false }: SheetProps) {
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const { t } = useFormatter();
   const insets = useSafeAreaInsets();
   const backdropStyle = useEntranceStyle(0);
   const panelStyle = useEntranceStyle(spacing.xxl);
+  const isHeaderCollapsed = useIsHeaderCollapsed();
+  const { scrollViewRef, contentRef, sheetInputs, scrollToFocusedView, markShown } =
+    useSheetInputs();
 
   return (
     <Modal
@@ -43,6 +49,7 @@ export function Sheet({ title, onClose, children, footer, hasOwnList = false }: 
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      onShow={markShown}
       onRequestClose={onClose}
     >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -51,7 +58,13 @@ export function Sheet({ title, onClose, children, footer, hasOwnList = false }: 
           tint={colorScheme}
           style={StyleSheet.absoluteFill}
         />
-        <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          style={styles.backdrop}
+          onPress={onClose}
+        />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -67,7 +80,7 @@ export function Sheet({ title, onClose, children, footer, hasOwnList = false }: 
             panelStyle,
           ]}
         >
-          <View style={styles.header}>
+          <View style={[styles.header, isHeaderCollapsed && styles.collapsed]}>
             <ThemedText role="heading" variant="header" style={styles.title}>
               {title}
             </ThemedText>
@@ -82,11 +95,14 @@ export function Sheet({ title, onClose, children, footer, hasOwnList = false }: 
             children
           ) : (
             <ScrollView
+              ref={scrollViewRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              onLayout={scrollToFocusedView}
             >
-              {children}
+              <View ref={contentRef} collapsable={false} style={styles.content}>
+                <SheetContext value={sheetInputs}>{children}</SheetContext>
+              </View>
             </ScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -120,6 +136,7 @@ const useStyles = createStylesHook((colors) => ({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  collapsed: { display: 'none' },
   title: { flex: 1 },
   content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.lg },
   footer: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },

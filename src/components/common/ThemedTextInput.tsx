@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
@@ -18,6 +18,8 @@ export function ThemedTextInput({ style, ...inputProps }: ThemedTextInputProps) 
     <TextInput
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.accent}
+      // Android would paint a selection in this colour at full opacity.
+      selectionColor={Platform.select({ ios: colors.accent })}
       keyboardAppearance={colorScheme}
       {...inputProps}
       style={[

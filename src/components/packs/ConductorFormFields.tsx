@@ -52,6 +52,7 @@ function EntryInput({ controller, name, unit, isOptional, nextName, children }: 
             autoComplete="off"
             autoCorrect={false}
             enterKeyHint={nextName ? 'next' : 'done'}
+            inputAccessoryViewButtonLabel={t(nextName ? 'calculator.nextField' : 'common.done')}
             submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
             onChangeText={onChange}
             onSubmitEditing={nextName ? () => form.setFocus(nextName) : submit}

@@ -6,6 +6,7 @@ import { describeConductor, type ConductorSnapshot } from '@/calculators/core/co
 import type { ConductorFieldController } from '@/hooks/packs/useConductorField';
 import { useConductorSheet, type ConductorSheetController } from '@/hooks/packs/useConductorSheet';
 import { useDatasheetEntry } from '@/hooks/packs/useDatasheetEntry';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme/metrics';
 
@@ -33,6 +34,16 @@ const SELECTION_CONTROLS = {
   single: { role: 'radio', selectedIcon: 'radio-button-on', icon: 'radio-button-off' },
   multiple: { role: 'checkbox', selectedIcon: 'checkbox', icon: 'square-outline' },
 } as const;
+
+function LimitNotice({ limit }: { limit: number }) {
+  const text = useFormatter().t('packs.selector.limitReached', { limit });
+  useAnnouncement(text);
+  return (
+    <ThemedText role="status" variant="caption" color="textTertiary">
+      {text}
+    </ThemedText>
+  );
+}
 
 function ConductorChoice({
   fieldController,
@@ -95,11 +106,7 @@ function SelectionFooter({ fieldController, controller }: PartProps) {
           );
         })}
       </ScrollView>
-      {controller.isFull && (
-        <ThemedText role="status" variant="caption" color="textTertiary">
-          {t('packs.selector.limitReached', { limit: selectedRows.length })}
-        </ThemedText>
-      )}
+      {controller.isFull && <LimitNotice limit={selectedRows.length} />}
       <Button label={t('common.done')} onPress={closeSheet} />
     </>
   );
@@ -158,7 +165,7 @@ export function ConductorSheet({ label, fieldController }: ConductorSheetProps) 
             controller={controller}
             isPackSelection={field.selection === 'pack'}
             onCreatePack={createPack}
-            onEnterConductor={entry.open}
+            onEnterConductor={entry.openEntryForm}
           />
         }
         ListEmptyComponent={

@@ -61,17 +61,17 @@ export function PackEditor({ pack }: { pack?: CablePack }) {
         <Button
           label={t('common.save')}
           style={styles.button}
-          onPress={() => editor.save(scrollToDetails)}
+          onPress={() => editor.savePack(scrollToDetails)}
         />
       </ScreenFooter>
       <PackRowSheet editor={editor} />
-      {editor.discardGuard.isAsking && (
+      {editor.discardGuard.isConfirmingDiscard && (
         <ConfirmationSheet
           title={t('packs.editor.discardTitle')}
           message={t('packs.editor.discardMessage')}
           confirmLabel={t('common.discard')}
           cancelLabel={t('common.keepEditing')}
-          onConfirm={editor.discard}
+          onConfirm={editor.discardDraft}
           onCancel={editor.discardGuard.keepEditing}
         />
       )}

@@ -9,12 +9,12 @@ import { describeConductor } from '@/calculators/core/conductor';
 import type { PackRowActions } from '@/hooks/packs/usePackRowActions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
-import { radii, sizes, spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { Divider } from '../common/Card';
 import { GroupLabel } from '../common/GroupLabel';
 import { IconButton } from '../common/IconButton';
-import { useListContentStyle } from '../common/Screen';
+import { useKeyboardClearance, useListContentStyle } from '../common/Screen';
 import { ConductorSummary } from './ConductorSummary';
 
 interface RowProps {
@@ -49,9 +49,11 @@ const Row = memo(function Row({ row, isFirst, isLast, actions }: RowProps) {
   );
 });
 
-function renderScrollView(props: ScrollViewProps) {
-  return <KeyboardAwareScrollView {...props} bottomOffset={sizes.footer + sizes.control} />;
+function ListScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={useKeyboardClearance()} />;
 }
+
+const renderScrollView = (props: ScrollViewProps) => <ListScrollView {...props} />;
 
 interface PackRowListProps {
   rows: readonly PackRow[];

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ReadyReport } from '@/hooks/report/buildReport';
+import type { ReadyReport } from '@/storage/buildReport';
 import { useReportExport } from '@/hooks/report/useReportExport';
 import { useFormatter } from '@/hooks/useFormatter';
 

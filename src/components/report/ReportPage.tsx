@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ReadyReport } from '@/hooks/report/buildReport';
+import type { ReadyReport } from '@/storage/buildReport';
 import { useAppEnvironment } from '@/hooks/useAppEnvironment';
 import { lightColors } from '@/theme/colors';
 import { radii, shadows, spacing } from '@/theme/metrics';

@@ -1,4 +1,4 @@
-import { MAXIMUM_CALCULATION_COUNT, type ReportProblem } from '@/hooks/report/buildReport';
+import { MAXIMUM_CALCULATION_COUNT, type ReportProblem } from '@/storage/buildReport';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { IconName } from '@/theme/icons';

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { ReportProgress } from '@/hooks/report/buildReport';
+import type { ReportProgress } from '@/storage/buildReport';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 

@@ -1,11 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { useFormatter } from '@/hooks/useFormatter';
-
-import { Button } from '../common/Button';
+import { DiscardQuestion } from '../common/DiscardQuestion';
 import { ErrorText } from '../common/ErrorText';
 import { Sheet } from '../common/Sheet';
-import { ThemedText } from '../common/ThemedText';
 
 interface FormSheetProps {
   title: string;
@@ -20,21 +17,10 @@ interface FormSheetProps {
 /** A sheet that asks before it closes over typed text. */
 export function FormSheet(props: FormSheetProps) {
   const { title, hasTypedText, errorText, buttons, onClose, children } = props;
-  const { t } = useFormatter();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const question = (
-    <>
-      <ThemedText role="alert" variant="heading" align="center">
-        {t('savedWork.form.discardQuestion')}
-      </ThemedText>
-      <Button variant="danger" label={t('common.discard')} onPress={onClose} />
-      <Button
-        variant="neutral"
-        label={t('common.keepEditing')}
-        onPress={() => setIsAsking(false)}
-      />
-    </>
+    <DiscardQuestion onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
   );
   const actions = (errorText ?? buttons) && (
     <>
@@ -45,8 +31,8 @@ export function FormSheet(props: FormSheetProps) {
   return (
     <Sheet
       title={title}
-      footer={isAsking ? question : actions}
-      onClose={() => (hasTypedText() ? setIsAsking(!isAsking) : onClose())}
+      footer={isConfirmingDiscard ? question : actions}
+      onClose={() => (hasTypedText() ? setIsConfirmingDiscard(!isConfirmingDiscard) : onClose())}
     >
       {children}
     </Sheet>

@@ -8,7 +8,7 @@ import { findProject, listProjects } from '@/storage/projectRepository';
 import type { RecordFields } from '@/storage/savedWorkFields';
 
 import { Chip, ChipGroup } from '../common/Chip';
-import { LabeledControl } from '../common/FieldFrame';
+import { LabeledControl } from '../common/LabeledControl';
 import { LabeledInput } from '../common/LabeledInput';
 import { ThemedText } from '../common/ThemedText';
 import { FormInput } from './FormInput';

@@ -47,7 +47,7 @@ const RecalculationNotice = memo(function RecalculationNotice({
 export function RecordBanner({ record }: { record: SavedCalculation }) {
   const { t } = useFormatter();
   const { scrollToResult } = useCalculatorController();
-  const { hasEdits, isAsking, keepEditing, discardEdits } = useRecordEdits(record);
+  const { hasEdits, isConfirmingDiscard, keepEditing, discardEdits } = useRecordEdits(record);
   return (
     <>
       <RecordHero
@@ -57,7 +57,7 @@ export function RecordBanner({ record }: { record: SavedCalculation }) {
         onPress={scrollToResult}
       />
       <RecalculationNotice record={record} />
-      {isAsking && (
+      {isConfirmingDiscard && (
         <ConfirmationSheet
           title={t('calculator.discardTitle')}
           message={t('calculator.discardMessage')}

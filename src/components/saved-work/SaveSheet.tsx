@@ -25,6 +25,7 @@ function FavoriteSwitch({ control }: { control: Control<RecordFields> }) {
     <View style={styles.switchRow}>
       <Touchable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         style={[styles.switchRow, styles.switchLabel]}
         onPress={() => onChange(!isFavorite)}

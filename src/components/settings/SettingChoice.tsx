@@ -1,4 +1,4 @@
-import { LabeledControl } from '../common/FieldFrame';
+import { LabeledControl } from '../common/LabeledControl';
 import { SegmentedControl, type SelectProps } from '../common/SegmentedControl';
 
 interface SettingChoiceProps<Value extends string> extends Omit<SelectProps<Value>, 'options'> {

@@ -45,31 +45,32 @@ export function useCalculatorForm({ definition, draftId, savedInputs }: Calculat
     [savedInputs, readSnapshots],
   );
 
-  function calculate(draft: Draft) {
+  function calculateDraft(draft: Draft) {
     const { formValues, brokenFieldNames } = takeSnapshots(sections, draft, conductorSources);
     return { ...runCalculator(definition.id, formValues, separators), brokenFieldNames };
   }
 
   const refreshDraft = (draft: Draft) => refreshReferences(sections, draft, conductorSources);
-  const complete = (draft: Draft) => completeDraft(sections, draft, separators.decimalSeparator);
+  const applyFieldDefaults = (draft: Draft) =>
+    completeDraft(sections, draft, separators.decimalSeparator);
   const createDraft = (formValues: FormValues) =>
     convertToDraft(sections, formValues, separators.decimalSeparator);
   const prepareDraft = (draft: Draft) =>
-    refreshDraft(complete(applyPreferredUnits(sections, draft, settings)));
+    refreshDraft(applyFieldDefaults(applyPreferredUnits(sections, draft, settings)));
 
   const [{ initialDraft, resultStore }] = useState(() => {
     const draft = prepareDraft(
       draftStore.getState().getDraft(draftId) ?? createDraft(savedInputs ?? {}),
     );
     const store = createResultStore();
-    const outcome = savedInputs && calculate(draft);
+    const outcome = savedInputs && calculateDraft(draft);
     if (outcome?.ok)
       store.getState().setResult(outcome.result, getDraftFingerprint(sections, draft));
     return { initialDraft: draft, resultStore: store };
   });
 
   function resolveDraft(draft: Draft): ResolverResult<Draft, CalculationResult> {
-    const outcome = calculate(draft);
+    const outcome = calculateDraft(draft);
     if (outcome.ok) return { values: outcome.result, errors: {} };
     const errors = outcome.errors.map((error) => {
       const isBroken = outcome.brokenFieldNames.includes(error.field);
@@ -117,7 +118,9 @@ export function useCalculatorForm({ definition, draftId, savedInputs }: Calculat
     /** Applies changes that may reveal other fields. */
     changeValues: (changes: Draft) => {
       const currentDraft = form.getValues();
-      for (const [name, value] of Object.entries(complete({ ...currentDraft, ...changes }))) {
+      for (const [name, value] of Object.entries(
+        applyFieldDefaults({ ...currentDraft, ...changes }),
+      )) {
         if (value !== currentDraft[name]) form.setValue(name, value ?? '');
       }
     },

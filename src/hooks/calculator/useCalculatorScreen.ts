@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard, type View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { describeHeadline } from '@/calculators/core/describeResult';
 import { resolveDynamic, type Section } from '@/calculators/core/fields';
@@ -60,7 +61,8 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
       .setResult(result, getDraftFingerprint(definition.sections, form.getValues()));
     Keyboard.dismiss();
     fieldFocus.focusStore.getState().clearFocus();
-    scrollToResult();
+    // The scroll view moves itself while the keyboard closes, which would undo an earlier scroll.
+    void KeyboardController.dismiss().then(scrollToResult);
     services.haptics.signalSuccess();
 
     const { headline, status } = result;

@@ -12,9 +12,16 @@ export function useFieldFocus() {
   }));
 
   useEffect(() => {
-    const { clearFocus } = fieldFocus.focusStore.getState();
-    const subscription = Keyboard.addListener('keyboardDidHide', clearFocus);
-    return () => subscription.remove();
+    const { setFocus, clearFocus } = fieldFocus.focusStore.getState();
+    // Android's back button hides the keyboard without a blur, so it can return without a focus.
+    function restoreFocus() {
+      for (const [name, input] of fieldFocus.inputs) if (input?.isFocused()) setFocus(name);
+    }
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidHide', clearFocus),
+      Keyboard.addListener('keyboardDidShow', restoreFocus),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, [fieldFocus]);
 
   return fieldFocus;

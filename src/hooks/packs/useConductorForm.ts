@@ -23,7 +23,7 @@ interface ConductorFormOptions {
 /** The form of one conductor row. It asks before typed values are discarded. */
 export function useConductorForm(options: ConductorFormOptions) {
   const { originalEntry, restoredEntry, onSubmit, onClose } = options;
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useForm({
     defaultValues: restoredEntry ?? originalEntry,
     resolver: zodResolver(createConductorFormSchema(useFormatter())),
@@ -42,16 +42,16 @@ export function useConductorForm(options: ConductorFormOptions) {
   }
 
   function discard() {
-    setIsAsking(false);
+    setIsConfirmingDiscard(false);
     onClose();
   }
 
   return {
     form,
-    isAsking,
+    isConfirmingDiscard,
     submit: () => void form.handleSubmit(submitValues)(),
-    requestClose: () => (hasEdits() ? setIsAsking(true) : discard()),
-    keepEditing: () => setIsAsking(false),
+    requestClose: () => (hasEdits() ? setIsConfirmingDiscard(true) : discard()),
+    keepEditing: () => setIsConfirmingDiscard(false),
     discard,
   };
 }

@@ -74,7 +74,7 @@ export function useDatasheetEntry({ packs, shownPack, onAdded }: DatasheetEntryO
     controller,
     errorText,
     packName: targetPack?.name ?? defaultName,
-    open: () => {
+    openEntryForm: () => {
       controller.form.reset(emptyEntry);
       setErrorText(undefined);
       setIsOpen(true);

@@ -122,8 +122,8 @@ export function usePackEditor(pack: CablePack | undefined) {
     rows,
     wasRestored,
     discardGuard,
-    save: (onInvalid: () => void) => void form.handleSubmit(savePack, onInvalid)(),
-    discard: () => {
+    savePack: (onInvalid: () => void) => void form.handleSubmit(savePack, onInvalid)(),
+    discardDraft: () => {
       // A pending Undo has nothing left to restore.
       toastStore.getState().hideToast();
       writeAppState(() => deletePackDraft(database, savedId));

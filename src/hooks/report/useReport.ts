@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import type { ReportSource } from '@/navigation/routes';
+import type { ReportSource } from '@/reports/report';
 
 import { useAppEnvironment, useSettings } from '../useAppEnvironment';
 import { useFormatter } from '../useFormatter';
-import { buildReport, type ReportOutcome, type ReportProgress } from './buildReport';
+import { buildReport, type ReportOutcome, type ReportProgress } from '@/storage/buildReport';
 
 type ReportState = ReportOutcome | { status: 'preparing'; progress?: ReportProgress };
 

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { createFileName } from '@/services/createFileName';
 
 import { useAppEnvironment, useSettings } from '../useAppEnvironment';
-import type { ReadyReport } from './buildReport';
+import type { ReadyReport } from '@/storage/buildReport';
 
 type ExportMethod = 'share' | 'print';
 

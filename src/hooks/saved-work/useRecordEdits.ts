@@ -29,7 +29,7 @@ export function useRecordEdits({ id, inputs }: SavedCalculation) {
     [result, inputs],
   );
   const hasEdits = fingerprint !== savedFingerprint && !isResultSaved;
-  const { isAsking, keepEditing, leaveScreen } = useDiscardGuard(hasEdits);
+  const { isConfirmingDiscard, keepEditing, leaveScreen } = useDiscardGuard(hasEdits);
 
   useEffect(() => {
     if (hasEdits) return undefined;
@@ -41,5 +41,5 @@ export function useRecordEdits({ id, inputs }: SavedCalculation) {
     leaveScreen();
   }
 
-  return { hasEdits, isAsking, keepEditing, discardEdits };
+  return { hasEdits, isConfirmingDiscard, keepEditing, discardEdits };
 }

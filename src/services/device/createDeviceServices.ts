@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import type { Services } from '..';
 import { openDeviceDatabase } from './database';
@@ -17,6 +18,8 @@ export function createDeviceServices(): Services {
     createId: randomUUID,
     getCurrentTime: () => new Date(),
     getLocale: getDeviceLocale,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     haptics: deviceHaptics,
     filePicker: deviceFilePicker,
     fileSharer: deviceFileSharer,

@@ -41,7 +41,7 @@ function createTermPattern(term: string): RegExp {
 }
 
 /** The patterns of the terms of `query` that `visibleText` does not account for. */
-function listOpenPatterns(query: string, visibleText: string): RegExp[] {
+function listUnmatchedPatterns(query: string, visibleText: string): RegExp[] {
   const foldedText = foldText(visibleText);
   return splitSearchTerms(query)
     .map(createTermPattern)
@@ -86,7 +86,7 @@ export function findRecordMatch(
   query: string,
   formatter: Formatter,
 ): MatchingLine | undefined {
-  const patterns = listOpenPatterns(query, `${record.title}\n${record.project?.name ?? ''}`);
+  const patterns = listUnmatchedPatterns(query, `${record.title}\n${record.project?.name ?? ''}`);
   const result = patterns.length > 0 ? findSavedResult(database, record.id) : undefined;
   if (!result) return undefined;
 
@@ -106,5 +106,5 @@ export function findNotesMatch(
   { name, notes }: { name: string; notes: string },
   query: string,
 ): MatchingLine | undefined {
-  return selectLine(notes.split('\n'), listOpenPatterns(query, name));
+  return selectLine(notes.split('\n'), listUnmatchedPatterns(query, name));
 }

@@ -12,7 +12,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme/metrics';
 
 import { Chip, ChipGroup } from '../../common/Chip';
-import { LabeledControl } from '../../common/FieldFrame';
+import { LabeledControl } from '../../common/LabeledControl';
 import { IconButton } from '../../common/IconButton';
 import { OptionSheet } from '../../common/OptionSheet';
 import { PickerField } from '../../common/PickerField';

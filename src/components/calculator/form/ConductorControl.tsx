@@ -7,7 +7,7 @@ import { useConductorField, type ConductorSelection } from '@/hooks/packs/useCon
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Formatter } from '@/i18n/formatter';
 
-import { LabeledControl } from '../../common/FieldFrame';
+import { LabeledControl } from '../../common/LabeledControl';
 import { PickerField } from '../../common/PickerField';
 import { ConductorSheet } from '../../packs/ConductorSheet';
 import { SelectionNotes } from '../../packs/SelectionNotes';

@@ -4,7 +4,6 @@ import { runCalculator } from '@/calculators';
 import { findCalculator, getCalculator } from '@/calculators/registry';
 import { recalculateRecord } from '@/calculators/savedCalculation';
 import { createMessage } from '@/i18n/displayValue';
-import type { ReportSource } from '@/navigation/routes';
 import { renderCalculationReport } from '@/reports/renderCalculation';
 import {
   renderProjectEntry,
@@ -16,16 +15,17 @@ import type {
   OmittedCalculation,
   ReportContext,
   ReportedCalculation,
+  ReportSource,
 } from '@/reports/report';
 import type { Database } from '@/services/database';
-import { listDeletedPackIds } from '@/storage/cablePackRepository';
+import { listDeletedPackIds } from './cablePackRepository';
 import {
   findCalculation,
   findTitleWithInputs,
   listProjectCalculationIds,
-} from '@/storage/calculationRepository';
-import { findProject } from '@/storage/projectRepository';
-import { parseInputs, serializeInputs } from '@/storage/savedInputs';
+} from './calculationRepository';
+import { findProject } from './projectRepository';
+import { parseInputs, serializeInputs } from './savedInputs';
 
 /** About a thousand pages. The phone's web view holds the whole document in memory. */
 export const MAXIMUM_CALCULATION_COUNT = 500;

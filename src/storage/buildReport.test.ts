@@ -1,15 +1,15 @@
-import { saveCalculation } from '@/storage/calculationRepository';
-import { prepareDatabase } from '@/storage/prepareDatabase';
-import { createProject } from '@/storage/projectRepository';
+import { saveCalculation } from './calculationRepository';
+import { prepareDatabase } from './prepareDatabase';
+import { createProject } from './projectRepository';
 
-import { openMemoryDatabase } from '../../../dev/database/openMemoryDatabase';
-import { calculateResult } from '../../../test/calculate';
+import { openMemoryDatabase } from '../../dev/database/openMemoryDatabase';
+import { calculateResult } from '../../test/calculate';
 import {
   createCalculation,
   createReportContext,
   createUserConductor,
   extractText,
-} from '../../../test/reportFixtures';
+} from '../../test/reportFixtures';
 import { buildReport } from './buildReport';
 
 const SAVE_TIME = new Date(2026, 11, 3);

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has screen readers speak `text` when it appears or changes, which no role does on a phone. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text !== undefined) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
