@@ -6,7 +6,7 @@ export const powerFactor = {
   summaries: {
     stageSize: '{{value}} stages',
     detuning: '{{value}} reactor',
-    impedance: 'Z {{value}}',
+    impedance: 'Z {{value}}',
     rate: 'Rate {{value}}',
     cost: 'Cost {{value}}',
   },

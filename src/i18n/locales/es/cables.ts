@@ -4,7 +4,7 @@ export const cables: typeof source = {
   examplePack: {
     name: 'Catálogo de ejemplo',
     sourceNote:
-      'Solo ilustrativo; no procede de ninguna tabla normativa. La resistencia se calcula con la resistividad a 75 °C más un 2 % por el trenzado. La reactancia es un valor nominal de 0,1 Ω/km. La ampacidad es una estimación deliberadamente baja. Use sus propios datos en trabajos reales.',
+      'Solo ilustrativo; no procede de ninguna tabla normativa. La resistencia se calcula con la resistividad a 75 °C más un 2 % por el trenzado. La reactancia es un valor nominal, igual para todos los calibres. La ampacidad es una estimación deliberadamente baja. Use sus propios datos en trabajos reales.',
   },
   voltageDrop: {
     name: 'Caída de tensión',

@@ -4,11 +4,11 @@ export const powerFactor: typeof source = {
   name: 'Corrección del factor de potencia',
   summary: 'Capacitores, resonancia y amortización',
   abbreviation: 'FP',
-  caption: 'Eleva el factor de potencia de {{initial}} a {{target}}',
+  caption: 'Eleva el FP de {{initial}} a {{target}}',
   summaries: {
     stageSize: 'Escalones de {{value}}',
     detuning: 'Reactor de {{value}}',
-    impedance: 'Z {{value}}',
+    impedance: 'Z {{value}}',
     rate: 'Precio {{value}}',
     cost: 'Inversión {{value}}',
   },

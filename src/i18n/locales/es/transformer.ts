@@ -21,7 +21,7 @@ export const transformer: typeof source = {
   secondaryFullLoadCurrent: 'Corriente secundaria a plena carga',
   primaryFullLoadCurrent: 'Corriente primaria a plena carga',
   fullLoadCurrent: 'Corriente a plena carga',
-  caption: '{{system}} · {{rating}} · secundario de {{voltage}}',
+  caption: '{{system}} · {{rating}} · secundario {{voltage}}',
   faultCurrent: 'Corriente de cortocircuito',
   loading: 'Índice de carga',
   spareCapacity: 'Capacidad disponible',

@@ -2,7 +2,7 @@ import type { unitConversion as source } from '../en/unitConversion';
 
 export const unitConversion: typeof source = {
   name: 'Conversión de unidades',
-  summary: 'HP, calibres, temperatura…',
+  summary: 'HP, calibres y más',
   quantity: 'Magnitud',
   fromUnit: 'Unidad de origen',
   toUnit: 'Unidad de destino',

@@ -8,7 +8,7 @@ export const powerFactor: typeof source = {
   summaries: {
     stageSize: '每级 {{value}}',
     detuning: '电抗率 {{value}}',
-    impedance: 'Uk {{value}}',
+    impedance: 'Uk {{value}}',
     rate: '单价 {{value}}',
     cost: '投资 {{value}}',
   },
