@@ -76,6 +76,13 @@ describe('the resistance note', () => {
     expect(isResistancePlausible({ areaMm2, material, resistanceOhmPerKm })).toBe(true);
   });
 
+  test.each([
+    ['240 mm² aluminum with the resistance of copper', 240, 'Al', 0.0754],
+    ['2.5 mm² copper at three times its resistance', 2.5, 'Cu', 22],
+  ])('rejects %s', (_description, areaMm2, material, resistanceOhmPerKm) => {
+    expect(isResistancePlausible({ areaMm2, material, resistanceOhmPerKm })).toBe(false);
+  });
+
   test('accepts every row of the example pack', () => {
     expect(EXAMPLE_PACK.conductors.filter((row) => !isResistancePlausible(row))).toEqual([]);
   });

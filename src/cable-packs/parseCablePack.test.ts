@@ -127,6 +127,7 @@ describe('a rejected file', () => {
     ['material', 'steel', 'unknownMaterial'],
     ['material', null, 'required'],
     ['areaMm2', 13.6, 'areaMismatch'],
+    ['areaMm2', 13, 'areaMismatch'],
   ])('has %s = %p reported as %s', (field, value, code) => {
     const text = createPackFile([createFileRow(), createFileRow({ [field]: value })]);
     expect(listErrors(text)).toEqual([[2, field, code]]);

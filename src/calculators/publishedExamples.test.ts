@@ -1,4 +1,5 @@
 import { calculateResult } from '../../test/calculate';
+import { expectOutputsWithin } from '../../test/expectOutputsWithin';
 
 /** The sources print three to five significant digits. */
 const RELATIVE_TOLERANCE = 0.0005;
@@ -113,8 +114,6 @@ test.each(PUBLISHED_EXAMPLES)(
   'reproduces $name',
   ({ calculatorId, formValues, expectedOutputs }) => {
     const { outputs } = calculateResult(calculatorId, formValues);
-    for (const [name, expected] of Object.entries(expectedOutputs)) {
-      expect(Math.abs(outputs[name] / expected - 1)).toBeLessThanOrEqual(RELATIVE_TOLERANCE);
-    }
+    expectOutputsWithin(outputs, expectedOutputs, RELATIVE_TOLERANCE);
   },
 );

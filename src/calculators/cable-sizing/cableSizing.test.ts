@@ -71,6 +71,11 @@ describe('the smallest passing size', () => {
     expect(formatHeadline(calculateSizing({ conductors }))).toBe('16 mm² Cu');
   });
 
+  test('is the row with the lower drop where two of one size pass', () => {
+    const conductors = [createMetricConductor(10, 2.5, 60), createMetricConductor(10, 2, 60)];
+    expect(calculateSizing({ conductors }).outputs.dropPercent).toBeCloseTo(2, 9);
+  });
+
   test('may be the second of two rows that share a size', () => {
     const conductors = [
       createMetricConductor(10, 2, 45, { id: 'in-conduit' }),
@@ -106,6 +111,11 @@ describe('where no row passes', () => {
     expect(calculateSizing({ current: '250', length: '2' }).status).toBe('fail');
   });
 
+  test('a row over a drop limit is preferred to a nearer one that fails ampacity', () => {
+    const conductors = [createMetricConductor(10, 4.5, 60), createMetricConductor(16, 1, 49)];
+    expect(calculateSizing({ conductors }).status).toBe('warning');
+  });
+
   test('the nearest row is unfolded', () => {
     expect(listUnfoldedSizes(calculateSizing({ length: '200' }))).toEqual(['16', '25']);
   });
@@ -132,6 +142,11 @@ describe('where no row passes', () => {
     const conductors = CONDUCTORS.map((conductor) => ({ ...conductor, ampacityA: null }));
     const result = calculateSizing({ conductors });
     expect([formatHeadline(result), result.status]).toEqual(['None confirmed', 'notChecked']);
+  });
+
+  test('the caption names the smallest row that only lacks an ampacity', () => {
+    const conductors = CONDUCTORS.map((conductor) => ({ ...conductor, ampacityA: null }));
+    const result = calculateSizing({ conductors });
     expect(formatText(result.headline.caption)).toMatch(/^10 mm² Cu .* gives no ampacity/);
   });
 

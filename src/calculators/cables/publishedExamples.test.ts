@@ -1,5 +1,6 @@
 import { createConductor } from '../../../test/cableFixtures';
 import { calculateResult } from '../../../test/calculate';
+import { expectOutputsWithin } from '../../../test/expectOutputsWithin';
 
 // Inputs that a source does not give, and that its outputs do not depend on, are arbitrary.
 const PUBLISHED_EXAMPLES = [
@@ -111,7 +112,5 @@ const PUBLISHED_EXAMPLES = [
 
 test.each(PUBLISHED_EXAMPLES)('reproduces $name', (example) => {
   const { outputs } = calculateResult(example.calculatorId, example.formValues);
-  for (const [name, expectedValue] of Object.entries(example.expectedOutputs)) {
-    expect(Math.abs(outputs[name] / expectedValue - 1)).toBeLessThan(example.relativeTolerance);
-  }
+  expectOutputsWithin(outputs, example.expectedOutputs, example.relativeTolerance);
 });

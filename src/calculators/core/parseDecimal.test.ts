@@ -84,3 +84,7 @@ test.each([
 test('negative zero is zero', () => {
   expect(parseDecimal('-0', '.').value).toBe(0);
 });
+
+test.each(['12,500', '125,000'])('"%s" is ambiguous on a dot device', (text) => {
+  expect(parseDecimal(text, '.').code).toBe('ambiguousNumber');
+});

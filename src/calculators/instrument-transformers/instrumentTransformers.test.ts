@@ -37,6 +37,13 @@ describe('ratio', () => {
     expect(outputs.ratio).toBeCloseTo(4000, 9);
   });
 
+  test('a solved secondary above 100,000 A is refused', () => {
+    const formValues = { ratedPrimary: '5', ratedSecondary: '400', primaryValue: '2000' };
+    expect(calculateErrors('ct-ratio', formValues)).toMatchObject([
+      { field: 'primaryValue', code: 'solvedValueTooLarge' },
+    ]);
+  });
+
   test('a solved primary above 100,000 A is refused', () => {
     const formValues = { ...CT, solveFor: 'primary', secondaryValue: '2000' };
     expect(calculateErrors('ct-ratio', formValues)).toMatchObject([

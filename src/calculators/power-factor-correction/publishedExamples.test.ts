@@ -1,4 +1,5 @@
 import { calculateResult } from '../../../test/calculate';
+import { expectOutputsWithin } from '../../../test/expectOutputsWithin';
 
 // Where a source gives only the inputs that its outputs depend on, the others are arbitrary.
 const PUBLISHED_EXAMPLES = [
@@ -169,8 +170,6 @@ test.each(PUBLISHED_EXAMPLES)(
   'reproduces $name',
   ({ formValues, expectedOutputs, relativeTolerance }) => {
     const { outputs } = calculateResult('power-factor-correction', formValues);
-    for (const [name, expectedValue] of Object.entries(expectedOutputs)) {
-      expect(Math.abs(outputs[name] / expectedValue - 1)).toBeLessThanOrEqual(relativeTolerance);
-    }
+    expectOutputsWithin(outputs, expectedOutputs, relativeTolerance);
   },
 );

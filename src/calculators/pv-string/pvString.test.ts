@@ -17,6 +17,12 @@ const STRING = {
   moduleImp: '10',
   mpptMaximumCurrent: '20',
 };
+const AT_VOLTAGE_LIMIT = {
+  temperatureCorrectionMode: 'factor',
+  coldFactor: '1.1',
+  moduleVoc: '50',
+  inverterMaximumVoltage: '550',
+};
 const SHORT_CIRCUIT = {
   hasShortCircuitCheck: true,
   moduleIsc: '11',
@@ -66,15 +72,12 @@ describe('cold voltage', () => {
     expect(outputs.coldModuleVocV).toBeCloseTo(49.5, 9);
   });
 
-  test('a voltage equal to the limit passes and counts', () => {
-    const result = calculate({
-      temperatureCorrectionMode: 'factor',
-      coldFactor: '1.1',
-      moduleVoc: '50',
-      inverterMaximumVoltage: '550',
-    });
-    expect(result.status).toBe('pass');
-    expect(result.outputs.maximumModuleCount).toBe(10);
+  test('a voltage equal to the limit passes', () => {
+    expect(calculate(AT_VOLTAGE_LIMIT).status).toBe('pass');
+  });
+
+  test('the maximum count may reach the limit', () => {
+    expect(calculate(AT_VOLTAGE_LIMIT).outputs.maximumModuleCount).toBe(10);
   });
 
   test('the maximum count passes and one more module fails', () => {
@@ -118,6 +121,11 @@ describe('hot voltage', () => {
     expect(result.outputs.hotStringVmpV).toBeCloseTo(320, 9);
     expect(result.outputs.minimumModuleCount).toBe(10);
     expect(getCheckStatus(result, 'hotVoltage')).toBe('pass');
+  });
+
+  test('321 V from 32 V modules rounds up to 11 modules', () => {
+    const { outputs } = calculate({ ...HOT_VOLTAGE, mpptMinimumVoltage: '321' });
+    expect(outputs.minimumModuleCount).toBe(11);
   });
 
   test('a short string is told how many modules it needs', () => {

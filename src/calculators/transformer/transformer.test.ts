@@ -15,10 +15,13 @@ const getErrors = (changes) => calculateErrors('transformer', { ...NAMEPLATE, ..
 const calculateLoad = (apparentPower) => calculate({ loadMode: 'apparentPower', apparentPower });
 
 describe('nameplate', () => {
-  test('alone, it gives the secondary current and no verdict', () => {
-    const { outputs, status } = calculate();
+  test('alone, it gives the secondary current', () => {
+    const { outputs } = calculate();
     expect(outputs).toEqual({ ratedPowerKva: 500, secondaryCurrentA: expect.closeTo(721.688, 3) });
-    expect(status).toBeNull();
+  });
+
+  test('alone, it has no status', () => {
+    expect(calculate().status).toBeNull();
   });
 
   test('a single-phase current has no √3', () => {
@@ -40,9 +43,12 @@ describe('nameplate', () => {
     expect(getErrors({ phaseCount: undefined })).toMatchObject([{ field: 'phaseCount' }]);
   });
 
-  test.each(['secondaryVoltage', 'primaryVoltage'])('a %s of 277 V is queried', (name) => {
-    expect(getWarningCodes(calculate({ [name]: '277' }))).toEqual(['lineToNeutralVoltage']);
-  });
+  test.each(['secondaryVoltage', 'primaryVoltage'])(
+    'a %s of 277 V warns of a line-to-neutral voltage',
+    (name) => {
+      expect(getWarningCodes(calculate({ [name]: '277' }))).toEqual(['lineToNeutralVoltage']);
+    },
+  );
 
   test('a solved current above 100,000 A is refused', () => {
     expect(getErrors({ secondaryVoltage: '0.4' })).toMatchObject([

@@ -112,6 +112,11 @@ describe('drop limits', () => {
     expect(calculateDrop({ upstreamDropPercent: '3' }).status).toBe('pass');
   });
 
+  test('0.1 % upstream and a drop of 0.2 % pass a total limit of 0.3 %', () => {
+    const formValues = { upstreamDropPercent: '0.1', totalLimitPercent: '0.3' };
+    expect(calculateDrop(formValues, { resistanceOhmPerKm: 0.2 }).status).toBe('pass');
+  });
+
   test('the upstream drop counts against the total limit only', () => {
     const result = calculateDrop({ upstreamDropPercent: '3.5' });
     expect(getWarningCodes(result)).toEqual(['totalDropExceeded']);

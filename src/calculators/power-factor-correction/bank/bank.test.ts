@@ -24,6 +24,12 @@ describe('stage count', () => {
     expect(correctLoad(UNITY_TARGET, createBank(stageSize)).outputs.stageCount).toBe(expectedCount);
   });
 
+  test('floating-point noise adds no stage', () => {
+    // 2.1 ÷ 0.3 is 7.000000000000001.
+    const load = { loadMode: 'reactivePower', activePower: '3', reactivePower: '2.1' };
+    expect(correctLoad(load, UNITY_TARGET, createBank(0.3)).outputs.stageCount).toBe(7);
+  });
+
   test('more than 24 stages asks for a larger stage', () => {
     const [error] = getLoadErrors(UNITY_TARGET, createBank(12));
     expect(error.field).toBe('stageSize');
@@ -48,6 +54,12 @@ describe('at full load', () => {
     const result = correctLoad(UNITY_TARGET, createBank(50));
     expect(result.outputs.achievedPowerFactor).toBe(1);
     expect(result.warnings).toEqual([]);
+  });
+
+  test('a bank that is short only by floating-point noise reaches the target', () => {
+    // 3 × 0.3 is 0.8999999999999999.
+    const load = { loadMode: 'reactivePower', activePower: '3', reactivePower: '0.9' };
+    expect(correctLoad(load, UNITY_TARGET, createBank(0.3, 3)).warnings).toEqual([]);
   });
 
   test('a bank that overshoots warns of a leading power factor', () => {

@@ -135,3 +135,13 @@ test.each([
 ])('%s is refused', (_case, load, field, code) => {
   expect(getLoadErrors(load)).toMatchObject([{ field, code }]);
 });
+
+test('a bill in MWh and Mvarh gives the power factor of the same bill in kWh and kvarh', () => {
+  const energies = {
+    activeEnergy: '160',
+    activeEnergyUnit: 'MWh',
+    reactiveEnergy: '120',
+    reactiveEnergyUnit: 'Mvarh',
+  };
+  expect(correctLoad(BILL, energies).outputs.initialPowerFactor).toBeCloseTo(0.8, 9);
+});
