@@ -74,13 +74,14 @@ function validateChoiceField(field: ChoiceField, state: FormState): FieldValidat
   return { ok: true, input: { field, formValues, displayValue: option.label, text } };
 }
 
+type OptionalRating = 'reactanceOhmPerKm' | 'ampacityA';
+type PartialSnapshot = Omit<ConductorSnapshot, OptionalRating> &
+  Partial<Pick<Conductor, OptionalRating>>;
+
 /** Gives an omitted reactance or ampacity the value null, which marks it as missing. */
-function completeConductor(conductor: ConductorSnapshot): ConductorSnapshot {
-  return {
-    ...conductor,
-    reactanceOhmPerKm: conductor.reactanceOhmPerKm ?? null,
-    ampacityA: conductor.ampacityA ?? null,
-  };
+function completeConductor(conductor: PartialSnapshot): ConductorSnapshot {
+  const { reactanceOhmPerKm = null, ampacityA = null } = conductor;
+  return { ...conductor, reactanceOhmPerKm, ampacityA };
 }
 
 function hasValidRatings({ resistanceOhmPerKm, reactanceOhmPerKm, ampacityA }: Conductor): boolean {
