@@ -6,7 +6,7 @@ import {
   listBrokenWords,
   listOverflowingTexts,
   listSmallTouchTargets,
-  setLargeText,
+  setFontScale,
   waitForFrames,
 } from './pageLayout';
 import { SCENES } from './scenes';
@@ -34,9 +34,9 @@ async function listLayoutFaults(page) {
     smallTouchTargets: await page.evaluate(listSmallTouchTargets),
     axeViolations: await listAxeViolations(page),
   };
-  await page.evaluate(setLargeText, true);
+  await page.evaluate(setFontScale, 2);
   const overflowingLargeTexts = await page.evaluate(listOverflowingTexts);
-  await page.evaluate(setLargeText, false);
+  await page.evaluate(setFontScale, 1);
   return Object.entries({ ...faults, overflowingLargeTexts }).filter(
     ([, items]) => items.length > 0,
   );

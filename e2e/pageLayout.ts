@@ -1,20 +1,33 @@
 // These functions run in the page, so each is self-contained.
 
-/** Doubles every text size, as the largest common accessibility setting of a phone does. */
-export function setLargeText(isLarge) {
-  document.getElementById('large-text')?.remove();
-  if (!isLarge) return;
-  const rules = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')]
-    // Icons and figure labels keep their size on a phone too.
-    .filter((element) => !element.closest('[role="img"]'))
-    .map((element) => ({ element, style: getComputedStyle(element) }))
-    .filter(({ style }) => style.fontFamily !== 'ionicons')
-    .map(({ element, style }, index) => {
-      element.dataset.textIndex = String(index);
-      const enlarge = (size) => (size.endsWith('px') ? `${2 * parseFloat(size)}px` : size);
-      return `[data-text-index="${index}"] { font-size: ${enlarge(style.fontSize)} !important; line-height: ${enlarge(style.lineHeight)} !important }`;
-    });
-  const styleElement = Object.assign(document.createElement('style'), { id: 'large-text' });
+/** Does what a phone's text size setting does: it tells the app, and scales each text up to its cap. */
+export async function setFontScale(fontScale) {
+  document.getElementById('font-scale')?.remove();
+  document.documentElement.dataset.fontScale = String(fontScale);
+  visualViewport.dispatchEvent(new Event('resize'));
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  if (fontScale === 1) return;
+
+  // react-native-web drops the props that cap a text's scale, so they are read from React's tree.
+  function getMaximumScale(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return Infinity;
+  }
+
+  const texts = document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea');
+  const rules = [...texts].map((element, index) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const scale = Math.min(fontScale, getMaximumScale(element));
+    const enlarge = (size) => (size.endsWith('px') ? `${scale * parseFloat(size)}px` : size);
+    element.dataset.textIndex = String(index);
+    return `[data-text-index="${index}"] { font-size: ${enlarge(fontSize)} !important; line-height: ${enlarge(lineHeight)} !important }`;
+  });
+  const styleElement = Object.assign(document.createElement('style'), { id: 'font-scale' });
   styleElement.textContent = rules.join('\n');
   document.head.append(styleElement);
 }

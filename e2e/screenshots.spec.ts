@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { BROWSER_LOCALES, createAppPage } from './appPage';
-import { getHiddenHeight, setLargeText, waitForFrames } from './pageLayout';
+import { getHiddenHeight, setFontScale, waitForFrames } from './pageLayout';
 import { SCENES } from './scenes';
 
 const PHONE = { width: 390, height: 844 };
@@ -15,21 +15,21 @@ const VARIANTS = [
       colorScheme,
     })),
   ),
-  { name: '390-large-text', viewport: PHONE, colorScheme: 'light', isTextLarge: true },
+  { name: '390-large-text', viewport: PHONE, colorScheme: 'light', fontScale: 2 },
 ];
 
 /** Captures the whole of a scrolling screen by making the window as tall as its content. */
-async function captureVariant(page, path, { viewport, colorScheme, isTextLarge = false }) {
+async function captureVariant(page, path, { viewport, colorScheme, fontScale = 1 }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await page.evaluate(waitForFrames);
-  await page.evaluate(setLargeText, isTextLarge);
+  await page.evaluate(setFontScale, fontScale);
   await page.evaluate(waitForFrames);
   const height = Math.min(viewport.height + (await page.evaluate(getHiddenHeight)), MAXIMUM_HEIGHT);
   await page.setViewportSize({ width: viewport.width, height });
   await page.evaluate(waitForFrames);
   await page.screenshot({ path });
-  await page.evaluate(setLargeText, false);
+  await page.evaluate(setFontScale, 1);
 }
 
 for (const [language, locale] of Object.entries(BROWSER_LOCALES)) {

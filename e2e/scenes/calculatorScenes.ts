@@ -37,6 +37,10 @@ export const calculatorScenes = {
     await inspect('no-watch');
     await app.enterText(t('form.current'), '120');
     await inspect('out-of-date');
+    await app.enterText(t('form.current'), '1,250');
+    await app.enterText(t('form.powerFactor'), '1.250');
+    await app.pressButton(t('calculator.calculate'));
+    await inspect('ambiguous-number');
     await app.pressRow(t('calculator.unitOf', { label: t('form.current') }));
     await inspect('unit-sheet');
   },

@@ -11,7 +11,7 @@ export const packScenes = {
   async packs(app, inspect) {
     const { t, page } = app;
     await app.launch();
-    await app.pressButton(t('home.cablePacks'));
+    await app.pressButton(t('packs.title'));
     await inspect('empty');
     await app.pressButton(t('packs.format.title'));
     await inspect('format-sheet');
@@ -34,7 +34,7 @@ export const packScenes = {
 
   async 'pack-editor'({ t, ...app }, inspect) {
     await app.launch();
-    await app.pressButton(t('home.cablePacks'));
+    await app.pressButton(t('packs.title'));
     await app.pressButton(t('packs.newPack'));
     await app.pressButton(t('common.save'));
     await inspect('invalid');

@@ -13,6 +13,7 @@ import {
   validateSize,
   type ImpedanceUnit,
 } from './conductorRules';
+import { inferImpedanceUnit } from './impedanceUnit';
 
 export const conductorEntrySchema = z.object({
   sizeSystem: z.enum(SIZE_SYSTEMS),
@@ -68,7 +69,6 @@ export function createConductorFormSchema({ formatValue, separators }: Formatter
   return parsedEntrySchema.pipe(conductorSchema.omit({ id: true, packId: true }));
 }
 
-/** Shows R and X in the unit that needs fewer digits, which is the one they were typed in. */
 export function convertToEntry(
   conductor: ConductorValues,
   decimalSeparator: DecimalSeparator,
@@ -77,10 +77,8 @@ export function convertToEntry(
     value === null ? '' : formatInputNumber(value, decimalSeparator);
   const formatImpedance = (ohmPerKm: number | null, unit: ImpedanceUnit) =>
     formatText(ohmPerKm === null ? null : convertUnit(ohmPerKm, 'ohmPerKm', unit));
-  const countDigits = (unit: ImpedanceUnit) =>
-    formatImpedance(conductor.resistanceOhmPerKm, unit).length;
 
-  const unit = countDigits('ohmPerKft') < countDigits('ohmPerKm') ? 'ohmPerKft' : 'ohmPerKm';
+  const unit = inferImpedanceUnit(conductor);
   return {
     sizeSystem: conductor.sizeSystem,
     material: conductor.material,

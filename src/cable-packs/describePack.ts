@@ -9,6 +9,7 @@ import {
   type ConductorValues,
 } from './cablePack';
 import { describePackName, describeSourceNote } from './examplePack';
+import { describeImpedanceValue } from './impedanceUnit';
 
 /** The name and source note of `pack` as the user reads them; the example's are translated. */
 export function formatPackDetails(
@@ -30,7 +31,7 @@ export function describeArea({ sizeSystem, areaMm2 }: ConductorValues): DisplayV
 /** `R 1.61 Ω/km · X 0.17 Ω/km` */
 export function describeImpedance(conductor: ConductorValues): DisplayValue {
   const describeValue = (symbol: string, value: number): DisplayValue => ({
-    items: [symbol, { value, unit: 'ohmPerKm' }],
+    items: [symbol, describeImpedanceValue(value, conductor)],
     separator: '\u00A0',
   });
   const { resistanceOhmPerKm, reactanceOhmPerKm } = conductor;

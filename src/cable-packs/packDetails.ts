@@ -38,9 +38,21 @@ export function createPackDetailsSchema({ formatValue }: Formatter) {
   });
 }
 
+function shortenName(name: string, reservedLength: number): string {
+  return name.slice(0, MAXIMUM_NAME_LENGTH - reservedLength).replace(/\p{Cs}$/u, '');
+}
+
 /** Shortens `name` where the name of its copy would exceed the limit. */
 export function createCopyName(name: string, { t }: Formatter): string {
-  const availableLength = MAXIMUM_NAME_LENGTH - t('packs.copyName', { name: '' }).length;
-  const shortName = name.slice(0, availableLength).replace(/\p{Cs}$/u, '');
-  return t('packs.copyName', { name: shortName });
+  return t('packs.copyName', { name: shortenName(name, t('packs.copyName', { name: '' }).length) });
+}
+
+/** Appends the first counter, such as ` (2)`, that tells `name` apart from `existingNames`. */
+export function createUniqueName(name: string, existingNames: readonly string[]): string {
+  let uniqueName = name;
+  for (let counter = 2; existingNames.includes(uniqueName); counter += 1) {
+    const suffix = ` (${counter})`;
+    uniqueName = shortenName(name, suffix.length) + suffix;
+  }
+  return uniqueName;
 }

@@ -27,6 +27,11 @@ function calculateSolidResistanceOhmPerKm({ areaMm2, material }: AssessedValues)
   return RESISTIVITIES_OHM_MM2_PER_KM[material] / areaMm2;
 }
 
+/** A resistance that no such conductor can have, which makes every drop look smaller than it is. */
+export function isResistanceTooLow(conductor: AssessedValues): boolean {
+  return conductor.resistanceOhmPerKm < MINIMUM_RATIO * calculateSolidResistanceOhmPerKm(conductor);
+}
+
 export function isResistancePlausible(conductor: AssessedValues): boolean {
   const ratio = conductor.resistanceOhmPerKm / calculateSolidResistanceOhmPerKm(conductor);
   return ratio >= MINIMUM_RATIO && ratio <= MAXIMUM_RATIO;

@@ -2,6 +2,8 @@ import type { UnitId } from '@/calculators/core/units';
 
 import type { TranslationKey } from './translationKeys';
 
+export const QUANTITY_STYLES = ['signed', 'exact', 'operand', 'money'] as const;
+
 /** An unrounded number with what is needed to display it. */
 export interface Quantity {
   value: number;
@@ -10,8 +12,11 @@ export interface Quantity {
   bound?: 'atLeast' | 'atMost';
   /** Adds digits until `value` no longer displays as equal to a limit that it differs from. */
   limits?: readonly number[];
-  /** `signed` prefixes positive values with +; `exact` does not round; `money` has two decimals. */
-  style?: 'signed' | 'exact' | 'money';
+  /**
+   * `signed` prefixes positive values with +; `exact` does not round; `operand` has the digits of a
+   * step; `money` has two decimals.
+   */
+  style?: (typeof QUANTITY_STYLES)[number];
 }
 
 /** A translatable text. A numeric `count` parameter selects the plural form. */

@@ -7,6 +7,7 @@ import {
   formatNumber,
   MAXIMUM_SIGNIFICANT_DIGITS,
   RESULT_SIGNIFICANT_DIGITS,
+  STEP_SIGNIFICANT_DIGITS,
   type NumberSeparators,
 } from './formatNumber';
 import type { Language } from './languages';
@@ -26,6 +27,7 @@ const BOUND_SYMBOLS = { atLeast: '≥', atMost: '≤' };
 function selectSignificantDigits(quantity: Quantity, separators: NumberSeparators): number {
   const { value, limits = [], style } = quantity;
   if (style === 'exact') return MAXIMUM_SIGNIFICANT_DIGITS;
+  if (style === 'operand') return STEP_SIGNIFICANT_DIGITS;
   const distinctLimits = limits.filter((limit) => !isNearlyEqual(value, limit));
   const hidesDifference = (digits: number) =>
     distinctLimits.some(

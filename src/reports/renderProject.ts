@@ -78,7 +78,7 @@ export function renderProjectReport(
     t('report.omitted.body'),
   );
   const notesSection = markup`
-    <section><h2>${t('report.notes')}</h2>${renderMultilineText(notes)}</section>`;
+    <section><h2>${t('savedWork.form.notes')}</h2>${renderMultilineText(notes)}</section>`;
   const summaryTable = renderTable(
     SUMMARY_COLUMNS.map((column) => t(`report.columns.${column}`)),
     entries.map(({ summaryCells }) => summaryCells),
@@ -87,7 +87,7 @@ export function renderProjectReport(
   // The notes and the summary can be longer than a page, so they do not use `renderSection`.
   const body = markup`
     <article>
-      ${renderTitleBlock(name, [t('report.calculationCount', { count: entries.length })])}
+      ${renderTitleBlock(name, [t('savedWork.calculationCount', { count: entries.length })])}
       ${omittedCount > 0 && omissionNotice}
       ${notes.trim() !== '' && notesSection}
       <section><h2>${t('report.summary')}</h2>${summaryTable}</section>

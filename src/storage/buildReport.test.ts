@@ -74,9 +74,12 @@ describe('inputs', () => {
     });
   });
 
-  test('inputs that were just saved propose the title of that record', async () => {
+  test('inputs that equal those of another record do not take its title', async () => {
     saveRecord('Pump');
-    expect(await buildTestReport(source)).toMatchObject({ title: 'Pump', isTitleEditable: true });
+    expect(await buildTestReport(source)).toMatchObject({
+      title: 'Three-phase power',
+      isTitleEditable: true,
+    });
   });
 
   test('the unchanged inputs of a record take its title and project', async () => {

@@ -19,11 +19,7 @@ import type {
 } from '@/reports/report';
 import type { Database } from '@/services/database';
 import { listDeletedPackIds } from './cablePackRepository';
-import {
-  findCalculation,
-  findTitleWithInputs,
-  listProjectCalculationIds,
-} from './calculationRepository';
+import { findCalculation, listProjectCalculationIds } from './calculationRepository';
 import { findProject } from './projectRepository';
 import { parseInputs, serializeInputs } from './savedInputs';
 
@@ -118,9 +114,7 @@ function buildInputsReport(
   if (!outcome.ok) return { status: 'invalidInputs' };
 
   const { result } = outcome;
-  // A result that was saved a moment ago has no `recordId`, but is known by its inputs.
-  const enteredTitle = customTitle ?? findTitleWithInputs(database, calculatorId, formValues) ?? '';
-  const title = enteredTitle.trim() || formatter.t(definition.nameKey);
+  const title = (customTitle ?? '').trim() || formatter.t(definition.nameKey);
   const packIds = result.conductors.map(({ packId }) => packId);
   const calculation = {
     title,

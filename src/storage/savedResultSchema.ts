@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Headline } from '@/calculators/core/result';
 import { UNITS, type UnitId } from '@/calculators/core/units';
 import type { SavedCalculation, SavedResult } from '@/calculators/savedCalculation';
-import type { DisplayValue, Message } from '@/i18n/displayValue';
+import { QUANTITY_STYLES, type DisplayValue, type Message } from '@/i18n/displayValue';
 import type { TranslationKey, WarningKey } from '@/i18n/translationKeys';
 
 // A key that a later version has dropped does not make a record unreadable.
@@ -17,7 +17,7 @@ const quantitySchema = z.object({
   unit: unitSchema,
   bound: z.enum(['atLeast', 'atMost']).optional(),
   limits: z.array(z.number()).optional(),
-  style: z.enum(['signed', 'exact', 'money']).optional(),
+  style: z.enum(QUANTITY_STYLES).optional(),
 });
 
 /** Selects the one schema that can apply. A union would try each, and its failures are slow. */

@@ -6,6 +6,7 @@ test.each([
   ['CT-07', 'CT-08'],
   ['CT-09', 'CT-10'],
   ['互感器12', '互感器13'],
+  ['1号互感器', '2号互感器'],
   ['Incomer', 'CT ratio'],
   ['Feeder 4/0', 'CT ratio'],
   ['Incomer 400:5', 'CT ratio'],

@@ -38,7 +38,9 @@ export function appendTitleSuffix(title: string, suffix: string): string {
 export function proposeTitle(calculatorName: string, previousTitle: string | undefined): string {
   if (previousTitle === calculatorName) return `${calculatorName} 2`;
   // A number after a separator, as in `2.5` or `4/0`, is a value and not a counter.
-  const [, stem, counter] = /^(.*[^\d.,/:]|)(\d{1,3})$/.exec(previousTitle ?? '') ?? [];
+  // Chinese puts the counter before 号 or #, anywhere in the title.
+  const [, stem, counter, tail = ''] =
+    /^(.*[^\d.,/:]|)(\d{1,3})([号#]\D*)?$/.exec(previousTitle ?? '') ?? [];
   if (stem === undefined || counter === undefined) return calculatorName;
-  return appendTitleSuffix(stem, String(Number(counter) + 1).padStart(counter.length, '0'));
+  return appendTitleSuffix(stem, String(Number(counter) + 1).padStart(counter.length, '0') + tail);
 }

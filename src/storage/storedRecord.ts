@@ -56,9 +56,11 @@ function listLabeledValues(result: CalculationResult): LabeledValue[] {
   ];
 }
 
-function countWarnings({ status, warnings, checks }: CalculationResult): number {
-  if (status !== 'warning' && status !== 'fail') return 0;
-  return Math.max(warnings.length, checks.filter((check) => check.status === 'warning').length);
+function countWarnings({ warnings, checks }: CalculationResult): number {
+  return Math.max(
+    warnings.filter(({ isUnconditional }) => !isUnconditional).length,
+    checks.filter(({ status }) => status === 'warning').length,
+  );
 }
 
 /** The columns that depend only on the calculator and its result. */

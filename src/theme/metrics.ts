@@ -13,7 +13,7 @@ export const sizes = {
   sheetHandleWidth: 40,
   gaugeTrack: 8,
   gaugeMark: 16,
-  highlightMinimumWidth: 76,
+  highlightMinimumWidth: 72,
   actionMinimumWidth: 84,
   labelMinimumWidth: 120,
   tableColumnMinimumWidth: 76,

@@ -109,3 +109,12 @@ test('removing a section removes its results', async () => {
   await pressButton('Calculate');
   expect(screen.queryByText('Bank, stage by stage')).toBeNull();
 });
+
+test('changing the tariff empties the rate, whose unit has changed', async () => {
+  await renderApp();
+  await calculateExample('Power-factor correction');
+  await pressButton(/^Savings,/);
+  await pressButton('Tariff: kVA demand');
+  await selectOption(/^Adjusted kW demand/);
+  expect(getInput('Monthly rate per kW')).toHaveDisplayValue('');
+});

@@ -7,11 +7,13 @@ import { createProject } from '@/storage/projectRepository';
 
 import { createTestServices, TEST_TIME } from '../createTestServices';
 import {
+  calculateExample,
   enterText,
   fillFields,
   getInput,
   openCalculator,
   pressButton,
+  pressSheetButton,
   renderApp,
 } from '../renderApp';
 import { createCalculation, extractText } from '../reportFixtures';
@@ -78,6 +80,16 @@ test('a title given in the preview heads the report and names its file', async (
       fileName: 'Main bank 2027-01-11.pdf',
     }),
   );
+});
+
+test('a result that was just saved is exported under its title', async () => {
+  await renderApp();
+  await calculateExample('Three-phase power');
+  await pressButton('Save');
+  await enterText('Title', 'Compressor');
+  await pressSheetButton('Save');
+  await pressButton('Export PDF');
+  expect(await screen.findByTestId('report-preview')).toHaveTextContent(/>Compressor<\/h1>/);
 });
 
 describe('after a failed export', () => {

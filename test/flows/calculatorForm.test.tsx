@@ -42,6 +42,13 @@ describe('an empty form', () => {
     );
   });
 
+  test('offers both readings of an ambiguous number', async () => {
+    await enterText('Current', '1,250');
+    await pressButton('Calculate');
+    await pressButton('Use 1250');
+    expect(getInput('Current')).toHaveDisplayValue('1250');
+  });
+
   test('stops offering the example once something is typed', async () => {
     await enterText('Current', '1');
     expect(screen.queryByRole('button', { name: 'Fill in an example' })).toBeNull();

@@ -125,9 +125,17 @@ describe('where no row passes', () => {
     ['a drop of 6 percent', { length: '150' }, 2],
     ['a drop of 8 percent on two sets', { length: '400', parallelSetCount: '2' }, 6],
   ])('%s gets the number of sets that would help', (_name, formValues, expectedSetCount) => {
-    const [warning] = calculateSizing(formValues).warnings;
+    const conductors = [createMetricConductor(50, 0.8, 100)];
+    const [warning] = calculateSizing({ ...formValues, conductors }).warnings;
     expect(formatText(describeWarning(warning).body)).toContain(
-      `at least ${expectedSetCount} parallel sets of 25 mm² Cu`,
+      `at least ${expectedSetCount} parallel sets of 50 mm² Cu`,
+    );
+  });
+
+  test('a row below 50 mm² is not proposed for parallel sets', () => {
+    const [warning] = calculateSizing({ current: '250', length: '2' }).warnings;
+    expect(formatText(describeWarning(warning).body)).toBe(
+      'Try a conductor larger than 25 mm² Cu.',
     );
   });
 
@@ -147,7 +155,7 @@ describe('where no row passes', () => {
   test('the caption names the smallest row that only lacks an ampacity', () => {
     const conductors = CONDUCTORS.map((conductor) => ({ ...conductor, ampacityA: null }));
     const result = calculateSizing({ conductors });
-    expect(formatText(result.headline.caption)).toMatch(/^10 mm² Cu .* gives no ampacity/);
+    expect(formatText(result.headline.caption)).toMatch(/^10 mm² Cu has no ampacity/);
   });
 
   test('a pack without reactances confirms no size below unity power factor', () => {

@@ -1,6 +1,6 @@
 import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
-import { roundUpCount } from '../core/comparison';
+import { isBelow, roundUpCount } from '../core/comparison';
 import { describeConductor, describeSize } from '../core/conductor';
 import type { CalculationResult, Headline, LabeledValue } from '../core/result';
 import type { ResultBuilder } from '../core/ResultBuilder';
@@ -20,6 +20,9 @@ import { addScreeningChecks, addCircuitAssumptions, addScreeningWarnings } from 
 import { getScreeningOutputs, type Screening } from './screenConductor';
 import { calculateUtilization } from './selectConductor';
 import { addAllowedDropStep, addScreeningSteps } from './steps';
+
+/** Smaller conductors, below about 1/0 AWG, are not commonly run in parallel. */
+const SMALLEST_PARALLEL_AREA_MM2 = 50;
 
 interface Comparison {
   circuit: Circuit;
@@ -71,10 +74,14 @@ function addNonePassesWarning(builder: ResultBuilder, comparison: Comparison): v
     });
     return;
   }
-  builder.addWarning('cables.warnings.noConductorPasses', {
-    conductor: describeConductor(reported.conductor),
-    setCount: addRequiredSetCountStep(builder, comparison),
-  });
+  const conductor = describeConductor(reported.conductor);
+  const advice = isBelow(reported.conductor.areaMm2, SMALLEST_PARALLEL_AREA_MM2)
+    ? createMessage('cables.advice.largerConductor', { conductor })
+    : createMessage('cables.advice.parallelSets', {
+        conductor,
+        setCount: addRequiredSetCountStep(builder, comparison),
+      });
+  builder.addWarning('cables.warnings.noConductorPasses', { advice });
 }
 
 function getVerdictCaptionKey({ status, ampacity }: Screening) {

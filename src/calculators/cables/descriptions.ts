@@ -1,11 +1,11 @@
 import { describePackName, describeSourceNote } from '@/cable-packs/examplePack';
+import { describeImpedanceValue } from '@/cable-packs/impedanceUnit';
 import { createMessage, type DisplayValue, type Message, type Quantity } from '@/i18n/displayValue';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
 import { describeConductor, type Conductor, type ConductorSnapshot } from '../core/conductor';
 import { convertUnit } from '../core/convertUnit';
 import type { DetailGroup } from '../core/result';
-import type { UnitId } from '../core/units';
 import type { Circuit } from './circuit';
 import type { Screening } from './screenConductor';
 
@@ -68,23 +68,34 @@ export function listCircuitFacts(circuit: Circuit): DisplayValue[] {
 }
 
 /** The resistance and ampacity, which distinguish rows that share a size. */
-export function listRatingFacts({ resistanceOhmPerKm, ampacityA }: Conductor): DisplayValue[] {
-  const facts: DisplayValue[] = [{ value: resistanceOhmPerKm, unit: 'ohmPerKm' }];
+export function listRatingFacts(conductor: Conductor): DisplayValue[] {
+  const { resistanceOhmPerKm, ampacityA } = conductor;
+  const facts: DisplayValue[] = [describeImpedanceValue(resistanceOhmPerKm, conductor)];
   if (ampacityA !== null) facts.push({ value: ampacityA, unit: 'A' });
   return facts;
 }
 
-function describeOptionalValue(value: number | null, unit: UnitId): DisplayValue {
-  return value === null ? createMessage('cables.notGiven') : { value, unit };
+/** As typed, followed by the Ω/km that the steps use if that differs. */
+export function describeImpedanceData(ohmPerKm: number | null, conductor: Conductor): DisplayValue {
+  if (ohmPerKm === null) return createMessage('cables.notGiven');
+  const typed: Quantity = { ...describeImpedanceValue(ohmPerKm, conductor), style: 'operand' };
+  if (typed.unit === 'ohmPerKm') return typed;
+  return { items: [typed, { value: ohmPerKm, unit: 'ohmPerKm' }], separator: ' = ' };
+}
+
+export function describeAmpacityData({ ampacityA }: Conductor): DisplayValue {
+  return ampacityA === null
+    ? createMessage('cables.notGiven')
+    : { value: ampacityA, unit: 'A', style: 'operand' };
 }
 
 export function describeConductorData(conductor: ConductorSnapshot): DetailGroup {
-  const { areaMm2, resistanceOhmPerKm, reactanceOhmPerKm, ampacityA } = conductor;
+  const { areaMm2, resistanceOhmPerKm, reactanceOhmPerKm } = conductor;
   const entries: [TranslationKey, DisplayValue][] = [
     ['cables.area', { value: areaMm2, unit: 'mm2' }],
-    ['cables.resistance', { value: resistanceOhmPerKm, unit: 'ohmPerKm' }],
-    ['cables.reactance', describeOptionalValue(reactanceOhmPerKm, 'ohmPerKm')],
-    ['cables.ampacity', describeOptionalValue(ampacityA, 'A')],
+    ['cables.resistance', describeImpedanceData(resistanceOhmPerKm, conductor)],
+    ['cables.reactance', describeImpedanceData(reactanceOhmPerKm, conductor)],
+    ['cables.ampacity', describeAmpacityData(conductor)],
     ['cables.pack', describePackName(conductor)],
   ];
   return {

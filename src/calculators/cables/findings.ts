@@ -1,3 +1,5 @@
+import { describeImpedanceValue } from '@/cable-packs/impedanceUnit';
+import { isResistanceTooLow } from '@/cable-packs/resistancePlausibility';
 import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 
 import { isAbove } from '../core/comparison';
@@ -120,6 +122,12 @@ export function addScreeningWarnings(
       current: value,
       ampacity: limit,
       excess: { value: -ampacity.marginA, unit: 'A' },
+    });
+  }
+  if (isResistanceTooLow(conductor)) {
+    builder.addWarning('cables.warnings.resistanceTooLow', {
+      conductor: describeConductor(conductor),
+      resistance: describeImpedanceValue(conductor.resistanceOhmPerKm, conductor),
     });
   }
   addDropWarnings(builder, circuit, screening);

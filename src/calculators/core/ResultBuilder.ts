@@ -19,7 +19,6 @@ export function findWorstStatus(statuses: readonly CheckStatus[]): CheckStatus |
 /** Collects the parts of one result in the order in which they are shown. */
 export class ResultBuilder {
   private readonly body: ResultBody;
-  private hasConditionalWarning = false;
 
   constructor(inputs: CalculatorInputs) {
     this.body = {
@@ -46,13 +45,12 @@ export class ResultBuilder {
 
   /** Adds a warning about these inputs. Its code is the last segment of `key`. */
   addWarning(key: WarningKey, parameters?: MessageParameters): void {
-    this.hasConditionalWarning = true;
     this.body.warnings.push({ code: getKeyCode(key), key, parameters });
   }
 
   /** Adds a warning that holds for any input. It comes first and does not affect the status. */
   addSafetyWarning(key: WarningKey): void {
-    this.body.warnings.unshift({ code: getKeyCode(key), key });
+    this.body.warnings.unshift({ code: getKeyCode(key), key, isUnconditional: true });
   }
 
   addAssumption(key: TranslationKey, parameters?: MessageParameters): void {
@@ -77,7 +75,8 @@ export class ResultBuilder {
 
   build(summary: ResultSummary): CalculationResult {
     const statuses = this.body.checks.map((check) => check.status);
-    if (this.hasConditionalWarning) statuses.push('warning');
+    if (this.body.warnings.some(({ isUnconditional }) => !isUnconditional))
+      statuses.push('warning');
     return { ...this.body, ...summary, status: findWorstStatus(statuses) ?? null };
   }
 }

@@ -77,6 +77,8 @@ export interface ChoiceField<Value extends string = string> extends FieldBase {
   control: 'segments' | 'chips' | 'picker';
   defaultValue?: Value;
   isOptional?: boolean;
+  /** The field whose meaning depends on this choice, and which is emptied when it changes. */
+  dependentName?: string;
   /** Adds a button that exchanges this value with that of the named field. */
   swapWith?: string;
 }

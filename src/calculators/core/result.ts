@@ -52,6 +52,8 @@ export interface Check {
 export interface Warning {
   code: string;
   key: WarningKey;
+  /** Holds for any input, so it is not counted as a finding. */
+  isUnconditional?: boolean;
   parameters?: MessageParameters;
 }
 

@@ -151,27 +151,30 @@ export function calculateResult(
 
   const { unit } = kind.baseField;
   const knownSide = solveFor === 'secondary' ? 'primary' : 'secondary';
-  const caption = ratioError?.isExceeded
-    ? createMessage('instrumentTransformer.failedCaption', {
-        error: ratioError.error,
-        tolerance: ratioError.tolerance,
-      })
-    : createMessage(`instrumentTransformer.captions.${knownSide}`, {
-        nameplate: describeNameplate(ratings),
-        value: { value: values[knownSide], unit, style: 'exact' },
-      });
+  const caption = createMessage(`instrumentTransformer.captions.${knownSide}`, {
+    nameplate: describeNameplate(ratings),
+    value: { value: values[knownSide], unit, style: 'exact' },
+  });
+  const solvedValue = { value: values[solveFor], unit, limits: [ratings[solveFor]] };
+  if (!ratioError) {
+    const label = createMessage(`instrumentTransformer.${name}.${solveFor}Value`);
+    return builder.build({
+      headline: { label, value: solvedValue, caption },
+      highlights: [{ label: ratioLabel, value: describeRatio(ratio, '1') }, shareOfRating],
+    });
+  }
+
+  // A test log lists headlines, and the expected value is the same for every transformer of a row.
   return builder.build({
     headline: {
-      label: createMessage(`instrumentTransformer.${name}.${solveFor}Value`),
-      value: { value: values[solveFor], unit, limits: [ratings[solveFor]] },
+      label: createMessage('instrumentTransformer.ratioError'),
+      value: ratioError.error,
       caption,
     },
     highlights: [
-      { label: ratioLabel, value: describeRatio(ratio, '1') },
+      { label: createMessage('instrumentTransformer.expected'), value: solvedValue },
+      { label: createMessage('instrumentTransformer.measured'), value: ratioError.measured },
       shareOfRating,
-      ...(ratioError
-        ? [{ label: createMessage('instrumentTransformer.ratioError'), value: ratioError.error }]
-        : []),
     ],
   });
 }

@@ -11,8 +11,7 @@ const TOLERANCE_OFFSET = 0.25;
 
 export interface RatioError {
   error: Quantity;
-  tolerance: Quantity;
-  isExceeded: boolean;
+  measured: Quantity;
 }
 
 function createCenteredGauge(errorPercent: number, tolerancePercent: number): Gauge {
@@ -72,5 +71,5 @@ export function checkRatioError(
     });
   }
   builder.addAssumption('instrumentTransformer.assumptions.fieldCheck');
-  return { error, tolerance, isExceeded };
+  return { error, measured: { value: measured, unit, style: 'exact' } };
 }

@@ -76,7 +76,7 @@ export function listHighlights(
       {
         label: createMessage('powerFactor.highlights.bank'),
         value: {
-          items: [bank.stageCount, { value: bank.stageOutputKvar, unit: 'kvar' }],
+          items: [bank.stageCount, { value: bank.stageSizeKvar, unit: 'kvar' }],
           separator: ' × ',
         },
       },

@@ -36,6 +36,8 @@ export interface Correction {
 }
 
 export interface Bank {
+  /** As entered: the nameplate value if the capacitor has a rating of its own. */
+  stageSizeKvar: number;
   stageOutputKvar: number;
   stageCount: number;
   bankKvar: number;

@@ -75,7 +75,7 @@ test('resonance is the only warning', () => {
 test('the resonance warning names the harmonics and the stages', () => {
   const { title, body } = describeWarning(result.warnings[0]);
   expect(formatText(title)).toBe('Resonance near the 11th and 13th');
-  expect(formatText(body)).toContain('order ≤ 13.19 (2 stages) and order ≤ 10.77 (3 stages)');
+  expect(formatText(body)).toContain('order ≤ 10.77 (3 stages) and order ≤ 13.19 (2 stages)');
 });
 
 test('every output that is not an input has a step', () => {
@@ -85,4 +85,9 @@ test('every output that is not an input has a step', () => {
     (name) => !stepValues.includes(result.outputs[name]),
   );
   expect(unexplainedOutputs.sort()).toEqual(enteredOutputs);
+});
+
+test('the resonance check reports the lowest harmonic', () => {
+  const { caption } = result.checks.find(({ id }) => id === 'resonance');
+  expect(formatText(caption)).toBe('Within 0.5 of the 11th harmonic');
 });

@@ -88,7 +88,7 @@ function addUnitSizeFigure(builder: ResultBuilder, fromUnit: UnitId, toUnit: Uni
   if (factor === undefined || fromUnit === toUnit) return;
   const createBar = (unit: UnitId, size: number): Bar => ({
     label: { value: 1, unit },
-    value: { value: size, unit: toUnit },
+    value: unit === toUnit ? '' : { value: size, unit: toUnit },
     gauge: { start: 0, end: size / Math.max(factor, 1), marks: [] },
   });
   builder.addFigure({

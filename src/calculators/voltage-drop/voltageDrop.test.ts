@@ -114,7 +114,8 @@ describe('drop limits', () => {
 
   test('0.1 % upstream and a drop of 0.2 % pass a total limit of 0.3 %', () => {
     const formValues = { upstreamDropPercent: '0.1', totalLimitPercent: '0.3' };
-    expect(calculateDrop(formValues, { resistanceOhmPerKm: 0.2 }).status).toBe('pass');
+    const conductor = { sizeLabel: '95', areaMm2: 95, resistanceOhmPerKm: 0.2 };
+    expect(calculateDrop(formValues, conductor).status).toBe('pass');
   });
 
   test('the upstream drop counts against the total limit only', () => {
@@ -232,5 +233,20 @@ describe('errors', () => {
     [{ conductor: undefined }, 'conductor', 'conductorRequired'],
   ])('%j is refused', (formValues, field, code) => {
     expect(calculateDropErrors(formValues)).toMatchObject([{ field, code }]);
+  });
+});
+
+describe('a 6 AWG copper row from a datasheet that gives 0.491 Ω/kft', () => {
+  const SIZE = { sizeLabel: '6', sizeSystem: 'AWG', areaMm2: 13.3 };
+
+  test('does not pass if that number was entered as Ω/km', () => {
+    const result = calculateDrop({}, { ...SIZE, resistanceOhmPerKm: 0.491 });
+    expect(result).toMatchObject({ status: 'warning', warnings: [{ code: 'resistanceTooLow' }] });
+  });
+
+  test('shows the number as it was typed, and as the steps use it', () => {
+    const result = calculateDrop({}, { ...SIZE, resistanceOhmPerKm: 0.491 / 0.3048 });
+    const [, resistance] = result.details.at(-1).entries;
+    expect(formatText(resistance.value)).toBe('0.491 Ω/kft = 1.611 Ω/km');
   });
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/useWindowClass';
 import type { IconName } from '@/theme/icons';
 import { radii, sizes, spacing } from '@/theme/metrics';
 
@@ -22,6 +23,7 @@ interface ChipProps {
 
 export function Chip({ label, onPress, isSelected, accessibleName, icon, isCompact }: ChipProps) {
   const styles = useStyles();
+  const isNarrow = useIsWindowNarrow();
   const isAction = isSelected === undefined;
   const unselectedColor = isAction ? 'accent' : 'textSecondary';
   const color = isSelected ? 'onAccent' : unselectedColor;
@@ -31,7 +33,11 @@ export function Chip({ label, onPress, isSelected, accessibleName, icon, isCompa
       aria-label={accessibleName ?? label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.target, isCompact && styles.compactTarget]}
+      style={[
+        styles.target,
+        isCompact && styles.compactTarget,
+        isCompact && isNarrow && styles.thirdOfRow,
+      ]}
     >
       <View style={[styles.chip, isCompact && styles.compactChip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size="medium" color={color} />}
@@ -43,9 +49,20 @@ export function Chip({ label, onPress, isSelected, accessibleName, icon, isCompa
   );
 }
 
-export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
+interface ChipGroupProps {
+  label: string;
+  isCompact?: boolean;
+  children: ReactNode;
+}
+
+export function ChipGroup({ label, isCompact = false, children }: ChipGroupProps) {
+  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={useStyles().group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isCompact && styles.compactGroup]}
+    >
       {children}
     </View>
   );
@@ -58,6 +75,9 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
+  compactGroup: { columnGap: spacing.xs },
+  // Six values do not fit one line of a narrow phone, so they make two even ones.
+  thirdOfRow: { flexBasis: '30%' },
   target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: spacing.xs },
   compactTarget: { flexGrow: 1, maxWidth: sizes.labelMinimumWidth },
   chip: {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import type { IconName } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
 import type { Tone } from '@/theme/tones';
@@ -20,13 +21,14 @@ interface ListRowProps extends TouchableProps {
 }
 
 export function ListRow({ title, subtitle, icon, tone, trailing, ...props }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       {...props}
       style={styles.row}
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <ThemedText weight="semibold" color={tone === 'danger' ? 'danger' : 'textPrimary'}>
           {title}

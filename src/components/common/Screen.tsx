@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWindowShort } from '@/hooks/useShortWindow';
+import { useIsWindowShort } from '@/hooks/useWindowClass';
 import { createStylesHook } from '@/hooks/useTheme';
 import { borderWidths, sizes, spacing } from '@/theme/metrics';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsHeaderCollapsed } from '@/hooks/useShortWindow';
+import { useIsHeaderCollapsed } from '@/hooks/useWindowClass';
 import { createStylesHook } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme/metrics';
 

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
 import { useFormatter } from '@/hooks/useFormatter';
 import { SheetContext, useIsSheetPresentable, useSheetInputs } from '@/hooks/useSheet';
-import { useIsHeaderCollapsed } from '@/hooks/useShortWindow';
+import { useIsHeaderCollapsed } from '@/hooks/useWindowClass';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { BACKDROP_BLUR_INTENSITY, radii, sizes, spacing } from '@/theme/metrics';
 

@@ -27,7 +27,7 @@ export function HomeHeader({ query, onChangeQuery }: HomeHeaderProps) {
       />
       <IconButton
         icon="layers-outline"
-        label={t('home.cablePacks')}
+        label={t('packs.title')}
         onPress={() => navigation.navigate('CablePacks')}
       />
       <IconButton

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ConductorEntry } from '@/cable-packs/conductorForm';
 import { IMPEDANCE_UNITS } from '@/cable-packs/conductorRules';
@@ -33,6 +33,7 @@ interface EntryInputProps {
 
 function EntryInput({ controller, name, unit, isOptional, nextName, children }: EntryInputProps) {
   const { t } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { form, submit } = controller;
   const {
     field: { ref, value, onChange },
@@ -41,7 +42,7 @@ function EntryInput({ controller, name, unit, isOptional, nextName, children }: 
   return (
     <View style={styles.group}>
       <View style={styles.inputRow}>
-        <View style={styles.input}>
+        <View style={[styles.input, { flexBasis: sizes.labelMinimumWidth * fontScale }]}>
           <LabeledInput
             ref={ref}
             label={t(`packs.row.${name}`)}
@@ -139,6 +140,6 @@ export function ConductorFormFields({ controller }: { controller: ConductorFormC
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   inputRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
-  input: { flexGrow: 1, flexBasis: sizes.labelMinimumWidth },
+  input: { flexGrow: 1, maxWidth: '100%' },
   unitChoice: { flexGrow: 1, maxWidth: '100%' },
 });

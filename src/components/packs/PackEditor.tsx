@@ -67,7 +67,7 @@ export function PackEditor({ pack }: { pack?: CablePack }) {
       <PackRowSheet editor={editor} />
       {editor.discardGuard.isConfirmingDiscard && (
         <ConfirmationSheet
-          title={t('packs.editor.discardTitle')}
+          title={t('calculator.discardTitle')}
           message={t('packs.editor.discardMessage')}
           confirmLabel={t('common.discard')}
           cancelLabel={t('common.keepEditing')}

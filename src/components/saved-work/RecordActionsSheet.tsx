@@ -22,7 +22,7 @@ function listMenuItems({ isFavorite }: CalculationSummary, actions: RecordAction
       ? ['savedWork.actions.removeFavorite', 'star', actions.toggleFavorite]
       : ['savedWork.actions.addFavorite', 'star-outline', actions.toggleFavorite],
     ['savedWork.actions.duplicate', 'copy-outline', actions.duplicateRecord],
-    ['savedWork.actions.export', 'document-text-outline', actions.exportRecord],
+    ['report.exportPdf', 'document-text-outline', actions.exportRecord],
   ];
 }
 

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import { createCablePack, type CablePack } from '@/cable-packs/cablePack';
+import { createUniqueName } from '@/cable-packs/packDetails';
 import {
   FILE_TOO_LARGE_ERROR,
   MAXIMUM_FILE_BYTES,
   parseCablePack,
   type ImportError,
 } from '@/cable-packs/parseCablePack';
-import { saveCablePack } from '@/storage/cablePackRepository';
+import { listCablePacks, saveCablePack } from '@/storage/cablePackRepository';
 
 import { useAppEnvironment } from '../useAppEnvironment';
 import { useDatabaseWrite } from '../useDatabase';
@@ -21,7 +22,7 @@ export type ImportStep =
 
 /** Picks, validates and stores a pack file. `step` is what the import sheet shows. */
 export function usePackImport() {
-  const { services } = useAppEnvironment();
+  const { database, services } = useAppEnvironment();
   const { t } = useFormatter();
   const writeDatabase = useDatabaseWrite();
   const [step, setStep] = useState<ImportStep>();
@@ -31,10 +32,10 @@ export function usePackImport() {
     const parsed = parseCablePack(text);
     if (!parsed.ok) return { type: 'rejected', errors: parsed.errors };
 
-    const pack = createCablePack(parsed.pack, services.createId);
-    const outcome = writeDatabase((database) =>
-      saveCablePack(database, pack, services.getCurrentTime()),
-    );
+    const existingNames = listCablePacks(database).map(({ name }) => name);
+    const name = createUniqueName(parsed.pack.name, existingNames);
+    const pack = createCablePack({ ...parsed.pack, name }, services.createId);
+    const outcome = writeDatabase(() => saveCablePack(database, pack, services.getCurrentTime()));
     return outcome.ok
       ? { type: 'imported', pack }
       : { type: 'failed', errorText: outcome.errorText };

@@ -8,6 +8,7 @@ import { findCalculationSummary, findLastCalculation } from '@/storage/calculati
 import { findProject } from '@/storage/projectRepository';
 import { appendTitleSuffix, proposeTitle, type RecordFields } from '@/storage/savedWorkFields';
 
+import { useCalculatorController } from '../calculator/useCalculatorController';
 import { useAppEnvironment, useShowToast } from '../useAppEnvironment';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDatabaseWrite } from '../useDatabase';
@@ -26,6 +27,7 @@ export interface SaveSheetOptions {
 export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSheetOptions) {
   const { database, services } = useAppEnvironment();
   const { t } = useFormatter();
+  const { resultStore } = useCalculatorController();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
   const writeDatabase = useDatabaseWrite();
@@ -75,6 +77,7 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
       setErrorText(outcome.errorText);
       return;
     }
+    resultStore.getState().setSavedRecordId(id);
     services.haptics.signalSuccess();
     showToast({ text: describeSave(id) });
     onClose();

@@ -1,13 +1,13 @@
 import { describePackName, describeSourceNote } from '@/cable-packs/examplePack';
+import { describeAmpacityData, describeImpedanceData } from '@/calculators/cables/descriptions';
+import type { DisplayValue } from '@/i18n/displayValue';
 import { describeConductor, type ConductorSnapshot } from '@/calculators/core/conductor';
 import type {
   CalculationResult,
   ConductorMetric,
   ConductorOption,
 } from '@/calculators/core/result';
-import type { UnitId } from '@/calculators/core/units';
-import { formatNumber, STEP_SIGNIFICANT_DIGITS } from '@/i18n/formatNumber';
-import { appendUnit, type Formatter } from '@/i18n/formatter';
+import type { Formatter } from '@/i18n/formatter';
 
 import {
   renderBadge,
@@ -80,18 +80,14 @@ export function renderConductorOptions(
 
 /** The values have the precision with which the steps quote them. */
 function listDataCells(conductor: ConductorSnapshot, formatter: Formatter): Content[] {
-  const { t, formatValue, separators } = formatter;
-  const formatOptional = (value: number | null, unit: UnitId) =>
-    value === null
-      ? t('report.notGiven')
-      : appendUnit(formatNumber(value, separators, STEP_SIGNIFICANT_DIGITS), unit);
-  return [
-    formatValue(describeConductor(conductor)),
-    formatValue({ value: conductor.areaMm2, unit: 'mm2' }),
-    formatOptional(conductor.resistanceOhmPerKm, 'ohmPerKm'),
-    formatOptional(conductor.reactanceOhmPerKm, 'ohmPerKm'),
-    formatOptional(conductor.ampacityA, 'A'),
+  const values: DisplayValue[] = [
+    describeConductor(conductor),
+    { value: conductor.areaMm2, unit: 'mm2' },
+    describeImpedanceData(conductor.resistanceOhmPerKm, conductor),
+    describeImpedanceData(conductor.reactanceOhmPerKm, conductor),
+    describeAmpacityData(conductor),
   ];
+  return values.map(formatter.formatValue);
 }
 
 function renderPackHeading(
@@ -100,7 +96,7 @@ function renderPackHeading(
   formatter: Formatter,
 ): Markup {
   const { t, formatValue } = formatter;
-  const sourceNote = formatValue(describeSourceNote(conductor)).trim() || t('report.notGiven');
+  const sourceNote = formatValue(describeSourceNote(conductor)).trim() || t('cables.notGiven');
   return markup`
     <h3>
       <bdi>${formatValue(describePackName(conductor))}</bdi>

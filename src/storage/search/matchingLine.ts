@@ -27,12 +27,13 @@ function foldText(text: string): string {
 function createTokenPattern(token: string): string {
   return token
     .replace(/[.,]/g, '[.,]')
+    .replace(/[/:]/g, '[/:]')
     .replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, '\\W?'));
 }
 
 /** Mirrors the index: a term matches from the start of a word or number, and on to its end. */
 function createTermPattern(term: string): RegExp {
-  const tokens = foldText(term).match(/\d+(?:[.,/]\d+)*|[a-z]+|\p{L}/gu) ?? [];
+  const tokens = foldText(term).match(/\d+(?:[.,/:]\d+)*|[a-z]+|\p{L}/gu) ?? [];
   const phrase = tokens.map(createTokenPattern).join('[\\W_]{0,3}');
   if (isWholeNumber(term)) return new RegExp(`(?<!\\d[.,/]?)${phrase}(?!\\d)(?:[.,]\\d+)*`);
   if (!/^[a-z\d]/.test(phrase)) return new RegExp(phrase);

@@ -49,6 +49,7 @@ const POWER = 'Bay 4.0 AND more';
 test.each([
   ['CT-07', [CT]],
   ['ct07', [CT]],
+  ['400/5', [CT]],
   ['4/0', [CABLE]],
   ['4.0', [POWER]],
   ['74.82', [POWER]],

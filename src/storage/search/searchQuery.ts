@@ -14,7 +14,7 @@ export function normalizeSearchText(text: string): string {
   return normalizeCharacters(text)
     .replace(STANDALONE_CHARACTER, ' $& ')
     .replace(/(\d)[.,](?=\d)/g, `$1${DECIMAL_MARK}`)
-    .replace(/(\d)\/(?=\d)/g, `$1${FRACTION_MARK}`)
+    .replace(/(\d)[/:](?=\d)/g, `$1${FRACTION_MARK}`)
     .replace(/\d(?=[a-z])|[a-z](?=\d)/gi, '$& ');
 }
 

@@ -34,6 +34,7 @@ export function* generateSearchLines(
   if (dataSource !== 'none') yield t(`common.dataSource.${dataSource}`);
   for (const { title, body } of warnings.map(describeWarning)) yield formatLine(title, body);
   for (const { label, value } of values) yield formatLine(label, value);
+  yield formatValue(headline.caption);
   for (const { label, status } of checks) yield formatLine(label, t(`common.status.${status}`));
   for (const { label, symbol, formula, value, unit } of steps) {
     const amount = appendUnit(formatNumber(value, separators, STEP_SIGNIFICANT_DIGITS), unit);

@@ -65,16 +65,22 @@ function checkVoltageRise(
   const bound = isUpstreamKnown ? undefined : 'atLeast';
   const statusWithinLimit = isUpstreamKnown ? 'pass' : 'notChecked';
   const isExcessive = isAbove(value, limit);
+  const status = isExcessive ? 'warning' : statusWithinLimit;
   const limitQuantity: Quantity = { value: limit, unit: 'percent' };
   builder.addCheck({
     id: 'voltageRise',
     label,
-    status: isExcessive ? 'warning' : statusWithinLimit,
+    status,
     value,
     limit,
     unit: 'percent',
     bound,
-    caption: createMessage('powerFactor.harmonics.riseGuidance', { limit: limitQuantity }),
+    caption: createMessage(
+      status === 'notChecked'
+        ? 'powerFactor.harmonics.riseUnknown'
+        : 'powerFactor.harmonics.riseGuidance',
+      { limit: limitQuantity },
+    ),
     gauge: createGauge(value, [limit]),
   });
   if (!isExcessive) return;

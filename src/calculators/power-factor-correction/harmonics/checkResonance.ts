@@ -85,7 +85,7 @@ function addResonanceWarning(
   if (harmonics.some(isExpected)) advice.push(createMessage('powerFactor.harmonics.thirdAdvice'));
   builder.addWarning('powerFactor.warnings.harmonicResonance', {
     harmonics: joinWithAnd(harmonics.map(describeHarmonic)),
-    resonances: joinWithAnd(resonances.map(({ description }) => description)),
+    resonances: joinWithAnd(resonances.map(({ description }) => description).reverse()),
     advice: { items: advice, separator: ' ' },
   });
 }
@@ -121,8 +121,9 @@ export function checkResonance(
     bound: getUpperBound(source),
   };
 
-  const [firstResonance] = resonances;
-  if (!firstResonance) {
+  // The lowest harmonic is the strongest in most loads, and the full bank is the nearest to it.
+  const lowestResonance = resonances.at(-1);
+  if (!lowestResonance) {
     const verdict = evaluateWithoutResonance(source, detuningRatio);
     builder.addCheck({ ...check, ...verdict, value: resonanceOrder });
     return;
@@ -131,9 +132,9 @@ export function checkResonance(
   builder.addCheck({
     ...check,
     status: 'warning',
-    value: firstResonance.firstOrder,
+    value: lowestResonance.firstOrder,
     caption: createMessage('powerFactor.harmonics.nearHarmonic', {
-      harmonic: describeHarmonic(firstResonance.harmonic),
+      harmonic: describeHarmonic(lowestResonance.harmonic),
     }),
   });
 }

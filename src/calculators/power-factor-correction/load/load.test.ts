@@ -1,4 +1,4 @@
-import { calculateResult, formatText } from '../../../../test/calculate';
+import { calculateResult, formatText, getWarningCodes } from '../../../../test/calculate';
 import { BILL, correctLoad, getLoadErrors, LOAD, SUPPLY } from '../../../../test/powerFactorInputs';
 
 const getAssumptionCodes = (result) => result.assumptions.map(({ code }) => code);
@@ -145,3 +145,13 @@ test('a bill in MWh and Mvarh gives the power factor of the same bill in kWh and
   };
   expect(correctLoad(BILL, energies).outputs.initialPowerFactor).toBeCloseTo(0.8, 9);
 });
+
+test.each([
+  ['40', ['demandTooLow']],
+  ['400', []],
+])(
+  'a bill of 160,000 kWh with a peak of %s kW gives the warnings %j',
+  (peakDemand, expectedCodes) => {
+    expect(getWarningCodes(correctLoad(BILL, { peakDemand }))).toEqual(expectedCodes);
+  },
+);

@@ -1,5 +1,6 @@
 import { createMessage } from '@/i18n/displayValue';
 
+import { isAbove } from '../../core/comparison';
 import { explainActivePower, explainReactivePower } from '../../core/derivations';
 import { assertSolvedValueInRange } from '../../core/electricalFields';
 import { getSupply } from '../supply/addSupplyResults';
@@ -8,6 +9,9 @@ import { loadFields, type LoadMode } from './fields';
 import { calculatePowerFactor } from './formulas';
 
 /** A load as one mode states it, which may leave the reactive power to be derived. */
+/** The longest common billing period. */
+const HOURS_PER_TWO_MONTHS = 62 * 24;
+
 type StatedLoad = Omit<Load, 'reactivePowerKvar'> & { reactivePowerKvar?: number };
 
 function readActivePower({ inputs }: LoadContext): StatedLoad {
@@ -21,6 +25,12 @@ function resolveBilledPowerKw({ inputs, builder }: LoadContext, activeEnergyKwh:
   const peakDemandKw = inputs.findNumber(loadFields.peakDemand);
   if (peakDemandKw !== undefined) {
     builder.addAssumption('powerFactor.assumptions.averagePowerFactorAtPeak');
+    if (isAbove(activeEnergyKwh, peakDemandKw * HOURS_PER_TWO_MONTHS)) {
+      builder.addWarning('powerFactor.warnings.demandTooLow', {
+        energy: { value: activeEnergyKwh, unit: 'kWh' },
+        demand: { value: peakDemandKw, unit: 'kW' },
+      });
+    }
     return peakDemandKw;
   }
   const operatingHours = inputs.getNumber(loadFields.operatingHours);

@@ -12,6 +12,7 @@ const tariffType: ChoiceField<TariffType> = {
   name: 'tariffType',
   labelKey: 'powerFactor.savings.tariffType',
   control: 'picker',
+  dependentName: 'tariffRate',
   options: TARIFF_TYPES.map((value) => ({
     value,
     label: createMessage(`powerFactor.savings.tariffs.${value}.name`),

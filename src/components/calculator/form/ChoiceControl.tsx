@@ -57,7 +57,7 @@ const CONTROLS = { segments: SegmentedControl, chips: ChipsControl, picker: Pick
 export function ChoiceControl({ field }: { field: ChoiceField }) {
   const { t, formatValue } = useFormatter();
   const { form, changeValues } = useCalculatorController();
-  const { name, swapWith, isOptional } = field;
+  const { name, swapWith, dependentName, isOptional } = field;
   const label = useFieldLabel(field);
   const value = useFieldText(name);
   const hasError = useFieldError(name) !== undefined;
@@ -69,6 +69,8 @@ export function ChoiceControl({ field }: { field: ChoiceField }) {
   }));
 
   function selectValue(selectedValue: string) {
+    if (dependentName && value !== '' && selectedValue !== value)
+      changeValues({ [dependentName]: '' });
     // Pressing the selected option of an optional choice clears it.
     changeValues({ [name]: isOptional && selectedValue === value ? '' : selectedValue });
   }

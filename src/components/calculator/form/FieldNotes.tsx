@@ -8,7 +8,12 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 import { ErrorText } from '../../common/ErrorText';
 import { ThemedText } from '../../common/ThemedText';
-import { NumberShortcuts, NumberSuggestion, TextShortcuts } from './FieldShortcuts';
+import {
+  AmbiguousReadings,
+  NumberShortcuts,
+  NumberSuggestion,
+  TextShortcuts,
+} from './FieldShortcuts';
 
 /** What follows a control: its error, shortcuts, suggestion and hint. */
 export function FieldNotes({ field, isSharingRow }: { field: Field; isSharingRow: boolean }) {
@@ -22,6 +27,7 @@ export function FieldNotes({ field, isSharingRow }: { field: Field; isSharingRow
   return (
     <>
       {errorText !== undefined && <ErrorText isSilent text={nameField(errorText)} />}
+      {errorText !== undefined && field.type === 'number' && <AmbiguousReadings field={field} />}
       {field.type === 'number' && field.shortcuts && (
         <NumberShortcuts field={field} label={label} shortcuts={field.shortcuts} />
       )}

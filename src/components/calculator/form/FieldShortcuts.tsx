@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { isNearlyEqual } from '@/calculators/core/comparison';
 import { getUnitFieldName, type NumberField, type TextField } from '@/calculators/core/fields';
+import { parseDecimal } from '@/calculators/core/parseDecimal';
 import { validateField } from '@/calculators/core/validateField';
 import {
   useCalculatorController,
@@ -50,7 +51,7 @@ export function NumberShortcuts({ field, label, shortcuts }: ShortcutsProps<Numb
     return shortcuts.findIndex((shortcut) => value !== undefined && isNearlyEqual(shortcut, value));
   });
   return (
-    <ChipGroup label={t('calculator.shortcutsOf', { label })}>
+    <ChipGroup isCompact label={t('calculator.shortcutsOf', { label })}>
       {shortcuts.map((value, index) => (
         <Chip
           key={value}
@@ -70,7 +71,7 @@ export function TextShortcuts({ field, label, shortcuts }: ShortcutsProps<TextFi
   const { changeValues } = useCalculatorController();
   const text = useFieldText(field.name);
   return (
-    <ChipGroup label={t('calculator.shortcutsOf', { label })}>
+    <ChipGroup isCompact label={t('calculator.shortcutsOf', { label })}>
       {shortcuts.map((value) => (
         <Chip
           key={value}
@@ -81,6 +82,29 @@ export function TextShortcuts({ field, label, shortcuts }: ShortcutsProps<TextFi
         />
       ))}
     </ChipGroup>
+  );
+}
+
+/** Offers each reading of a number such as `1,250`, so that its error takes one press to fix. */
+export function AmbiguousReadings({ field }: { field: NumberField }) {
+  const styles = useStyles();
+  const { t, separators } = useFormatter();
+  const { changeValues } = useCalculatorController();
+  const parsed = parseDecimal(useFieldText(field.name), separators.decimalSeparator);
+  if (parsed.ok || parsed.code !== 'ambiguousNumber') return null;
+  const readings = [parsed.groupedReading, parsed.decimalReading].map((value) =>
+    formatInputNumber(value, separators.decimalSeparator),
+  );
+  return (
+    <View style={styles.readings}>
+      {readings.map((value) => (
+        <Chip
+          key={value}
+          label={t('form.useValue', { value })}
+          onPress={() => changeValues({ [field.name]: value })}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -117,5 +141,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.infoTint,
   },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
 }));

@@ -7,6 +7,7 @@ import {
   useDraftSelector,
 } from '@/hooks/calculator/useCalculatorController';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import { spacing } from '@/theme/metrics';
 
 import { Badge } from '../../common/Badge';
@@ -25,6 +26,7 @@ interface FoldingSectionProps {
 function SummaryRow({ section, heading }: FoldingSectionProps) {
   const { t, formatValue, separators } = useFormatter();
   const { setSectionOpen } = useCalculatorController();
+  const isTextLarge = useIsTextLarge();
   const summary = useDraftSelector((draft) =>
     summarizeSection(section, draft, separators.decimalSeparator),
   );
@@ -35,7 +37,7 @@ function SummaryRow({ section, heading }: FoldingSectionProps) {
       subtitle={formatValue(summary)}
       aria-expanded={false}
       trailing={
-        heading.switch ? (
+        heading.switch && !isTextLarge ? (
           <Badge tone="accent" icon="checkmark" label={t('calculator.added')} />
         ) : (
           <Icon name="chevron-down" size="medium" color="textTertiary" />
@@ -52,6 +54,7 @@ export function FoldingSection({ section, heading }: FoldingSectionProps) {
   const sectionSwitch = heading.switch;
   const isIncluded = useDraftSelector((draft) => isSectionIncluded(section, draft));
   const isForced = useDraftSelector((draft) => sectionSwitch?.isForced?.(draft) ?? false);
+  const isTextLarge = useIsTextLarge();
   const title = t(heading.titleKey);
 
   function setIncluded(shouldInclude: boolean) {
@@ -69,9 +72,11 @@ export function FoldingSection({ section, heading }: FoldingSectionProps) {
         trailing={
           <View style={styles.add}>
             <Icon name="add" size="medium" color="accent" />
-            <ThemedText variant="caption" weight="semibold" color="accent">
-              {t('calculator.add')}
-            </ThemedText>
+            {!isTextLarge && (
+              <ThemedText variant="caption" weight="semibold" color="accent">
+                {t('calculator.add')}
+              </ThemedText>
+            )}
           </View>
         }
         onPress={() => setIncluded(true)}

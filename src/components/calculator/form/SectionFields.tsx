@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isFieldVisible, type Field, type Section } from '@/calculators/core/fields';
 import { groupFieldsIntoRows } from '@/calculators/core/formLayout';
@@ -6,7 +6,8 @@ import {
   useCalculatorController,
   useDraftSelector,
 } from '@/hooks/calculator/useCalculatorController';
-import { sizes, spacing } from '@/theme/metrics';
+import { useIsWindowNarrow } from '@/hooks/useWindowClass';
+import { spacing } from '@/theme/metrics';
 
 import { FieldControl } from './FieldControl';
 import { FieldNotes } from './FieldNotes';
@@ -37,13 +38,13 @@ function FieldRow({ fields, rowFields }: { fields: readonly Field[]; rowFields: 
 }
 
 export function SectionFields({ section: { fields } }: { section: Section }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isWindowNarrow = useIsWindowNarrow();
   const visibilities = useDraftSelector((draft) =>
     fields.map((field) => isFieldVisible(field, draft)),
   );
   const rows = groupFieldsIntoRows(
     fields.filter((_field, index) => visibilities[index]),
-    width / fontScale >= sizes.twoColumnMinimumWidth,
+    !isWindowNarrow,
   );
   return (
     <View style={styles.rows}>

@@ -1,3 +1,4 @@
+import { useCalculatorController } from '@/hooks/calculator/useCalculatorController';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -6,10 +7,16 @@ import { ActionTile, type ResultActionProps } from './ActionTile';
 export function ExportAction({ calculatorId, result, recordId, isDisabled }: ResultActionProps) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
+  const { resultStore } = useCalculatorController();
 
   function openPreview() {
     navigation.navigate('ReportPreview', {
-      source: { type: 'inputs', calculatorId, formValues: result.formValues, recordId },
+      source: {
+        type: 'inputs',
+        calculatorId,
+        formValues: result.formValues,
+        recordId: recordId ?? resultStore.getState().savedRecordId,
+      },
     });
   }
 

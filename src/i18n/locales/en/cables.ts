@@ -91,9 +91,9 @@ export const cables = {
     noneConfirmed: 'None confirmed',
     nearest: 'Every option exceeds a limit. These figures are for the nearest, {{conductor}}.',
     ampacityMissing:
-      '{{conductor}} may be enough, but its pack gives no ampacity. Add it and calculate again.',
+      '{{conductor}} has no ampacity, so its current was not checked. Add it under Cable packs.',
     reactanceMissing:
-      '{{conductor}} may be enough, but its pack gives no reactance. Add it and calculate again.',
+      '{{conductor}} has no reactance, so its drop is only a minimum. Add it under Cable packs.',
   },
   load: {
     title: 'Load',
@@ -125,14 +125,19 @@ export const cables = {
     allowedDrop: 'Drop left for this run by both limits',
     requiredSetCount: 'Parallel sets needed',
   },
+  advice: {
+    largerConductor: 'Try a conductor larger than {{conductor}}.',
+    parallelSets:
+      'Try a larger conductor, or at least {{setCount}} parallel sets of {{conductor}} with a derating factor for their grouping.',
+  },
   warnings: {
     ampacityExceeded: {
       title: 'Ampacity exceeded by {{excess}}',
-      body: '{{conductor}} has a usable ampacity of {{ampacity}}, but needs {{current}} and could overheat. Choose a larger conductor or add a parallel set.',
+      body: '{{conductor}} has a usable ampacity of {{ampacity}}, but needs {{current}} and could overheat. Choose a larger conductor.',
     },
     branchDropExceeded: {
       title: 'Voltage drop is above {{limit}}',
-      body: '{{conductor}} drops {{drop}} on this run, against a guidance limit of {{limit}}. Choose a larger conductor, shorten the run or add a parallel set.',
+      body: '{{conductor}} drops {{drop}} on this run, against a guidance limit of {{limit}}. Choose a larger conductor or shorten the run.',
     },
     totalDropExceeded: {
       title: 'Total drop is above {{limit}}',
@@ -152,7 +157,11 @@ export const cables = {
     },
     noConductorPasses: {
       title: 'No conductor passes',
-      body: 'Try a larger conductor, or at least {{setCount}} parallel sets of {{conductor}} with a derating factor for their grouping.',
+      body: '{{advice}}',
+    },
+    resistanceTooLow: {
+      title: 'Check the resistance',
+      body: '{{resistance}} is below what {{conductor}} can have, so the drop shown is too low. Check the value and its unit, Ω/km or Ω/kft, under Cable packs.',
     },
     noDropAllowance: {
       title: 'The upstream drop uses the whole limit',

@@ -1,6 +1,5 @@
 export const home = {
   savedWork: 'Saved work',
-  cablePacks: 'Cable packs',
   searchLabel: 'Search calculators',
   searchPlaceholder: 'Search: VD, xfmr, EVSE…',
   noMatchTitle: 'No calculator matches',

@@ -4,6 +4,8 @@ export const instrumentTransformer = {
   ratedPrimary: 'Rated primary',
   ratedSecondary: 'Rated secondary',
   measuredSecondary: 'Measured secondary',
+  expected: 'Expected',
+  measured: 'Measured',
   tolerance: 'Tolerance',
   ratio: 'Ratio',
   ratioError: 'Ratio error',
@@ -16,7 +18,6 @@ export const instrumentTransformer = {
     primary: '{{nameplate}} with {{value}} on the primary',
     secondary: '{{nameplate}} with {{value}} on the secondary',
   },
-  failedCaption: 'The measured secondary is {{error}} from this value, outside ±{{tolerance}}',
   ratingsSwapped: {
     title: 'The ratings look swapped',
     body: '{{nameplate}} has a secondary rating above its primary, which is rare. If the nameplate reads {{swapped}}, exchange the two and calculate again.',

@@ -81,7 +81,6 @@ export const packs = {
     rowAdded: '{{name}} added',
     rowDeleted: '{{name}} deleted',
     restored: 'Unsaved changes restored',
-    discardTitle: 'Discard your changes?',
     discardMessage: 'The changes to this pack have not been saved.',
     duplicateToEdit: 'Duplicate to edit',
     missingTitle: 'This pack was deleted',
@@ -100,7 +99,6 @@ export const packs = {
     ampacity: 'Ampacity',
     noReactance: 'No reactance',
     noAmpacity: 'No ampacity',
-    discardQuestion: 'Discard what you typed?',
   },
   plausibility: {
     title: 'Check the resistance',

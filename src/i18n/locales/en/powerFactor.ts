@@ -2,7 +2,7 @@ export const powerFactor = {
   name: 'Power-factor correction',
   summary: 'Capacitor bank, resonance, payback',
   abbreviation: 'PF',
-  caption: 'Raises the power factor from {{initial}} to {{target}}',
+  caption: 'Needed to raise the power factor from {{initial}} to {{target}}',
   summaries: {
     stageSize: '{{value}} stages',
     detuning: '{{value}} reactor',
@@ -119,6 +119,8 @@ export const powerFactor = {
     order: 'Resonant order',
     fullOrder: 'Resonant order, all capacitors in',
     voltageRise: 'Voltage rise',
+    riseUnknown:
+      'The true rise is higher. Enter the upstream short-circuit power to check it against the common guidance of {{limit}}.',
     riseGuidance: 'Common guidance: up to {{limit}}',
     initialLoading: 'Transformer loading before',
     correctedLoading: 'Transformer loading after',
@@ -242,6 +244,10 @@ export const powerFactor = {
     noSaving: {
       title: 'No saving, so no payback',
       body: '{{reason}}',
+    },
+    demandTooLow: {
+      title: 'Check the peak demand',
+      body: '{{energy}} at a peak of {{demand}} takes more than two months. Unless the bill covers that long, the demand or the energy is mistyped, and the compensation is wrong.',
     },
     billLongerThanMonth: {
       title: 'The bill covers more than a month',

@@ -11,13 +11,9 @@ export const report = {
   inputs: 'Inputs',
   conductorData: 'Conductor data',
   sourceNote: 'Source: {{note}}',
-  notGiven: 'Not given',
   screeningNote:
     'Conductors screened: {{total}}. Within all limits: {{passing}}. Listed here, as the closest to the result: {{listed}}.',
-  notes: 'Notes',
   summary: 'Summary',
-  calculationCount_one: '{{count}} calculation',
-  calculationCount_other: '{{count}} calculations',
   columns: {
     calculation: 'Calculation',
     result: 'Result',

@@ -84,7 +84,6 @@ export const savedWork = {
     addFavorite: 'Add to favorites',
     removeFavorite: 'Remove from favorites',
     duplicate: 'Duplicate',
-    export: 'Export PDF',
     copySuffix: ' (copy)',
     renamed: 'Renamed',
     moved: 'Moved',

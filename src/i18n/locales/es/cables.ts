@@ -94,9 +94,9 @@ export const cables: typeof source = {
     nearest:
       'Todas las opciones superan algún límite. Estas cifras son de la más próxima, {{conductor}}.',
     ampacityMissing:
-      '{{conductor}} podría bastar, pero su catálogo no indica la ampacidad. Añádala y calcule de nuevo.',
+      '{{conductor}} no tiene ampacidad, así que no se comprobó su corriente. Añádala en Catálogos de cables.',
     reactanceMissing:
-      '{{conductor}} podría bastar, pero su catálogo no indica la reactancia. Añádala y calcule de nuevo.',
+      '{{conductor}} no tiene reactancia, así que su caída es solo un mínimo. Añádala en Catálogos de cables.',
   },
   load: {
     title: 'Carga',
@@ -128,14 +128,19 @@ export const cables: typeof source = {
     allowedDrop: 'Caída disponible para este tramo',
     requiredSetCount: 'Conductores por fase necesarios',
   },
+  advice: {
+    largerConductor: 'Pruebe una sección mayor que {{conductor}}.',
+    parallelSets:
+      'Pruebe una sección mayor, o al menos {{setCount}} conductores de {{conductor}} por fase con un factor de corrección por agrupamiento.',
+  },
   warnings: {
     ampacityExceeded: {
       title: 'Ampacidad superada en {{excess}}',
-      body: 'El conductor {{conductor}} tiene una ampacidad corregida de {{ampacity}}, pero se necesitan {{current}} y podría sobrecalentarse. Elija una sección mayor o añada un conductor por fase.',
+      body: 'El conductor {{conductor}} tiene una ampacidad corregida de {{ampacity}}, pero se necesitan {{current}} y podría sobrecalentarse. Elija una sección mayor.',
     },
     branchDropExceeded: {
       title: 'La caída de tensión supera el {{limit}}',
-      body: 'Con {{conductor}} la caída del tramo es {{drop}}, frente a un límite orientativo del {{limit}}. Elija una sección mayor, acorte el tramo o añada un conductor por fase.',
+      body: 'Con {{conductor}} la caída del tramo es {{drop}}, frente a un límite orientativo del {{limit}}. Elija una sección mayor o acorte el tramo.',
     },
     totalDropExceeded: {
       title: 'La caída total supera el {{limit}}',
@@ -155,7 +160,11 @@ export const cables: typeof source = {
     },
     noConductorPasses: {
       title: 'Ningún conductor queda dentro de límites',
-      body: 'Pruebe una sección mayor, o al menos {{setCount}} conductores de {{conductor}} por fase con un factor de corrección por agrupamiento.',
+      body: '{{advice}}',
+    },
+    resistanceTooLow: {
+      title: 'Revise la resistencia',
+      body: '{{resistance}} es menos de lo posible para {{conductor}}, así que la caída mostrada es demasiado baja. Revise el valor y su unidad, Ω/km o Ω/kft, en Catálogos de cables.',
     },
     noDropAllowance: {
       title: 'La caída aguas arriba agota el límite',

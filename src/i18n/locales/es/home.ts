@@ -2,7 +2,6 @@ import type { home as source } from '../en/home';
 
 export const home: typeof source = {
   savedWork: 'Cálculos guardados',
-  cablePacks: 'Catálogos de cables',
   searchLabel: 'Buscar calculadoras',
   searchPlaceholder: 'Buscar: cdt, trafo, FP…',
   noMatchTitle: 'No se encontraron calculadoras',

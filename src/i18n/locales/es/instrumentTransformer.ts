@@ -6,6 +6,8 @@ export const instrumentTransformer: typeof source = {
   ratedPrimary: 'Primario nominal',
   ratedSecondary: 'Secundario nominal',
   measuredSecondary: 'Secundario medido',
+  expected: 'Esperado',
+  measured: 'Medido',
   tolerance: 'Tolerancia',
   ratio: 'Relación',
   ratioError: 'Error de relación',
@@ -18,8 +20,6 @@ export const instrumentTransformer: typeof source = {
     primary: '{{nameplate}} con {{value}} en el primario',
     secondary: '{{nameplate}} con {{value}} en el secundario',
   },
-  failedCaption:
-    'El secundario medido se desvía un {{error}} de este valor, fuera de ±{{tolerance}}',
   ratingsSwapped: {
     title: 'Los valores nominales parecen invertidos',
     body: 'La relación {{nameplate}} tiene un secundario mayor que el primario, algo poco común. Si la placa indica {{swapped}}, intercambie los valores y vuelva a calcular.',

@@ -86,7 +86,6 @@ export const packs: typeof source = {
     rowAdded: '{{name}} añadido',
     rowDeleted: '{{name}} eliminado',
     restored: 'Cambios recuperados',
-    discardTitle: '¿Descartar los cambios?',
     discardMessage: 'Los cambios de este catálogo no se han guardado.',
     duplicateToEdit: 'Duplicar para editar',
     missingTitle: 'Este catálogo se eliminó',
@@ -105,7 +104,6 @@ export const packs: typeof source = {
     ampacity: 'Ampacidad',
     noReactance: 'Falta la reactancia',
     noAmpacity: 'Falta la ampacidad',
-    discardQuestion: '¿Descartar lo escrito?',
   },
   plausibility: {
     title: 'Revise la resistencia',

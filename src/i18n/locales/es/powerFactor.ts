@@ -4,7 +4,7 @@ export const powerFactor: typeof source = {
   name: 'Corrección del factor de potencia',
   summary: 'Capacitores, resonancia y amortización',
   abbreviation: 'FP',
-  caption: 'Eleva el FP de {{initial}} a {{target}}',
+  caption: 'Necesaria para elevar el FP de {{initial}} a {{target}}',
   summaries: {
     stageSize: 'Escalones de {{value}}',
     detuning: 'Reactor de {{value}}',
@@ -126,6 +126,8 @@ export const powerFactor: typeof source = {
     order: 'Orden de resonancia',
     fullOrder: 'Orden de resonancia con todo conectado',
     voltageRise: 'Elevación de tensión',
+    riseUnknown:
+      'La elevación real es mayor. Indique la potencia de cortocircuito de la red para compararla con el límite orientativo del {{limit}}.',
     riseGuidance: 'Límite orientativo: {{limit}}',
     initialLoading: 'Carga actual del transformador',
     correctedLoading: 'Carga final del transformador',
@@ -250,6 +252,10 @@ export const powerFactor: typeof source = {
     noSaving: {
       title: 'Sin ahorro no hay amortización',
       body: '{{reason}}',
+    },
+    demandTooLow: {
+      title: 'Revise la demanda máxima',
+      body: 'Consumir {{energy}} con un máximo de {{demand}} lleva más de dos meses. Si la factura no abarca tanto, la demanda o la energía tiene un error y la compensación no es correcta.',
     },
     billLongerThanMonth: {
       title: 'La factura abarca más de un mes',

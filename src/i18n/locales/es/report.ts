@@ -13,13 +13,9 @@ export const report: typeof source = {
   inputs: 'Datos de entrada',
   conductorData: 'Datos de los conductores',
   sourceNote: 'Fuente: {{note}}',
-  notGiven: 'Sin dato',
   screeningNote:
     'Conductores evaluados: {{total}}. Dentro de todos los límites: {{passing}}. Mostrados aquí, por ser los más próximos al resultado: {{listed}}.',
-  notes: 'Notas',
   summary: 'Resumen',
-  calculationCount_one: '{{count}} cálculo',
-  calculationCount_other: '{{count}} cálculos',
   columns: {
     calculation: 'Cálculo',
     result: 'Resultado',

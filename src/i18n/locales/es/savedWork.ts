@@ -86,7 +86,6 @@ export const savedWork: typeof source = {
     addFavorite: 'Añadir a favoritos',
     removeFavorite: 'Quitar de favoritos',
     duplicate: 'Duplicar',
-    export: 'Exportar PDF',
     copySuffix: ' (copia)',
     renamed: 'Nombre cambiado',
     moved: 'Cálculo movido',

@@ -88,8 +88,8 @@ export const cables: typeof source = {
     nonePasses: '均超限',
     noneConfirmed: '无法确认',
     nearest: '所有方案均有超限。以下数据来自最接近限值的 {{conductor}}。',
-    ampacityMissing: '{{conductor}} 可能够用，但电缆库未提供其载流量。请补充后重新计算。',
-    reactanceMissing: '{{conductor}} 可能够用，但电缆库未提供其电抗。请补充后重新计算。',
+    ampacityMissing: '{{conductor}} 缺少载流量，未校核电流。请在“电缆库”中补充。',
+    reactanceMissing: '{{conductor}} 缺少电抗，压降仅为下限。请在“电缆库”中补充。',
   },
   load: {
     title: '负荷',
@@ -121,14 +121,19 @@ export const cables: typeof source = {
     allowedDrop: '两项限值下本段允许的压降',
     requiredSetCount: '所需并联根数',
   },
+  advice: {
+    largerConductor: '请改用比 {{conductor}} 更大的截面。',
+    parallelSets:
+      '请改用更大截面，或至少 {{setCount}} 根 {{conductor}} 并联，并计入成束敷设的校正系数。',
+  },
   warnings: {
     ampacityExceeded: {
       title: '载流量不足，还差 {{excess}}',
-      body: '{{conductor}} 校正后载流量为 {{ampacity}}，低于所需的 {{current}}，可能过热。请加大截面或增加并联根数。',
+      body: '{{conductor}} 校正后载流量为 {{ampacity}}，低于所需的 {{current}}，可能过热。请加大截面。',
     },
     branchDropExceeded: {
       title: '电压降超过 {{limit}}',
-      body: '{{conductor}} 的本段压降为 {{drop}}，参考限值为 {{limit}}。请加大截面、缩短线路或增加并联根数。',
+      body: '{{conductor}} 的本段压降为 {{drop}}，参考限值为 {{limit}}。请加大截面或缩短线路。',
     },
     totalDropExceeded: {
       title: '总压降超过 {{limit}}',
@@ -148,7 +153,11 @@ export const cables: typeof source = {
     },
     noConductorPasses: {
       title: '没有满足限值的导线',
-      body: '请改用更大截面，或至少 {{setCount}} 根 {{conductor}} 并联，并计入成束敷设的校正系数。',
+      body: '{{advice}}',
+    },
+    resistanceTooLow: {
+      title: '请核对电阻值',
+      body: '{{resistance}} 低于 {{conductor}} 可能的电阻值，显示的压降偏低。请在“电缆库”中核对数值及其单位（Ω/km 或 Ω/kft）。',
     },
     noDropAllowance: {
       title: '上级压降已用尽总限值',

@@ -2,7 +2,6 @@ import type { home as source } from '../en/home';
 
 export const home: typeof source = {
   savedWork: '已保存内容',
-  cablePacks: '电缆库',
   searchLabel: '搜索计算器',
   searchPlaceholder: '搜索：压降、无功、充电桩…',
   noMatchTitle: '没有匹配的计算器',

@@ -6,6 +6,8 @@ export const instrumentTransformer: typeof source = {
   ratedPrimary: '一次额定值',
   ratedSecondary: '二次额定值',
   measuredSecondary: '二次实测值',
+  expected: '应有值',
+  measured: '实测值',
   tolerance: '允许误差',
   ratio: '变比',
   ratioError: '比差',
@@ -18,7 +20,6 @@ export const instrumentTransformer: typeof source = {
     primary: '{{nameplate}}，一次侧 {{value}}',
     secondary: '{{nameplate}}，二次侧 {{value}}',
   },
-  failedCaption: '二次实测值与此值相差 {{error}}，超出 ±{{tolerance}}',
   ratingsSwapped: {
     title: '额定值可能填反',
     body: '{{nameplate}} 的二次额定值大于一次额定值，这种情况很少见。如果铭牌为 {{swapped}}，请对调后重新计算。',

@@ -82,7 +82,6 @@ export const packs: typeof source = {
     rowAdded: '已添加 {{name}}',
     rowDeleted: '已删除 {{name}}',
     restored: '已恢复未保存的修改',
-    discardTitle: '放弃修改？',
     discardMessage: '对此电缆库的修改尚未保存。',
     duplicateToEdit: '创建副本并编辑',
     missingTitle: '此电缆库已删除',
@@ -101,7 +100,6 @@ export const packs: typeof source = {
     ampacity: '载流量',
     noReactance: '缺少电抗',
     noAmpacity: '缺少载流量',
-    discardQuestion: '放弃已输入的内容？',
   },
   plausibility: {
     title: '请核对电阻',

@@ -4,7 +4,7 @@ export const powerFactor: typeof source = {
   name: '无功补偿',
   summary: '电容器组、谐振与投资回收期',
   abbreviation: '功率因数',
-  caption: '将功率因数从 {{initial}} 提高到 {{target}}',
+  caption: '功率因数从 {{initial}} 提高到 {{target}} 所需',
   summaries: {
     stageSize: '每级 {{value}}',
     detuning: '电抗率 {{value}}',
@@ -120,6 +120,7 @@ export const powerFactor: typeof source = {
     order: '谐振次数',
     fullOrder: '全部投入时的谐振次数',
     voltageRise: '电压升高',
+    riseUnknown: '实际电压升高更大。请填写上级系统短路容量，再与参考限值 {{limit}} 比较。',
     riseGuidance: '参考限值 {{limit}}',
     initialLoading: '补偿前变压器负载率',
     correctedLoading: '补偿后变压器负载率',
@@ -238,6 +239,10 @@ export const powerFactor: typeof source = {
     noSaving: {
       title: '电费没有减少，无法回收投资',
       body: '{{reason}}',
+    },
+    demandTooLow: {
+      title: '请核对最大需量',
+      body: '最大需量为 {{demand}} 时，用电 {{energy}} 需要两个月以上。若电费单周期没有这么长，则需量或电量输入有误，补偿容量也不正确。',
     },
     billLongerThanMonth: {
       title: '电费单周期超过一个月',

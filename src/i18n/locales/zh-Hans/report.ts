@@ -13,13 +13,9 @@ export const report: typeof source = {
   inputs: '输入值',
   conductorData: '导线数据',
   sourceNote: '数据出处：{{note}}',
-  notGiven: '未提供',
   screeningNote:
     '共筛选 {{total}} 种导线，其中 {{passing}} 种满足全部限值。此处列出最接近结果的 {{listed}} 种。',
-  notes: '备注',
   summary: '汇总',
-  calculationCount_one: '{{count}} 项计算',
-  calculationCount_other: '{{count}} 项计算',
   columns: {
     calculation: '计算',
     result: '结果',

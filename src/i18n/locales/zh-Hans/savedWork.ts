@@ -86,7 +86,6 @@ export const savedWork: typeof source = {
     addFavorite: '加入收藏',
     removeFavorite: '取消收藏',
     duplicate: '创建副本',
-    export: '导出 PDF',
     copySuffix: '（副本）',
     renamed: '已重命名',
     moved: '已移动',
