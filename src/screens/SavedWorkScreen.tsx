@@ -1,20 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Screen, useColumnStyle } from '@/components/common/Screen';
+import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { CalculationSegment } from '@/components/saved-work/CalculationSegment';
 import { ProjectSegment } from '@/components/saved-work/ProjectSegment';
+import { SegmentBar, type Segment } from '@/components/saved-work/SegmentBar';
 import { useFormatter } from '@/hooks/useFormatter';
-import { spacing } from '@/theme/metrics';
-
-const SEGMENTS = ['history', 'favorites', 'projects'] as const;
 
 export function SavedWorkScreen() {
   const { t } = useFormatter();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('history');
+  const [segment, setSegment] = useState<Segment>('history');
   const [queryText, setQueryText] = useState('');
   const query = queryText.trim();
   const clearQuery = () => setQueryText('');
@@ -32,14 +28,7 @@ export function SavedWorkScreen() {
           onChangeText={setQueryText}
         />
       </ScreenHeader>
-      <View style={[useColumnStyle(), styles.segments]}>
-        <SegmentedControl
-          label={t('home.savedWork')}
-          options={SEGMENTS.map((value) => ({ value, label: t(`savedWork.segments.${value}`) }))}
-          value={segment}
-          onChange={setSegment}
-        />
-      </View>
+      <SegmentBar segment={segment} onChange={setSegment} />
       {isProjects ? (
         <ProjectSegment query={query} onClearQuery={clearQuery} />
       ) : (
@@ -53,7 +42,3 @@ export function SavedWorkScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
-});

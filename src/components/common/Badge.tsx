@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CheckStatus, DataSource } from '@/calculators/core/result';
@@ -11,7 +11,15 @@ import { STATUS_APPEARANCES, TONES, type Tone } from '@/theme/tones';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 
-export function Badge({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }) {
+export const Badge = memo(function Badge({
+  label,
+  icon,
+  tone,
+}: {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
@@ -22,7 +30,7 @@ export function Badge({ label, icon, tone }: { label: string; icon: IconName; to
       </ThemedText>
     </View>
   );
-}
+});
 
 export function CheckStatusBadge({ status, label }: { status: CheckStatus; label?: string }) {
   const { t } = useFormatter();

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 'large', color = 'textPrimary' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 'large', color = 'textPrimary' }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={iconSizes[size]} color={colors[color]} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -7,14 +8,20 @@ import { TONES, type Tone } from '@/theme/tones';
 
 import { Icon } from './Icon';
 
-export function IconTile({ icon, tone = 'accent' }: { icon: IconName; tone?: Tone }) {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'accent',
+}: {
+  icon: IconName;
+  tone?: Tone;
+}) {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, { backgroundColor: colors[TONES[tone].background] }]}>
       <Icon name={icon} color={TONES[tone].foreground} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

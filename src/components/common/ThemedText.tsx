@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
@@ -18,7 +19,7 @@ export interface ThemedTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-export function ThemedText({
+export const ThemedText = memo(function ThemedText({
   variant = 'body',
   weight = TEXT_VARIANTS[variant].weight,
   color = 'textPrimary',
@@ -42,7 +43,7 @@ export function ThemedText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

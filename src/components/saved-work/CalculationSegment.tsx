@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -24,6 +24,7 @@ export function CalculationSegment(props: CalculationSegmentProps) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const isFavoritesOnly = segment === 'favorites';
+  const deferredQuery = useDeferredValue(query);
   const readPage = useCallback(
     (database: Database, range: PageRange) =>
       listCalculations(database, { query, isFavoritesOnly }, range),
@@ -47,7 +48,7 @@ export function CalculationSegment(props: CalculationSegmentProps) {
   );
 
   return (
-    <SearchQueryContext value={query}>
+    <SearchQueryContext value={deferredQuery}>
       <RecordList
         readPage={readPage}
         layout={query ? 'searchResults' : 'days'}

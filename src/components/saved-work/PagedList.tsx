@@ -1,8 +1,8 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { usePagedQuery, type PageReader } from '@/hooks/saved-work/usePagedQuery';
-import { sizes, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { useListContentStyle } from '../common/Screen';
 
@@ -16,45 +16,69 @@ export interface PagedListProps<Row> {
 const INITIAL_ROW_COUNT = 8;
 const WINDOW_SCREEN_COUNT = 3;
 
-/** The rows above the keyboard, which a new query mounts in the frame of its keystroke. */
-const URGENT_ROW_COUNT = 4;
+/** The rows above the keyboard, which a new query updates in the frame of its keystroke. */
+const URGENT_ROW_COUNT = 3;
 
-/** Mounts `children` at once if `isUrgent`, and otherwise in a render that typing can interrupt. */
-function RowSlot({ isUrgent, children }: { isUrgent: boolean; children: ReactElement }) {
-  const isMounted = useDeferredValue(true, isUrgent);
-  return <View style={isMounted ? styles.cell : styles.placeholder}>{isMounted && children}</View>;
+type RowRenderer<Row> = (row: Row, previousRow?: Row) => ReactElement;
+
+interface CellProps<Row> {
+  row: Row;
+  previousRow: Row | undefined;
+  renderRow: RowRenderer<Row>;
 }
 
-export function PagedList<Row extends { id: string }>({
+function Cell<Row>({ row, previousRow, renderRow }: CellProps<Row>) {
+  return <View style={styles.cell}>{renderRow(row, previousRow)}</View>;
+}
+
+/**
+ * After a new query the first cells update at once, and the rest in a render that typing can
+ * interrupt. Until then the rest keep their elements, which React does not render again. Cells are
+ * keyed by position, so that the mounted ones are updated instead of replaced.
+ */
+function useCells<Row>(readPage: PageReader<Row>, rows: Row[], renderRow: RowRenderer<Row>) {
+  const cells = useMemo(
+    () =>
+      rows.map((row, index) => (
+        <Cell key={index} row={row} previousRow={rows[index - 1]} renderRow={renderRow} />
+      )),
+    [rows, renderRow],
+  );
+  const deferredCells = useDeferredValue(cells);
+  const isQuerySettled = useDeferredValue(readPage) === readPage;
+  if (isQuerySettled || cells.length <= URGENT_ROW_COUNT) return cells;
+  return [...cells.slice(0, URGENT_ROW_COUNT), ...deferredCells.slice(URGENT_ROW_COUNT)];
+}
+
+export function PagedList<Row>({
   readPage,
   header,
   emptyState,
   renderRow,
-}: PagedListProps<Row> & { renderRow: (row: Row, previousRow?: Row) => ReactElement }) {
+}: PagedListProps<Row> & { renderRow: RowRenderer<Row> }) {
   const { rows, loadNextPage } = usePagedQuery(readPage);
-  const isQuerySettled = useDeferredValue(readPage) === readPage;
-  const listRef = useRef<FlatList<Row>>(null);
+  const cells = useCells(readPage, rows, renderRow);
+  const listRef = useRef<FlatList<ReactElement>>(null);
+  const isScrolledRef = useRef(false);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isScrolledRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [readPage]);
 
   return (
     <FlatList
       ref={listRef}
       testID="record-list"
-      data={rows}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <RowSlot isUrgent={isQuerySettled || index < URGENT_ROW_COUNT}>
-          {renderRow(item, rows[index - 1])}
-        </RowSlot>
-      )}
+      data={cells}
+      renderItem={({ item }) => item}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
       ListEmptyComponent={emptyState}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SCREEN_COUNT}
+      onScroll={({ nativeEvent }) => {
+        isScrolledRef.current = nativeEvent.contentOffset.y > 0;
+      }}
       onEndReached={loadNextPage}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
@@ -66,5 +90,4 @@ export function PagedList<Row extends { id: string }>({
 
 const styles = StyleSheet.create({
   cell: { paddingBottom: spacing.md },
-  placeholder: { height: 2 * sizes.control },
 });

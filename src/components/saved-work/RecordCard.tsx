@@ -27,11 +27,12 @@ function RecordMatch({ record }: { record: CalculationSummary }) {
   const formatter = useFormatter();
   // The line needs the record's whole result, so it follows the rows instead of delaying them.
   const query = useDeferredValue(use(SearchQueryContext), '');
+  const matchedRecord = useDeferredValue(record);
   const line = useMemo(
-    () => findRecordMatch(database, record, query, formatter),
-    [database, record, query, formatter],
+    () => findRecordMatch(database, matchedRecord, query, formatter),
+    [database, matchedRecord, query, formatter],
   );
-  return line ? <MatchText line={line} /> : null;
+  return line && matchedRecord.id === record.id ? <MatchText line={line} /> : null;
 }
 
 export interface RecordCardProps {

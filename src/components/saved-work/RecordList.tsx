@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useDateLabels } from '@/hooks/saved-work/useDateLabels';
@@ -31,36 +31,39 @@ export function RecordList({ layout, ...listProps }: RecordListProps) {
     setActionsRecord(record);
   }, []);
 
-  function getCaption(record: ListedCalculation): string {
-    if (!record.isReadable) return '';
-    const { project, updatedAt } = record;
-    if (layout === 'project') return formatDayAndTime(updatedAt);
-    const date = layout === 'days' ? formatTime(updatedAt) : formatDay(updatedAt);
-    return `${project?.name ?? t('savedWork.noProject')} · ${date}`;
-  }
+  // The list skips unchanged rows only while this function stays the same.
+  const renderRow = useMemo(() => {
+    function getCaption(record: ListedCalculation): string {
+      if (!record.isReadable) return '';
+      const { project, updatedAt } = record;
+      if (layout === 'project') return formatDayAndTime(updatedAt);
+      const date = layout === 'days' ? formatTime(updatedAt) : formatDay(updatedAt);
+      return `${project?.name ?? t('savedWork.noProject')} · ${date}`;
+    }
 
-  function getDayLabel({ updatedAt }: ListedCalculation, previous?: ListedCalculation) {
-    if (layout !== 'days' || !updatedAt) return undefined;
-    return previous?.updatedAt && isSameDay(previous.updatedAt, updatedAt)
-      ? undefined
-      : formatDay(updatedAt);
-  }
+    function getDayLabel({ updatedAt }: ListedCalculation, previous?: ListedCalculation) {
+      if (layout !== 'days' || !updatedAt) return undefined;
+      return previous?.updatedAt && isSameDay(previous.updatedAt, updatedAt)
+        ? undefined
+        : formatDay(updatedAt);
+    }
 
-  function renderRow(record: ListedCalculation, previous?: ListedCalculation) {
-    const dayLabel = getDayLabel(record, previous);
-    return (
-      <View style={styles.row}>
-        {dayLabel !== undefined && <GroupLabel>{dayLabel}</GroupLabel>}
-        <RecordRow
-          record={record}
-          caption={getCaption(record)}
-          onOpen={openRecord}
-          onDelete={deleteRecord}
-          onShowActions={showActions}
-        />
-      </View>
-    );
-  }
+    return function renderRow(record: ListedCalculation, previous?: ListedCalculation) {
+      const dayLabel = getDayLabel(record, previous);
+      return (
+        <View style={styles.row}>
+          {dayLabel !== undefined && <GroupLabel>{dayLabel}</GroupLabel>}
+          <RecordRow
+            record={record}
+            caption={getCaption(record)}
+            onOpen={openRecord}
+            onDelete={deleteRecord}
+            onShowActions={showActions}
+          />
+        </View>
+      );
+    };
+  }, [layout, t, formatDay, formatDayAndTime, openRecord, deleteRecord, showActions]);
 
   return (
     <>

@@ -1,6 +1,6 @@
-import { memo, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
@@ -52,9 +52,20 @@ export const RecordRow = memo(function RecordRow(props: RecordRowProps) {
   const { record, caption, onOpen, onShowActions, onDelete } = props;
   const styles = useStyles();
   // The touch that swipes the card, or closes it again, does not also press it.
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipedRecordId, setSwipedRecordId] = useState<string>();
+  const isSwiped = swipedRecordId === record.id;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  // The list reuses this row for another record, which must not inherit a revealed Delete.
+  if (swipedRecordId !== undefined && !isSwiped) setSwipedRecordId(undefined);
+  useLayoutEffect(() => {
+    const swipeable = swipeableRef.current;
+    return isSwiped ? () => swipeable?.reset() : undefined;
+  }, [isSwiped]);
+
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       containerStyle={styles.container}
       renderRightActions={() => (
@@ -62,8 +73,8 @@ export const RecordRow = memo(function RecordRow(props: RecordRowProps) {
           {isSwiped && <DeleteAction onPress={() => onDelete(record.id)} />}
         </View>
       )}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwipedRecordId(record.id)}
+      onSwipeableClose={() => setSwipedRecordId(undefined)}
     >
       <RecordCard
         record={record}

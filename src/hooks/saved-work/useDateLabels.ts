@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { formatRelativeDay, formatTime } from '@/i18n/formatDate';
 
 import { useAppEnvironment } from '../useAppEnvironment';
@@ -6,10 +8,12 @@ import { useFormatter } from '../useFormatter';
 export function useDateLabels() {
   const { services } = useAppEnvironment();
   const { t, language } = useFormatter();
-  const formatDay = (date: Date) => formatRelativeDay(date, services.getCurrentTime(), language);
-  return {
-    formatDay,
-    formatDayAndTime: (date: Date) =>
-      t('savedWork.dayAndTime', { day: formatDay(date), time: formatTime(date) }),
-  };
+  return useMemo(() => {
+    const formatDay = (date: Date) => formatRelativeDay(date, services.getCurrentTime(), language);
+    return {
+      formatDay,
+      formatDayAndTime: (date: Date) =>
+        t('savedWork.dayAndTime', { day: formatDay(date), time: formatTime(date) }),
+    };
+  }, [services, t, language]);
 }

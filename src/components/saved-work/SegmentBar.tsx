@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme/metrics';
+
+import { useColumnStyle } from '../common/Screen';
+import { SegmentedControl } from '../common/SegmentedControl';
+
+const SEGMENTS = ['history', 'favorites', 'projects'] as const;
+
+export type Segment = (typeof SEGMENTS)[number];
+
+interface SegmentBarProps {
+  segment: Segment;
+  onChange: (segment: Segment) => void;
+}
+
+export const SegmentBar = memo(function SegmentBar({ segment, onChange }: SegmentBarProps) {
+  const { t } = useFormatter();
+  return (
+    <View style={[useColumnStyle(), styles.bar]}>
+      <SegmentedControl
+        label={t('home.savedWork')}
+        options={SEGMENTS.map((value) => ({ value, label: t(`savedWork.segments.${value}`) }))}
+        value={segment}
+        onChange={onChange}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ bar: { paddingTop: spacing.lg, paddingBottom: spacing.xs } });
