@@ -8,6 +8,8 @@ const createPhoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the run time on a machine with two.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -16,7 +16,7 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 10_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'tests', testIgnore: 'screenshots.spec.ts' },
