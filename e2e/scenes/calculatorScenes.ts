@@ -1,16 +1,5 @@
 import { CALCULATORS } from '../../src/calculators/registry';
 
-function createExampleScene(calculatorId) {
-  return async ({ t, ...app }, inspect) => {
-    await app.launch();
-    await app.calculateExample(calculatorId);
-    await inspect('result');
-    await app.pressButton(t('calculator.reset'));
-    await app.pressButton(t('calculator.calculate'));
-    await inspect('invalid');
-  };
-}
-
 export const calculatorScenes = {
   async home({ t, ...app }, inspect) {
     await app.launch();
@@ -23,7 +12,17 @@ export const calculatorScenes = {
     await inspect('settings');
   },
 
-  ...Object.fromEntries(CALCULATORS.map(({ id }) => [id, createExampleScene(id)])),
+  async calculators({ t, ...app }, inspect) {
+    await app.launch();
+    for (const { id } of CALCULATORS) {
+      await app.calculateExample(id);
+      await inspect(`${id}-result`);
+      await app.pressButton(t('calculator.reset'));
+      await app.pressButton(t('calculator.calculate'));
+      await inspect(`${id}-invalid`);
+      await app.pressButton(t('common.back'));
+    }
+  },
 
   async 'form-states'({ t, ...app }, inspect) {
     await app.launch('?watch=no-watch');
