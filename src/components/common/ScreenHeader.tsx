@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -51,17 +51,19 @@ interface ScreenHeaderProps extends Omit<HeaderPanelProps, 'leading'> {
 /** The header is pinned, so it grows less than the content does when text is enlarged. */
 const HEADER_MAXIMUM_FONT_SCALE = 1.3;
 
-export function ScreenHeader({ title, overline, ...panelProps }: ScreenHeaderProps) {
-  const styles = useStyles();
+const BackButton = memo(function BackButton() {
   const navigation = useNavigation();
   const { t } = useFormatter();
+  return (
+    <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+  );
+});
+
+export function ScreenHeader({ title, overline, ...panelProps }: ScreenHeaderProps) {
+  const styles = useStyles();
   const leading = (
     <>
-      <IconButton
-        icon="chevron-back"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <View style={styles.titles}>
         {overline !== undefined && (
           <ThemedText

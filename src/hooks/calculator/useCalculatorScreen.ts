@@ -77,6 +77,8 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
 
   function showErrors(errors: FieldErrors<Draft>) {
     resultStore.getState().clearResult();
+    // An earlier toast could cover the error.
+    toastStore.getState().hideToast();
     services.haptics.signalError();
 
     const invalidFields = listActiveFields(definition.sections, form.getValues()).filter(

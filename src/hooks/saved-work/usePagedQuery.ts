@@ -7,7 +7,7 @@ import type { PageRange } from '@/storage/projectRepository';
 
 import { useAppEnvironment } from '../useAppEnvironment';
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 15;
 
 export type PageReader<Row> = (database: Database, range: PageRange) => Row[];
 

@@ -25,6 +25,7 @@ import { WatchAction } from './WatchAction';
 const Explanation = memo(function Explanation({ result }: { result: CalculationResult }) {
   return (
     <>
+      <WarningList warnings={result.warnings} />
       {result.conductorOptions && <ConductorOptionsCard options={result.conductorOptions} />}
       {result.checks.length > 0 && <ChecksCard checks={result.checks} />}
       {result.figures.map((figure, index) => (
@@ -47,7 +48,7 @@ export function ResultView({ recordId }: { recordId?: string }) {
   const { definition, resultStore } = useCalculatorController();
   const result = useStore(resultStore, (state) => state.result);
   const isOutdated = useStore(resultStore, (state) => state.isOutdated);
-  // The answer and its warnings are painted first; the long explanation follows them.
+  // The answer is painted first; its long explanation follows.
   const explainedResult = useDeferredValue(result);
   const { height: windowHeight } = useWindowDimensions();
   if (!result) return null;
@@ -67,7 +68,6 @@ export function ResultView({ recordId }: { recordId?: string }) {
         <ExportAction {...actionProps} />
         <WatchAction {...actionProps} />
       </View>
-      <WarningList warnings={result.warnings} />
       {explainedResult && <Explanation result={explainedResult} />}
     </View>
   );
