@@ -26,9 +26,27 @@ function readRecords(database) {
   );
 }
 
-test('the current schema version has a fixture with records of at least eleven calculators', async () => {
-  const records = readRecords(await openFixture(`schema-${MIGRATIONS.length}.sql`));
-  expect(new Set(records.map(({ calculatorId }) => calculatorId)).size).toBeGreaterThanOrEqual(11);
+test('the current schema version has a fixture', () => {
+  expect(FIXTURE_NAMES).toContain(`schema-${MIGRATIONS.length}.sql`);
+});
+
+test('the fixture of version 1 has a record of every calculator of that version', async () => {
+  const records = readRecords(await openFixture('schema-1.sql'));
+  expect(new Set(records.map(({ calculatorId }) => calculatorId))).toEqual(
+    new Set([
+      'three-phase-power',
+      'voltage-drop',
+      'cable-sizing',
+      'ev-feeder',
+      'transformer',
+      'ct-ratio',
+      'pt-ratio',
+      'power-factor-correction',
+      'pv-string',
+      'battery-pcs',
+      'unit-conversion',
+    ]),
+  );
 });
 
 describe.each(FIXTURE_NAMES)('%s', (fileName) => {
