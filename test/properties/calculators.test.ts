@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 
 import { runCalculator } from '@/calculators';
-import { describeCheck, describeWarning } from '@/calculators/core/describeResult';
+import {
+  describeCheck,
+  describeWarning,
+  getWarningStatus,
+} from '@/calculators/core/describeResult';
 import { layOutTriangle } from '@/calculators/core/triangleLayout';
 import { CALCULATORS } from '@/calculators/registry';
 import { LANGUAGES } from '@/i18n/languages';
@@ -99,6 +103,12 @@ describe.each(CALCULATORS)('$id', (definition) => {
   test('every printed step evaluates to its printed value', () => {
     assertForEveryResult(({ steps }, separators) => {
       expect(steps.flatMap((step) => findStepMismatch(step, separators) ?? [])).toEqual([]);
+    });
+  });
+
+  test('a result has a failure warning if and only if a check failed', () => {
+    assertForEveryResult(({ warnings, status }) => {
+      expect(warnings.map(getWarningStatus).includes('fail')).toBe(status === 'fail');
     });
   });
 

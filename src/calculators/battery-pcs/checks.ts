@@ -62,7 +62,7 @@ export function checkVoltageWindow(builder: ResultBuilder, ranges: VoltageRanges
     batteryRange: describeVoltageRange(ranges.battery),
     pcsRange: describeVoltageRange(ranges.pcs),
   };
-  builder.addWarning(key, parameters);
+  builder.addWarning(key, parameters, status);
   return { status, finding: createMessage(`${key}.title`, parameters) };
 }
 

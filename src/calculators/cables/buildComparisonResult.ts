@@ -81,7 +81,7 @@ function addNonePassesWarning(builder: ResultBuilder, comparison: Comparison): v
         conductor,
         setCount: addRequiredSetCountStep(builder, comparison),
       });
-  builder.addWarning('cables.warnings.noConductorPasses', { advice });
+  builder.addWarning('cables.warnings.noConductorPasses', { advice }, reported.status);
 }
 
 function getVerdictCaptionKey({ status, ampacity }: Screening) {

@@ -1,6 +1,6 @@
 import { describeImpedanceValue } from '@/cable-packs/impedanceUnit';
 import { isResistanceTooLow } from '@/cable-packs/resistancePlausibility';
-import { createMessage, type DisplayValue } from '@/i18n/displayValue';
+import { createMessage, type DisplayValue, type MessageParameters } from '@/i18n/displayValue';
 
 import { isAbove } from '../core/comparison';
 import { describeConductor } from '../core/conductor';
@@ -81,18 +81,24 @@ function addDropWarnings(builder: ResultBuilder, circuit: Circuit, screening: Sc
 
   if (isAbove(screening.dropPercent, circuit.branchLimitPercent)) {
     const limit = describeEnteredPercent(circuit.branchLimitPercent);
-    builder.addWarning('cables.warnings.branchDropExceeded', { conductor, drop, limit });
+    const parameters = { conductor, drop, limit };
+    builder.addWarning(
+      'cables.warnings.branchDropExceeded',
+      parameters,
+      screening.branchDropStatus,
+    );
   }
   if (isAbove(screening.totalDropPercent, circuit.totalLimitPercent)) {
-    builder.addWarning('cables.warnings.totalDropExceeded', {
+    const parameters = {
       drop,
       totalDrop,
       upstreamDrop: describeEnteredPercent(circuit.upstreamDropPercent),
       limit: describeEnteredPercent(circuit.totalLimitPercent),
-    });
+    };
+    builder.addWarning('cables.warnings.totalDropExceeded', parameters, screening.totalDropStatus);
   }
   if (screening.exceedsSupply) {
-    builder.addWarning('cables.warnings.dropExceedsSupply', { conductor, totalDrop });
+    builder.addWarning('cables.warnings.dropExceedsSupply', { conductor, totalDrop }, 'fail');
   } else if (isAbove(screening.dropPercent, APPROXIMATION_LIMIT_PERCENT)) {
     builder.addWarning('cables.warnings.approximationInvalid', {
       drop: { ...drop, limits: [APPROXIMATION_LIMIT_PERCENT] },
@@ -117,12 +123,13 @@ export function addScreeningWarnings(
   const { conductor, ampacity, ampacityStatus } = screening;
   if (ampacity && ampacityStatus === 'fail') {
     const { value, limit } = describeAgainstLimit(circuit.designCurrentA, ampacity.usableA, 'A');
-    builder.addWarning('cables.warnings.ampacityExceeded', {
+    const parameters: MessageParameters = {
       conductor: describeConductor(conductor),
       current: value,
       ampacity: limit,
       excess: { value: -ampacity.marginA, unit: 'A' },
-    });
+    };
+    builder.addWarning('cables.warnings.ampacityExceeded', parameters, ampacityStatus);
   }
   if (isResistanceTooLow(conductor)) {
     builder.addWarning('cables.warnings.resistanceTooLow', {

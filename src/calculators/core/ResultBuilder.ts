@@ -43,9 +43,12 @@ export class ResultBuilder {
     Object.assign(this.body.outputs, outputs);
   }
 
-  /** Adds a warning about these inputs. Its code is the last segment of `key`. */
-  addWarning(key: WarningKey, parameters?: MessageParameters): void {
-    this.body.warnings.push({ code: getKeyCode(key), key, parameters });
+  /**
+   * Adds a warning about these inputs. Its code is the last segment of `key`. Pass `checkStatus`
+   * where the warning explains a check that can fail.
+   */
+  addWarning(key: WarningKey, parameters?: MessageParameters, checkStatus?: CheckStatus): void {
+    this.body.warnings.push({ code: getKeyCode(key), key, parameters, checkStatus });
   }
 
   /** Adds a warning that holds for any input. It comes first and does not affect the status. */

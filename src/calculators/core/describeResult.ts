@@ -11,6 +11,11 @@ export function describeWarning({ key, parameters }: Warning): { title: Message;
   };
 }
 
+/** A warning that explains a failed check is a failure: it is shown and counted as one. */
+export function getWarningStatus({ checkStatus }: Warning): 'fail' | 'warning' {
+  return checkStatus === 'fail' ? 'fail' : 'warning';
+}
+
 export function describeCheck(check: Check): { value?: DisplayValue; caption?: Message } {
   const { value, limit, unit, bound } = check;
   const limitCaption =

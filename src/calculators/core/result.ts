@@ -54,6 +54,8 @@ export interface Warning {
   key: WarningKey;
   /** Holds for any input, so it is not counted as a finding. */
   isUnconditional?: boolean;
+  /** The status of the check that the warning explains, where that check can fail. */
+  checkStatus?: CheckStatus;
   parameters?: MessageParameters;
 }
 

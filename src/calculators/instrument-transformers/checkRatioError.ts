@@ -63,12 +63,8 @@ export function checkRatioError(
   });
   if (isExceeded) {
     const comparison = describeAgainstLimit(measured, expected, unit);
-    builder.addWarning(`instrumentTransformer.${name}.ratioErrorExceeded`, {
-      error,
-      tolerance,
-      measured: comparison.value,
-      expected: comparison.limit,
-    });
+    const parameters = { error, tolerance, measured: comparison.value, expected: comparison.limit };
+    builder.addWarning(`instrumentTransformer.${name}.ratioErrorExceeded`, parameters, 'fail');
   }
   builder.addAssumption('instrumentTransformer.assumptions.fieldCheck');
   return { error, measured: { value: measured, unit, style: 'exact' } };

@@ -52,6 +52,6 @@ export function addLimitCheck(
   if (!hasFailed) return { quantity };
 
   const key = `pvString.warnings.${warningCode}` as const;
-  builder.addWarning(key, { ...parameters, ...warningParameters });
+  builder.addWarning(key, { ...parameters, ...warningParameters }, 'fail');
   return { quantity, failure: createMessage(`${key}.title`, parameters) };
 }

@@ -2,6 +2,7 @@ import {
   describeCheck,
   describeHeadline,
   describeWarning,
+  getWarningStatus,
 } from '@/calculators/core/describeResult';
 import type { CalculationResult, Check, Warning } from '@/calculators/core/result';
 import type { Formatter } from '@/i18n/formatter';
@@ -56,14 +57,11 @@ export function renderChecks(checks: Check[], formatter: Formatter): Content {
 }
 
 export function renderWarnings(warnings: Warning[], { t, formatValue }: Formatter): Content {
-  const callouts = warnings
-    .map(describeWarning)
-    .map(({ title, body }) =>
-      renderCallout(
-        'warning',
-        [renderStatusIcon('warning'), formatValue(title)],
-        formatValue(body),
-      ),
-    );
+  const callouts = warnings.map((warning) => {
+    const { title, body } = describeWarning(warning);
+    const status = getWarningStatus(warning);
+    const heading = [renderStatusIcon(status), formatValue(title)];
+    return renderCallout(STATUS_APPEARANCES[status].tone, heading, formatValue(body));
+  });
   return renderSection(t('common.result.warnings'), callouts);
 }
