@@ -1,7 +1,11 @@
 // These functions run in the page, so each is self-contained.
 
-/** Does what a phone's text size setting does: it tells the app, and scales each text up to its cap. */
+/**
+ * Does what a phone's text size setting does: it tells the app, and scales each text up to its cap.
+ * Texts that mount later are scaled too.
+ */
 export async function setFontScale(fontScale) {
+  window.textMountObserver?.disconnect();
   document.getElementById('font-scale')?.remove();
   document.documentElement.dataset.fontScale = String(fontScale);
   visualViewport.dispatchEvent(new Event('resize'));
@@ -19,17 +23,26 @@ export async function setFontScale(fontScale) {
     return Infinity;
   }
 
-  const texts = document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea');
-  const rules = [...texts].map((element, index) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const scale = Math.min(fontScale, getMaximumScale(element));
-    const enlarge = (size) => (size.endsWith('px') ? `${scale * parseFloat(size)}px` : size);
-    element.dataset.textIndex = String(index);
-    return `[data-text-index="${index}"] { font-size: ${enlarge(fontSize)} !important; line-height: ${enlarge(lineHeight)} !important }`;
-  });
   const styleElement = Object.assign(document.createElement('style'), { id: 'font-scale' });
-  styleElement.textContent = rules.join('\n');
   document.head.append(styleElement);
+
+  function scaleTexts() {
+    // Without the previous rules, the computed sizes are the unscaled ones.
+    styleElement.textContent = '';
+    const texts = document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea');
+    const rules = [...texts].map((element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const scale = Math.min(fontScale, getMaximumScale(element));
+      const enlarge = (size) => (size.endsWith('px') ? `${scale * parseFloat(size)}px` : size);
+      element.dataset.textIndex = String(index);
+      return `[data-text-index="${index}"] { font-size: ${enlarge(fontSize)} !important; line-height: ${enlarge(lineHeight)} !important }`;
+    });
+    styleElement.textContent = rules.join('\n');
+  }
+
+  scaleTexts();
+  window.textMountObserver = new MutationObserver(scaleTexts);
+  window.textMountObserver.observe(document.body, { childList: true, subtree: true });
 }
 
 /** Lists the texts that reach past the window or past a box that contains them. */
@@ -87,4 +100,22 @@ export function getHiddenHeight() {
 /** Resolves once the page has rendered and laid out pending updates. */
 export function waitForFrames() {
   return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
+
+/** Resolves once no element has mounted or unmounted for longer than a list's render batch period. */
+export function waitForStableDocument() {
+  const STABLE_PERIOD_MS = 120;
+  return new Promise((resolve) => {
+    let timer;
+    const observer = new MutationObserver(restartTimer);
+    function restartTimer() {
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        observer.disconnect();
+        resolve();
+      }, STABLE_PERIOD_MS);
+    }
+    observer.observe(document.body, { childList: true, subtree: true });
+    requestAnimationFrame(() => requestAnimationFrame(restartTimer));
+  });
 }
