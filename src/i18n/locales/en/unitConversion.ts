@@ -98,6 +98,8 @@ export const unitConversion = {
     Wh: 'Watt-hours',
     kWh: 'Kilowatt-hours',
     MWh: 'Megawatt-hours',
+    kvarh: 'Kilovar-hours',
+    Mvarh: 'Megavar-hours',
     J: 'Joules',
     kJ: 'Kilojoules',
     MJ: 'Megajoules',

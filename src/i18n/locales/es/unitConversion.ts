@@ -103,6 +103,8 @@ export const unitConversion: typeof source = {
     Wh: 'Vatios hora',
     kWh: 'Kilovatios hora',
     MWh: 'Megavatios hora',
+    kvarh: 'Kilovoltamperios reactivos hora',
+    Mvarh: 'Megavoltamperios reactivos hora',
     J: 'Julios',
     kJ: 'Kilojulios',
     MJ: 'Megajulios',

@@ -94,6 +94,8 @@ export const unitConversion: typeof source = {
     Wh: '瓦时',
     kWh: '千瓦时（度）',
     MWh: '兆瓦时',
+    kvarh: '千乏时',
+    Mvarh: '兆乏时',
     J: '焦',
     kJ: '千焦',
     MJ: '兆焦',
