@@ -20,7 +20,7 @@ export const sizes = {
   tableColumnMinimumWidth: 76,
   swipeAction: 80,
   footer: 76,
-  emptyStateMaximumWidth: 400,
+  emptyStateMaximumWidth: 440,
   figureMaximumWidth: 420,
   sheetMaximumWidth: 560,
   contentMaximumWidth: 720,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useTheme';
 import { useIsWindowNarrow } from '@/hooks/useWindowClass';
@@ -17,13 +17,12 @@ interface ChipProps {
   isSelected?: boolean;
   accessibleName?: string;
   icon?: IconName;
-  /** Narrow padding and shared spare width, for a row of short values. */
+  /** Narrow padding, for a short value in a compact group. */
   isCompact?: boolean;
 }
 
 export function Chip({ label, onPress, isSelected, accessibleName, icon, isCompact }: ChipProps) {
   const styles = useStyles();
-  const isNarrow = useIsWindowNarrow();
   const isAction = isSelected === undefined;
   const unselectedColor = isAction ? 'accent' : 'textSecondary';
   const color = isSelected ? 'onAccent' : unselectedColor;
@@ -33,11 +32,7 @@ export function Chip({ label, onPress, isSelected, accessibleName, icon, isCompa
       aria-label={accessibleName ?? label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[
-        styles.target,
-        isCompact && styles.compactTarget,
-        isCompact && isNarrow && styles.thirdOfRow,
-      ]}
+      style={styles.target}
     >
       <View style={[styles.chip, isCompact && styles.compactChip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size="medium" color={color} />}
@@ -49,8 +44,19 @@ export function Chip({ label, onPress, isSelected, accessibleName, icon, isCompa
   );
 }
 
+const MAXIMUM_NARROW_ROW_COUNT = 4;
+
+/** Gives its chips equal widths. A set too long for a narrow window makes even rows of three. */
+function CompactChips({ children }: { children: ReactNode }) {
+  const { fontScale } = useWindowDimensions();
+  const hasRowsOfThree = useIsWindowNarrow() && Children.count(children) > MAXIMUM_NARROW_ROW_COUNT;
+  const flexBasis = hasRowsOfThree ? '30%' : Math.max(spacing.xl * fontScale, sizes.touchTarget);
+  return Children.map(children, (chip) => <View style={{ flexGrow: 1, flexBasis }}>{chip}</View>);
+}
+
 interface ChipGroupProps {
   label: string;
+  /** Fills the row with chips of equal width. */
   isCompact?: boolean;
   children: ReactNode;
 }
@@ -63,7 +69,7 @@ export function ChipGroup({ label, isCompact = false, children }: ChipGroupProps
       aria-label={label}
       style={[styles.group, isCompact && styles.compactGroup]}
     >
-      {children}
+      {isCompact ? <CompactChips>{children}</CompactChips> : children}
     </View>
   );
 }
@@ -76,10 +82,7 @@ const useStyles = createStylesHook((colors) => ({
     marginVertical: -spacing.xs,
   },
   compactGroup: { columnGap: spacing.xs },
-  // Six values do not fit one line of a narrow phone, so they make two even ones.
-  thirdOfRow: { flexBasis: '30%' },
   target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: spacing.xs },
-  compactTarget: { flexGrow: 1, maxWidth: sizes.labelMinimumWidth },
   chip: {
     minHeight: sizes.chip,
     paddingHorizontal: spacing.lg,
@@ -91,6 +94,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  compactChip: { paddingHorizontal: spacing.sm },
+  compactChip: { paddingHorizontal: spacing.xxs },
   selected: { backgroundColor: colors.accent },
 }));

@@ -43,6 +43,9 @@ export function EmptyState({ icon, title, message, tone = 'accent', children }: 
 const useStyles = createStylesHook((colors) => ({
   container: {
     flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.emptyStateMaximumWidth,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/metrics';
+import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -14,10 +15,13 @@ interface ErrorTextProps {
 
 export function ErrorText({ text, isSilent = false }: ErrorTextProps) {
   useAnnouncement(isSilent ? undefined : text);
+  const lineHeight = TEXT_VARIANTS.caption.style.lineHeight * useWindowDimensions().fontScale;
 
   return (
     <View accessible role="alert" style={styles.row}>
-      <Icon name="alert-circle" size="medium" color="danger" />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name="alert-circle" size="medium" color="danger" />
+      </View>
       <ThemedText variant="caption" color="danger">
         {text}
       </ThemedText>
@@ -25,4 +29,7 @@ export function ErrorText({ text, isSilent = false }: ErrorTextProps) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  icon: { justifyContent: 'center' },
+});

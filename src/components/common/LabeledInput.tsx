@@ -1,5 +1,5 @@
 import { use, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { StyleSheet, useWindowDimensions, type View } from 'react-native';
 
 import { SheetContext } from '@/hooks/useSheet';
 import { sizes, spacing } from '@/theme/metrics';
@@ -33,6 +33,8 @@ export function LabeledInput({
   const containerRef = useRef<View>(null);
   const sheet = use(SheetContext);
   const shouldFocus = autoFocus && (sheet?.isShown ?? true);
+  const controlHeight = sizes.control * useWindowDimensions().fontScale;
+  const multilineHeights = { minHeight: 2 * controlHeight, maxHeight: 3 * controlHeight };
   return (
     <LabeledControl ref={containerRef} label={label} isOptional={isOptional}>
       <FieldFrame isFocused={isFocused} hasError={hasError}>
@@ -42,7 +44,11 @@ export function LabeledInput({
           autoFocus={shouldFocus}
           aria-label={label}
           {...inputProps}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            Boolean(trailing) && styles.beforeTrailing,
+            inputProps.multiline && [styles.multiline, multilineHeights],
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             sheet?.setFocusedView(containerRef.current);
@@ -62,10 +68,9 @@ export function LabeledInput({
 }
 
 const styles = StyleSheet.create({
-  input: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  input: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
+  beforeTrailing: { paddingRight: spacing.xs },
   multiline: {
-    minHeight: 2 * sizes.control,
-    maxHeight: 3 * sizes.control,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

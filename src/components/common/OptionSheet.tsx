@@ -26,7 +26,11 @@ export function OptionSheet<Value extends string>({
               title={option.label}
               subtitle={option.description}
               trailing={
-                option.value === value ? <Icon name="checkmark-circle" color="accent" /> : null
+                option.value === value ? (
+                  <Icon name="checkmark-circle" color="accent" />
+                ) : (
+                  <Icon name="radio-button-off" color="inputBorder" />
+                )
               }
               onPress={() => {
                 onChange(option.value);

@@ -1,7 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { useCardContentWidth } from '@/hooks/useCardContentWidth';
 import { createStylesHook } from '@/hooks/useTheme';
-import { borderWidths, radii, shadows, spacing } from '@/theme/metrics';
+import { estimateTextWidth } from '@/theme/estimateTextWidth';
+import { borderWidths, radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -19,6 +22,19 @@ export interface SelectProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** Segments are equal unless a label needs more, and form a column if one line is too short. */
+function useSegmentLayout(labels: readonly string[]) {
+  const fontSize = TEXT_VARIANTS.body.style.fontSize * useWindowDimensions().fontScale;
+  const minimumWidths = labels.map((label) =>
+    Math.max(estimateTextWidth(label, fontSize) + 2 * spacing.xs, sizes.touchTarget),
+  );
+  const lineWidth = minimumWidths.reduce(
+    (total, width) => total + width + spacing.xxs,
+    2 * (spacing.xxs + borderWidths.thick),
+  );
+  return { minimumWidths, isStacked: lineWidth > useCardContentWidth() };
+}
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -27,8 +43,14 @@ export function SegmentedControl<Value extends string>({
   hasError = false,
 }: SelectProps<Value> & { hasError?: boolean }) {
   const styles = useStyles();
+  const { minimumWidths, isStacked } = useSegmentLayout(options.map((option) => option.label));
+  const ruleStyle = isStacked ? styles.topRule : styles.leftRule;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, hasError && styles.invalid]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isStacked && styles.row, hasError && styles.invalid]}
+    >
       {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
@@ -40,7 +62,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              value === undefined && index > 0 && styles.noSelection,
+              !isStacked && { flex: 1, minWidth: minimumWidths[index] },
+              value === undefined && index > 0 && [styles.noSelection, ruleStyle],
               isSelected && styles.selected,
             ]}
           >
@@ -60,8 +83,6 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStylesHook((colors) => ({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: spacing.xxs,
     padding: spacing.xxs,
     borderRadius: radii.control,
@@ -69,19 +90,16 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.insetBackground,
     backgroundColor: colors.insetBackground,
   },
+  row: { flexDirection: 'row' },
   invalid: { borderColor: colors.danger },
   segment: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.small,
     justifyContent: 'center',
   },
   // Until one is chosen, a rule shows that the segments are separate buttons.
-  noSelection: {
-    borderRadius: 0,
-    borderLeftWidth: borderWidths.thin,
-    borderLeftColor: colors.inputBorder,
-  },
+  noSelection: { borderRadius: 0, borderColor: colors.inputBorder },
+  leftRule: { borderLeftWidth: borderWidths.thin },
+  topRule: { borderTopWidth: borderWidths.thin },
   selected: { backgroundColor: colors.selectedSegmentBackground, boxShadow: shadows.card },
 }));

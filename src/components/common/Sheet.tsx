@@ -22,8 +22,10 @@ interface SheetProps {
   children: ReactNode;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
-  /** Gives the sheet its full height and leaves scrolling to `children`, such as a FlatList. */
+  /** Leaves scrolling to `children`, such as a FlatList. */
   hasOwnList?: boolean;
+  /** If false, the sheet is as tall as its content. Defaults to `hasOwnList`. */
+  isFullHeight?: boolean;
 }
 
 /** A modal sheet, open while it is mounted. A flow of several steps changes the content of one. */
@@ -31,7 +33,14 @@ export function Sheet(props: SheetProps) {
   return useIsSheetPresentable() ? <SheetModal {...props} /> : null;
 }
 
-function SheetModal({ title, onClose, children, footer, hasOwnList = false }: SheetProps) {
+function SheetModal({
+  title,
+  onClose,
+  children,
+  footer,
+  hasOwnList = false,
+  isFullHeight = hasOwnList,
+}: SheetProps) {
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const { t } = useFormatter();
@@ -75,7 +84,7 @@ function SheetModal({ title, onClose, children, footer, hasOwnList = false }: Sh
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            hasOwnList && styles.fullHeight,
+            isFullHeight && styles.fullHeight,
             { paddingBottom: insets.bottom },
             panelStyle,
           ]}
@@ -122,7 +131,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   panel: {
     width: '100%',
-    maxWidth: sizes.sheetMaximumWidth,
+    maxWidth: sizes.contentMaximumWidth,
     flexShrink: 1,
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,

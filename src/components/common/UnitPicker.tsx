@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { UNITS, type UnitId } from '@/calculators/core/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
+import { unitConversion } from '@/i18n/locales/en/unitConversion';
 import { radii, spacing } from '@/theme/metrics';
 
 import { Icon } from './Icon';
@@ -18,6 +19,10 @@ export function UnitLabel({ unit }: { unit: UnitId }) {
       {UNITS[unit].symbol}
     </ThemedText>
   );
+}
+
+function hasUnitName(unit: string): unit is keyof typeof unitConversion.units {
+  return unit in unitConversion.units;
 }
 
 interface UnitPickerProps<Unit extends UnitId> {
@@ -39,6 +44,8 @@ export function UnitPicker<Unit extends UnitId>({
   const [isOpen, setIsOpen] = useState(false);
   const label = t('calculator.unitOf', { label: fieldLabel });
   const { symbol } = UNITS[value];
+  const getUnitName = (unit: UnitId) =>
+    hasUnitName(unit) ? t(`unitConversion.units.${unit}`) : undefined;
   return (
     <>
       <Touchable
@@ -56,8 +63,12 @@ export function UnitPicker<Unit extends UnitId>({
       </Touchable>
       {isOpen && (
         <OptionSheet
-          label={label}
-          options={units.map((unit) => ({ value: unit, label: UNITS[unit].symbol }))}
+          label={t('calculator.chooseUnit')}
+          options={units.map((unit) => ({
+            value: unit,
+            label: UNITS[unit].symbol,
+            description: getUnitName(unit),
+          }))}
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}

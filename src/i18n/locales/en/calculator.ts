@@ -19,11 +19,13 @@ export const calculator = {
   choose: 'Choose',
   swap: 'Swap',
   unitOf: 'Unit of {{label}}',
+  chooseUnit: 'Choose a unit',
+  labelSuffix: ' {{text}}',
   labeledText: '{{label}}: {{text}}',
   outdated: 'Out of date',
   outdatedMessage: 'The inputs have changed. Calculate again to update this result.',
   showAllSteps: 'Show all {{total}} steps',
   discardTitle: 'Discard your changes?',
   discardMessage:
-    'The saved calculation keeps its original inputs. To keep the changes, calculate and save first.',
+    'Your changes will be lost, and the saved calculation stays as it was. To keep them, calculate and save.',
 };

@@ -20,12 +20,14 @@ export const calculator: typeof source = {
   removeSection: 'Quitar {{section}}',
   choose: 'Elegir',
   swap: 'Intercambiar',
-  unitOf: '{{label}}: unidad',
+  unitOf: 'Unidad ({{label}})',
+  chooseUnit: 'Elija la unidad',
+  labelSuffix: ' {{text}}',
   labeledText: '{{label}}: {{text}}',
   outdated: 'Desactualizado',
   outdatedMessage: 'Los datos han cambiado. Vuelva a calcular para actualizar el resultado.',
   showAllSteps: 'Ver los {{total}} pasos',
   discardTitle: '¿Descartar los cambios?',
   discardMessage:
-    'El cálculo guardado conserva sus datos originales. Para conservar los cambios, calcule y guarde antes.',
+    'Perderá los cambios; el cálculo guardado quedará como estaba. Para conservarlos, calcule y guarde.',
 };

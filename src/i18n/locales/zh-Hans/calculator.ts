@@ -21,10 +21,12 @@ export const calculator: typeof source = {
   choose: '请选择',
   swap: '互换',
   unitOf: '{{label}}的单位',
+  chooseUnit: '选择单位',
+  labelSuffix: '{{text}}',
   labeledText: '{{label}}：{{text}}',
   outdated: '结果待更新',
   outdatedMessage: '输入已修改，请重新计算以更新结果。',
   showAllSteps: '显示全部 {{total}} 步',
   discardTitle: '放弃修改？',
-  discardMessage: '已保存的计算将保留原来的输入。如需保留修改，请先计算并保存。',
+  discardMessage: '本次修改将丢失，已保存的计算保持不变。如需保留，请先计算并保存。',
 };
