@@ -29,6 +29,12 @@ describe('an empty form', () => {
     expect(screen.getAllByRole('alert')).toHaveLength(2);
   });
 
+  test('shows a short error of a paired field without its label', async () => {
+    await fillFields({ [VOLTAGE_LABEL]: '480', Current: '100' });
+    await pressButton('Calculate');
+    expect(screen.getByRole('alert')).toHaveTextContent(/^\W*Enter a value\.$/);
+  });
+
   test('shows no error while a value is still being typed', async () => {
     await enterText('Power factor', '0,');
     expect(screen.queryByRole('alert')).toBeNull();
@@ -56,7 +62,7 @@ describe('an empty form', () => {
 
   test('takes a voltage shortcut in volts, whatever unit was selected', async () => {
     await pressButton(`Unit of ${VOLTAGE_LABEL}: V`);
-    await selectOption('kV');
+    await selectOption('kV, Kilovolts');
     await selectOption('400 V');
     expect(screen.getByRole('button', { name: `Unit of ${VOLTAGE_LABEL}: V` })).toBeOnTheScreen();
   });
@@ -104,7 +110,7 @@ describe('a result', () => {
 
   test('is marked out of date by a change of unit', async () => {
     await pressButton('Unit of Current: A');
-    await selectOption('mA');
+    await selectOption('mA, Milliamperes');
     expect(screen.getByText('Out of date')).toBeOnTheScreen();
   });
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { ChoiceField } from '@/calculators/core/fields';
 import {
@@ -9,14 +8,13 @@ import {
   useFieldText,
 } from '@/hooks/calculator/useCalculatorController';
 import { useFormatter } from '@/hooks/useFormatter';
-import { spacing } from '@/theme/metrics';
 
 import { Chip, ChipGroup } from '../../common/Chip';
 import { LabeledControl } from '../../common/LabeledControl';
-import { IconButton } from '../../common/IconButton';
 import { OptionSheet } from '../../common/OptionSheet';
 import { PickerField } from '../../common/PickerField';
 import { SegmentedControl, type SelectProps } from '../../common/SegmentedControl';
+import { TextButton } from '../../common/TextButton';
 
 type ControlProps = SelectProps<string> & { hasError: boolean };
 
@@ -75,33 +73,23 @@ export function ChoiceControl({ field }: { field: ChoiceField }) {
     changeValues({ [name]: isOptional && selectedValue === value ? '' : selectedValue });
   }
 
+  const swapButton = swapWith !== undefined && (
+    <TextButton
+      icon="swap-vertical"
+      label={t('calculator.swap')}
+      onPress={() => changeValues({ [name]: form.getValues(swapWith), [swapWith]: value })}
+    />
+  );
+
   return (
-    <LabeledControl label={label} isOptional={isOptional}>
-      <View style={styles.row}>
-        <View style={styles.control}>
-          <Control
-            label={label}
-            options={options}
-            value={value || undefined}
-            hasError={hasError}
-            onChange={selectValue}
-          />
-        </View>
-        {swapWith !== undefined && (
-          <IconButton
-            icon="swap-vertical"
-            label={t('calculator.swap')}
-            color="accent"
-            background="accentTint"
-            onPress={() => changeValues({ [name]: form.getValues(swapWith), [swapWith]: value })}
-          />
-        )}
-      </View>
+    <LabeledControl label={label} isOptional={isOptional} action={swapButton}>
+      <Control
+        label={label}
+        options={options}
+        value={value || undefined}
+        hasError={hasError}
+        onChange={selectValue}
+      />
     </LabeledControl>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  control: { flex: 1 },
-});

@@ -28,7 +28,10 @@ function formatSelection(
       ...(material === 'all' ? [] : [t(`common.materials.${material}`)]),
       ...(size === 'all' ? [] : [t(`packs.sizes.${size}`)]),
     ];
-    return { valueText: formatValue(describePackName(firstRow)), description: items.join(' · ') };
+    return {
+      valueText: formatValue(describePackName(firstRow)),
+      description: items.join('\u00A0· '),
+    };
   }
   return {
     valueText: formatValue({ items: rows.map(describeConductor) }),

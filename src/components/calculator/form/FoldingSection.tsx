@@ -7,14 +7,16 @@ import {
   useDraftSelector,
 } from '@/hooks/calculator/useCalculatorController';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsTextLarge } from '@/hooks/useWindowClass';
+import { useIsTextLarge, useIsWindowNarrow } from '@/hooks/useWindowClass';
 import { spacing } from '@/theme/metrics';
 
 import { Badge } from '../../common/Badge';
 import { Icon } from '../../common/Icon';
+import { IconTile } from '../../common/IconTile';
 import { ListRow } from '../../common/ListRow';
 import { TextButton } from '../../common/TextButton';
 import { ThemedText } from '../../common/ThemedText';
+import { Touchable } from '../../common/Touchable';
 import { SectionFields } from './SectionFields';
 
 interface FoldingSectionProps {
@@ -26,7 +28,7 @@ interface FoldingSectionProps {
 function SummaryRow({ section, heading }: FoldingSectionProps) {
   const { t, formatValue, separators } = useFormatter();
   const { setSectionOpen } = useCalculatorController();
-  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsWindowNarrow();
   const summary = useDraftSelector((draft) =>
     summarizeSection(section, draft, separators.decimalSeparator),
   );
@@ -37,7 +39,7 @@ function SummaryRow({ section, heading }: FoldingSectionProps) {
       subtitle={formatValue(summary)}
       aria-expanded={false}
       trailing={
-        heading.switch && !isTextLarge ? (
+        heading.switch && !isNarrow ? (
           <Badge tone="accent" icon="checkmark" label={t('calculator.added')} />
         ) : (
           <Icon name="chevron-down" size="medium" color="textTertiary" />
@@ -48,13 +50,36 @@ function SummaryRow({ section, heading }: FoldingSectionProps) {
   );
 }
 
+/** The title of an open section, which stands out from the labels of its fields. */
+function OpenHeading({ section, heading, isForced }: FoldingSectionProps & { isForced: boolean }) {
+  const { t } = useFormatter();
+  const { setSectionOpen } = useCalculatorController();
+  const isTextLarge = useIsTextLarge();
+  return (
+    <Touchable aria-expanded style={styles.heading} onPress={() => setSectionOpen(section, false)}>
+      {!isTextLarge && <IconTile icon={heading.icon} />}
+      <View style={styles.headingTexts}>
+        <ThemedText variant="heading" weight="bold" color="accent">
+          {t(heading.titleKey)}
+        </ThemedText>
+        {isForced && (
+          <ThemedText variant="caption" color="textTertiary">
+            {t('calculator.requiredSection')}
+          </ThemedText>
+        )}
+      </View>
+      {!isForced && <Icon name="chevron-up" size="medium" color="textTertiary" />}
+    </Touchable>
+  );
+}
+
 export function FoldingSection({ section, heading }: FoldingSectionProps) {
   const { t } = useFormatter();
   const { openSections, setSectionOpen, changeValues } = useCalculatorController();
   const sectionSwitch = heading.switch;
   const isIncluded = useDraftSelector((draft) => isSectionIncluded(section, draft));
   const isForced = useDraftSelector((draft) => sectionSwitch?.isForced?.(draft) ?? false);
-  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsWindowNarrow();
   const title = t(heading.titleKey);
 
   function setIncluded(shouldInclude: boolean) {
@@ -70,14 +95,16 @@ export function FoldingSection({ section, heading }: FoldingSectionProps) {
         subtitle={t(sectionSwitch.descriptionKey)}
         aria-label={t('calculator.addSection', { section: title })}
         trailing={
-          <View style={styles.add}>
-            <Icon name="add" size="medium" color="accent" />
-            {!isTextLarge && (
+          isNarrow ? (
+            <Icon name="add-circle" color="accent" />
+          ) : (
+            <View style={styles.add}>
+              <Icon name="add" size="medium" color="accent" />
               <ThemedText variant="caption" weight="semibold" color="accent">
                 {t('calculator.add')}
               </ThemedText>
-            )}
-          </View>
+            </View>
+          )
         }
         onPress={() => setIncluded(true)}
       />
@@ -88,14 +115,7 @@ export function FoldingSection({ section, heading }: FoldingSectionProps) {
   }
   return (
     <View style={styles.openSection}>
-      <ListRow
-        icon={heading.icon}
-        title={title}
-        subtitle={isForced ? t('calculator.requiredSection') : undefined}
-        aria-expanded
-        trailing={isForced ? null : <Icon name="chevron-up" size="medium" color="textTertiary" />}
-        onPress={() => setSectionOpen(section, false)}
-      />
+      <OpenHeading section={section} heading={heading} isForced={isForced} />
       <SectionFields section={section} />
       {sectionSwitch && !isForced && (
         <TextButton
@@ -113,6 +133,13 @@ export function FoldingSection({ section, heading }: FoldingSectionProps) {
 
 const styles = StyleSheet.create({
   add: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  headingTexts: { flex: 1 },
   openSection: { paddingBottom: spacing.lg },
   remove: { alignSelf: 'flex-end', marginTop: spacing.xs, marginBottom: -spacing.md },
 });

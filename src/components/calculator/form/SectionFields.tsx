@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isFieldVisible, type Field, type Section } from '@/calculators/core/fields';
@@ -10,11 +11,19 @@ import { useIsWindowNarrow } from '@/hooks/useWindowClass';
 import { spacing } from '@/theme/metrics';
 
 import { FieldControl } from './FieldControl';
+import { ColumnError, RowError } from './FieldErrors';
 import { FieldNotes } from './FieldNotes';
 
-/** Messages sit below the whole row, where they have its full width. */
+/** One or two controls, then all of their errors, then their notes. */
 function FieldRow({ fields, rowFields }: { fields: readonly Field[]; rowFields: Field[] }) {
   const { containers } = useCalculatorController().fieldFocus;
+  const isSharingRow = rowFields.length > 1;
+  const renderColumns = (Part: ComponentType<{ field: Field }>) =>
+    rowFields.map((field) => (
+      <View key={fields.indexOf(field)} style={styles.column}>
+        <Part field={field} />
+      </View>
+    ));
   return (
     <View
       collapsable={false}
@@ -23,15 +32,15 @@ function FieldRow({ fields, rowFields }: { fields: readonly Field[]; rowFields: 
         for (const { name } of rowFields) containers.set(name, view);
       }}
     >
-      <View style={styles.controls}>
+      <View>
+        <View style={[styles.columns, styles.controls]}>{renderColumns(FieldControl)}</View>
+        {isSharingRow && <View style={styles.columns}>{renderColumns(ColumnError)}</View>}
         {rowFields.map((field) => (
-          <View key={fields.indexOf(field)} style={styles.column}>
-            <FieldControl field={field} />
-          </View>
+          <RowError key={fields.indexOf(field)} field={field} isSharingRow={isSharingRow} />
         ))}
       </View>
       {rowFields.map((field) => (
-        <FieldNotes key={fields.indexOf(field)} field={field} isSharingRow={rowFields.length > 1} />
+        <FieldNotes key={fields.indexOf(field)} field={field} />
       ))}
     </View>
   );
@@ -58,6 +67,7 @@ export function SectionFields({ section: { fields } }: { section: Section }) {
 const styles = StyleSheet.create({
   rows: { gap: spacing.lg },
   row: { gap: spacing.sm },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.md },
+  controls: { alignItems: 'flex-end' },
   column: { flex: 1 },
 });
