@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>) {
   const { t } = useFormatter();
   const { paperSize } = useSettings();
-  const { report, createdAt, setCustomTitle, retry } = useReport(route.params.source);
+  const { report, createdAt, changeTitle, retry } = useReport(route.params.source);
   const isReady = report.status === 'ready';
 
   return (
@@ -23,7 +23,7 @@ export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>) {
         title={t('report.preview.title')}
         actions={
           isReady &&
-          report.isTitleEditable && <TitleAction title={report.title} onChange={setCustomTitle} />
+          report.isTitleEditable && <TitleAction title={report.title} onChange={changeTitle} />
         }
       />
       {isReady ? (

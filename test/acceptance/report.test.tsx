@@ -82,6 +82,31 @@ test('a title given in the preview heads the report and names its file', async (
   );
 });
 
+describe('a title given in the preview', () => {
+  beforeEach(async () => {
+    await openPowerFactorReport();
+    await pressButton('Change the title');
+    await enterText('Title', 'Main bank');
+    await pressButton('Done');
+    await pressButton('Back');
+  });
+
+  test('is kept after an input is corrected', async () => {
+    await enterText('Active power', '520');
+    await pressButton('Calculate');
+    await pressButton('Export PDF');
+    expect(getPreviewHtml()).toContain('>Main bank</h1>');
+  });
+
+  test('is dropped when the calculator is closed', async () => {
+    await pressButton('Back');
+    await openCalculator('Power-factor correction');
+    await pressButton('Calculate');
+    await pressButton('Export PDF');
+    expect(getPreviewHtml()).toContain('>Power-factor correction</h1>');
+  });
+});
+
 test('a result that was just saved is exported under its title', async () => {
   await renderApp();
   await calculateExample('Three-phase power');

@@ -20,7 +20,7 @@ export function TitleAction({ title, onChange }: TitleActionProps) {
   const [draftTitle, setDraftTitle] = useState<string>();
 
   function closeSheet() {
-    onChange(draftTitle ?? title);
+    if (draftTitle !== undefined && draftTitle !== title) onChange(draftTitle);
     setDraftTitle(undefined);
   }
 

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import type { ReportSource } from '@/reports/report';
+import { buildReport, type ReportOutcome, type ReportProgress } from '@/storage/buildReport';
 
 import { useAppEnvironment, useSettings } from '../useAppEnvironment';
 import { useFormatter } from '../useFormatter';
-import { buildReport, type ReportOutcome, type ReportProgress } from '@/storage/buildReport';
+import { useReportTitle } from './useReportTitle';
 
 type ReportState = ReportOutcome | { status: 'preparing'; progress?: ReportProgress };
 
@@ -14,7 +15,7 @@ export function useReport(source: ReportSource) {
   const { preparedBy } = useSettings();
   const formatter = useFormatter();
   const [createdAt] = useState(services.getCurrentTime);
-  const [customTitle, setCustomTitle] = useState<string>();
+  const { customTitle, changeTitle } = useReportTitle();
   const [report, setReport] = useState<ReportState>({ status: 'preparing' });
   const [attemptCount, setAttemptCount] = useState(1);
 
@@ -42,5 +43,5 @@ export function useReport(source: ReportSource) {
     setAttemptCount(attemptCount + 1);
   }
 
-  return { report, createdAt, setCustomTitle, retry };
+  return { report, createdAt, changeTitle, retry };
 }

@@ -1,0 +1,27 @@
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useAppNavigation } from '../useAppNavigation';
+
+/** The title that the report preview left in the `params` of a calculator's route. */
+export function readReportTitle(params: object | undefined): string | undefined {
+  const title = params && 'reportTitle' in params ? params.reportTitle : undefined;
+  return typeof title === 'string' ? title : undefined;
+}
+
+/**
+ * The title typed in the preview. It is kept in the route of the screen that opened the preview,
+ * so it lasts as long as that screen.
+ */
+export function useReportTitle() {
+  const navigation = useAppNavigation();
+  const [originRoute] = useState(() => navigation.getState().routes.at(-2));
+  const [customTitle, setCustomTitle] = useState(readReportTitle(originRoute?.params));
+
+  function changeTitle(reportTitle: string) {
+    setCustomTitle(reportTitle);
+    navigation.dispatch({ ...CommonActions.setParams({ reportTitle }), source: originRoute?.key });
+  }
+
+  return { customTitle, changeTitle };
+}
