@@ -18,6 +18,15 @@ export const packDraftSchema = z.object({
 export type PackDraft = z.infer<typeof packDraftSchema>;
 export type PackRow = z.infer<typeof rowSchema>;
 
+export const datasheetDraftSchema = z.object({
+  /** The pack that the conductor sheet shows. */
+  packId: z.string().optional(),
+  entry: conductorEntrySchema,
+});
+
+/** What has been typed into the conductor form of a calculator. */
+export type DatasheetDraft = z.infer<typeof datasheetDraftSchema>;
+
 export function createPackDraft({ name, sourceNote }: CablePackDetails): PackDraft {
   return { details: { name, sourceNote }, changedRows: [], deletedRowIds: [] };
 }

@@ -1,4 +1,9 @@
-import { packDraftSchema, type PackDraft } from '@/cable-packs/packDraft';
+import {
+  datasheetDraftSchema,
+  packDraftSchema,
+  type DatasheetDraft,
+  type PackDraft,
+} from '@/cable-packs/packDraft';
 import type { Database } from '@/services/database';
 
 import { deleteAppState, readAppState, writeAppState } from './appStateRepository';
@@ -25,4 +30,27 @@ export function writePackDraft(
 
 export function deletePackDraft(database: Database, packId: string | undefined): void {
   deleteAppState(database, getKey(packId));
+}
+
+function getDatasheetKey(calculatorId: string): string {
+  return `datasheetDraft:${calculatorId}`;
+}
+
+export function readDatasheetDraft(
+  database: Database,
+  calculatorId: string,
+): DatasheetDraft | undefined {
+  return readAppState(database, getDatasheetKey(calculatorId), datasheetDraftSchema);
+}
+
+export function writeDatasheetDraft(
+  database: Database,
+  calculatorId: string,
+  draft: DatasheetDraft,
+): void {
+  writeAppState(database, getDatasheetKey(calculatorId), draft);
+}
+
+export function deleteDatasheetDraft(database: Database, calculatorId: string): void {
+  deleteAppState(database, getDatasheetKey(calculatorId));
 }

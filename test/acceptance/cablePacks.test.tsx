@@ -239,6 +239,38 @@ describe('the conductor field', () => {
   });
 });
 
+describe('a half-typed conductor in a calculator', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderWithPack();
+    await openVoltageDrop();
+    await pressButton('Enter your own');
+    await enterText('Size', '4');
+  });
+
+  test('survives a force-quit and joins the pack that was on display', async () => {
+    await relaunchApp(services);
+    await enterText('Resistance', '0.31');
+    await pressButton('Add to pack');
+    expect(readRows(services).map(({ sizeLabel }) => sizeLabel)).toEqual(['6', '4']);
+  });
+
+  test('does not return once it is added', async () => {
+    await enterText('Resistance', '0.31');
+    await pressButton('Add to pack');
+    await relaunchApp(services);
+    expect(screen.queryByText('New conductor')).toBeNull();
+  });
+
+  test('does not return once it is discarded', async () => {
+    await pressButton('Close');
+    await pressButton('Discard');
+    await relaunchApp(services);
+    expect(screen.queryByText('New conductor')).toBeNull();
+  });
+});
+
 describe('after a pack changes', () => {
   test('a draft uses the edited row', async () => {
     await renderWithPack();

@@ -122,7 +122,12 @@ export function ConductorSheet({ label, fieldController }: ConductorSheetProps) 
   const { t } = useFormatter();
   const controller = useConductorSheet(fieldController);
   const { packs, pack, rows, showAddedRow } = controller;
-  const entry = useDatasheetEntry({ packs, shownPack: pack, onAdded: showAddedRow });
+  const entry = useDatasheetEntry({
+    packs,
+    shownPack: pack,
+    restoredEntry: fieldController.sheet?.restoredEntry,
+    onAdded: showAddedRow,
+  });
   const { field, closeSheet, createPack } = fieldController;
   const partProps = { fieldController, controller };
 

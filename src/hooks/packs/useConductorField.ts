@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import type { ConductorEntry } from '@/cable-packs/conductorForm';
 import {
   calculateDigest,
   selectRows,
@@ -8,6 +9,7 @@ import {
 import type { ConductorSnapshot } from '@/calculators/core/conductor';
 import type { ConductorField } from '@/calculators/core/fields';
 import { listCablePacks } from '@/storage/cablePackRepository';
+import { readDatasheetDraft } from '@/storage/packDraftRepository';
 import { resolveField, serializeReferences } from '@/stores/draftConductors';
 
 import { useCalculatorController, useFieldText } from '../calculator/useCalculatorController';
@@ -23,13 +25,22 @@ export interface ConductorSelection {
   newerDigest: number | undefined;
 }
 
+interface OpenSheet {
+  initialPackId?: string;
+  /** Text typed into the conductor form before the app last quit. */
+  restoredEntry?: ConductorEntry;
+}
+
 /** The selection of a conductor field, and the sheet that changes it. */
 export function useConductorField(field: ConductorField) {
-  const { form, conductorSources } = useCalculatorController();
+  const { definition, form, conductorSources } = useCalculatorController();
   const { database } = useAppEnvironment();
   const navigation = useAppNavigation();
   const draftValue = useFieldText(field.name);
-  const [sheet, setSheet] = useState<{ initialPackId?: string }>();
+  const [sheet, setSheet] = useState((): OpenSheet | undefined => {
+    const draft = readDatasheetDraft(database, definition.id);
+    return draft && { initialPackId: draft.packId, restoredEntry: draft.entry };
+  });
   const [packIdsBeforeEditor, setPackIdsBeforeEditor] = useState<string[]>();
 
   const selections = useMemo(

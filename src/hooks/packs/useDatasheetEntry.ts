@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   createCablePack,
@@ -14,28 +14,37 @@ import {
 } from '@/cable-packs/conductorForm';
 import type { ConductorSnapshot } from '@/calculators/core/conductor';
 import { findCablePack, saveCablePack } from '@/storage/cablePackRepository';
+import { deleteDatasheetDraft, writeDatasheetDraft } from '@/storage/packDraftRepository';
+import { runTransaction } from '@/storage/transaction';
 
+import { useCalculatorController } from '../calculator/useCalculatorController';
 import { useAppEnvironment, useSettings } from '../useAppEnvironment';
-import { useDatabaseWrite } from '../useDatabase';
+import { useAppStateWrite, useDatabaseWrite } from '../useDatabase';
 import { useFormatter } from '../useFormatter';
 import { useConductorForm } from './useConductorForm';
 
 interface DatasheetEntryOptions {
   packs: readonly CablePackSummary[];
   shownPack: CablePackSummary | undefined;
+  /** Opens the form with this text. */
+  restoredEntry: ConductorEntry | undefined;
   onAdded: (snapshot: ConductorSnapshot) => void;
 }
 
 /**
  * Adds one conductor from within a calculator. It goes into the pack on display or, if that is
- * read-only or full, into a default pack that is created when first needed.
+ * read-only or full, into a default pack that is created when first needed. Every change is stored
+ * as a draft until the conductor is added or discarded.
  */
-export function useDatasheetEntry({ packs, shownPack, onAdded }: DatasheetEntryOptions) {
-  const { services } = useAppEnvironment();
+export function useDatasheetEntry(options: DatasheetEntryOptions) {
+  const { packs, shownPack, restoredEntry, onAdded } = options;
+  const { database, services } = useAppEnvironment();
+  const calculatorId = useCalculatorController().definition.id;
   const { t } = useFormatter();
   const writeDatabase = useDatabaseWrite();
+  const writeAppState = useAppStateWrite();
   const { unitSystem } = useSettings();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(restoredEntry !== undefined);
   const [errorText, setErrorText] = useState<string>();
   const [emptyEntry, setEmptyEntry] = useState(createEmptyEntry(DEFAULT_CHOICES[unitSystem]));
 
@@ -44,16 +53,19 @@ export function useDatasheetEntry({ packs, shownPack, onAdded }: DatasheetEntryO
     (pack) => pack?.verification === 'unverified' && pack.conductorCount < MAXIMUM_CONDUCTOR_COUNT,
   );
 
+  function saveConductor(values: ConductorValues): ConductorSnapshot[] {
+    const pack =
+      (targetPack && findCablePack(database, targetPack.id)) ??
+      createCablePack({ name: defaultName, sourceNote: '', conductors: [] }, services.createId);
+    const conductor = { ...values, id: services.createId(), packId: pack.id };
+    const conductors = [...pack.conductors, conductor];
+    saveCablePack(database, { ...pack, conductors }, services.getCurrentTime());
+    deleteDatasheetDraft(database, calculatorId);
+    return createSnapshots({ ...pack, conductors: [conductor] });
+  }
+
   function addConductor(values: ConductorValues, entry: ConductorEntry) {
-    const outcome = writeDatabase((database) => {
-      const pack =
-        (targetPack && findCablePack(database, targetPack.id)) ??
-        createCablePack({ name: defaultName, sourceNote: '', conductors: [] }, services.createId);
-      const conductor = { ...values, id: services.createId(), packId: pack.id };
-      const conductors = [...pack.conductors, conductor];
-      saveCablePack(database, { ...pack, conductors }, services.getCurrentTime());
-      return createSnapshots({ ...pack, conductors: [conductor] });
-    });
+    const outcome = writeDatabase(() => runTransaction(database, () => saveConductor(values)));
     if (!outcome.ok) {
       setErrorText(outcome.errorText);
       return;
@@ -65,9 +77,24 @@ export function useDatasheetEntry({ packs, shownPack, onAdded }: DatasheetEntryO
 
   const controller = useConductorForm({
     originalEntry: emptyEntry,
+    restoredEntry,
     onSubmit: addConductor,
-    onClose: () => setIsOpen(false),
+    onClose() {
+      writeAppState(() => deleteDatasheetDraft(database, calculatorId));
+      setIsOpen(false);
+    },
   });
+
+  const { form } = controller;
+  const packId = shownPack?.id;
+  useEffect(() => {
+    if (!isOpen) return;
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) =>
+        writeAppState(() => writeDatasheetDraft(database, calculatorId, { packId, entry: values })),
+    });
+  }, [isOpen, form, database, calculatorId, packId, writeAppState]);
 
   return {
     isOpen,
@@ -75,7 +102,7 @@ export function useDatasheetEntry({ packs, shownPack, onAdded }: DatasheetEntryO
     errorText,
     packName: targetPack?.name ?? defaultName,
     openEntryForm: () => {
-      controller.form.reset(emptyEntry);
+      form.reset(emptyEntry);
       setErrorText(undefined);
       setIsOpen(true);
     },
