@@ -4,6 +4,11 @@ import { Screen, ScreenScrollView } from '@/components/common/Screen';
 import type { LaunchErrorCode } from '@/hooks/useAppLaunch';
 import { useFormatter } from '@/hooks/useFormatter';
 
+const APPEARANCES = {
+  newerDatabase: { icon: 'arrow-up-circle-outline', tone: 'info' },
+  databaseUnavailable: { icon: 'server-outline', tone: 'danger' },
+} as const;
+
 export function LaunchErrorScreen({
   code,
   onRetry,
@@ -16,12 +21,11 @@ export function LaunchErrorScreen({
     <Screen>
       <ScreenScrollView>
         <EmptyState
-          icon="server-outline"
-          tone="danger"
+          {...APPEARANCES[code]}
           title={t(`common.launchErrors.${code}.title`)}
           message={t(`common.launchErrors.${code}.message`)}
         >
-          <Button label={t('common.retry')} onPress={onRetry} />
+          {code === 'databaseUnavailable' && <Button label={t('common.retry')} onPress={onRetry} />}
         </EmptyState>
       </ScreenScrollView>
     </Screen>
