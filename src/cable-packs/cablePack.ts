@@ -64,8 +64,3 @@ export function createSnapshots(pack: CablePack): ConductorSnapshot[] {
   const provenance = getProvenance(pack);
   return pack.conductors.map((conductor) => ({ ...conductor, ...provenance }));
 }
-
-/** Rows of equal area keep their order. */
-export function sortByArea<Row extends ConductorValues>(conductors: readonly Row[]): Row[] {
-  return [...conductors].sort((first, second) => first.areaMm2 - second.areaMm2);
-}

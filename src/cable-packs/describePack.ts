@@ -39,7 +39,7 @@ export function describeImpedance(conductor: ConductorValues): DisplayValue {
     reactanceOhmPerKm === null
       ? createMessage('packs.row.noReactance')
       : describeValue('X', reactanceOhmPerKm);
-  return { items: [describeValue('R', resistanceOhmPerKm), reactance], separator: ' · ' };
+  return { items: [describeValue('R', resistanceOhmPerKm), reactance], separator: '\u00A0· ' };
 }
 
 export function describeAmpacity({ ampacityA }: ConductorValues): DisplayValue {
@@ -52,7 +52,7 @@ export function describeAmpacity({ ampacityA }: ConductorValues): DisplayValue {
 export function describeRowValues(conductor: ConductorValues, separator: string): DisplayValue {
   const rating = {
     items: [...describeArea(conductor), describeAmpacity(conductor)],
-    separator: ' · ',
+    separator: '\u00A0· ',
   };
   return { items: [rating, describeImpedance(conductor)], separator };
 }

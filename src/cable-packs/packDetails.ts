@@ -15,7 +15,7 @@ function validateLength(value: string, limit: number): Validation<string> {
 
 export function validateName(text: string): Validation<string> {
   const name = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  if (name === '') return { ok: false, message: createMessage('validation.required') };
+  if (name === '') return { ok: false, message: createMessage('packs.errors.nameRequired') };
   return validateLength(name, MAXIMUM_NAME_LENGTH);
 }
 

@@ -48,6 +48,8 @@ const MATERIAL_SPELLINGS: Record<Material, RegExp> = {
   Al: /^(al|alu|alumini?um|aluminio|铝)$/,
 };
 
+const MISSING_FIELD_MESSAGE = createMessage('packs.errors.required');
+
 const objectSchema = z.record(z.string(), z.unknown());
 const rowsSchema = z.array(z.unknown());
 const scalarSchema = z.union([z.string(), z.number()]).nullish();
@@ -72,11 +74,15 @@ function createFieldReader(
 ) {
   return <Value>(field: string, validate: (text: string) => Validation<Value>) => {
     const scalar = scalarSchema.safeParse(source[field]);
-    const validation: Validation<Value> = scalar.success
-      ? validate(String(scalar.data ?? ''))
-      : { ok: false, message: createMessage('packs.errors.wrongType') };
+    if (!scalar.success) {
+      errors.push(createImportError(createMessage('packs.errors.wrongType'), field, rowNumber));
+      return undefined;
+    }
+    const text = String(scalar.data ?? '');
+    const validation = validate(text);
     if (validation.ok) return validation.value;
-    errors.push(createImportError(validation.message, field, rowNumber));
+    const message = text.trim() === '' ? MISSING_FIELD_MESSAGE : validation.message;
+    errors.push(createImportError(message, field, rowNumber));
     return undefined;
   };
 }
@@ -90,8 +96,7 @@ function matchSpelling<Value extends string>(
   const word = text.normalize('NFKC').replace(/[\s.]/g, '').toLowerCase();
   const value = values.find((candidate) => spellings[candidate].test(word));
   if (value) return { ok: true, value };
-  const message = createMessage(word === '' ? 'validation.required' : `packs.errors.${errorCode}`);
-  return { ok: false, message };
+  return { ok: false, message: createMessage(`packs.errors.${errorCode}`) };
 }
 
 /** JSON and spreadsheets may write `1.5E-01`, which a typed number never is. */
@@ -101,7 +106,7 @@ function expandExponent(text: string): string {
 
 function validatePresence(text: string): Validation<string> {
   if (text.trim() !== '') return { ok: true, value: text };
-  return { ok: false, message: createMessage('validation.required') };
+  return { ok: false, message: MISSING_FIELD_MESSAGE };
 }
 
 function validateArea(text: string, expectedMm2: number | undefined): Validation<number | null> {

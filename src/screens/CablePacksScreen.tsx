@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { createCountMessage } from '@/cable-packs/describePack';
 import { Button } from '@/components/common/Button';
@@ -22,17 +22,23 @@ export function CablePacksScreen() {
   const { userPacks, builtInPacks, deletion } = controller;
   const hasUserPacks = userPacks.length > 0;
 
-  const renderAddButtons = (style?: ViewStyle) => (
-    <>
-      <Button label={t('packs.newPack')} style={style} onPress={controller.createPack} />
-      <Button
-        variant="secondary"
-        label={t('packs.import.action')}
-        isBusy={packImport.isBusy}
-        style={style}
-        onPress={packImport.pickFile}
-      />
-    </>
+  const buttonStyle = hasUserPacks && styles.footerButton;
+  const createButton = (
+    <Button
+      icon="add"
+      label={t('packs.newPack')}
+      style={buttonStyle}
+      onPress={controller.createPack}
+    />
+  );
+  const importButton = (
+    <Button
+      variant="secondary"
+      label={t('packs.import.action')}
+      isBusy={packImport.isBusy}
+      style={buttonStyle}
+      onPress={packImport.pickFile}
+    />
   );
 
   return (
@@ -41,7 +47,7 @@ export function CablePacksScreen() {
         title={t('packs.title')}
         actions={
           <IconButton
-            icon="code-slash-outline"
+            icon="help-circle-outline"
             label={t('packs.format.title')}
             onPress={packImport.showFormat}
           />
@@ -66,7 +72,8 @@ export function CablePacksScreen() {
             title={t('packs.list.emptyTitle')}
             message={t('packs.list.emptyMessage')}
           >
-            {renderAddButtons()}
+            {createButton}
+            {importButton}
           </EmptyState>
         }
         ListFooterComponentStyle={styles.builtIn}
@@ -79,7 +86,12 @@ export function CablePacksScreen() {
           </>
         }
       />
-      {hasUserPacks && <ScreenFooter>{renderAddButtons(styles.footerButton)}</ScreenFooter>}
+      {hasUserPacks && (
+        <ScreenFooter>
+          {importButton}
+          {createButton}
+        </ScreenFooter>
+      )}
       {packImport.step && (
         <PackImportSheet
           step={packImport.step}

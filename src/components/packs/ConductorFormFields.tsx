@@ -42,7 +42,7 @@ function EntryInput({ controller, name, unit, isOptional, nextName, children }: 
   return (
     <View style={styles.group}>
       <View style={styles.inputRow}>
-        <View style={[styles.input, { flexBasis: sizes.labelMinimumWidth * fontScale }]}>
+        <View style={[styles.column, { flexBasis: sizes.labelMinimumWidth * fontScale }]}>
           <LabeledInput
             ref={ref}
             label={t(`packs.row.${name}`)}
@@ -60,7 +60,11 @@ function EntryInput({ controller, name, unit, isOptional, nextName, children }: 
             trailing={unit && <UnitLabel unit={unit} />}
           />
         </View>
-        {children ? <View style={styles.unitChoice}>{children}</View> : null}
+        {children ? (
+          <View style={[styles.column, { flexBasis: sizes.unitChoiceMinimumWidth * fontScale }]}>
+            {children}
+          </View>
+        ) : null}
       </View>
       {error?.message !== undefined && <ErrorText text={error.message} />}
     </View>
@@ -98,7 +102,7 @@ export function ConductorFormFields({ controller }: { controller: ConductorFormC
           />
         </EntryInput>
         {sizeSystem === 'AWG' && (
-          <ChipGroup label={t('calculator.shortcutsOf', { label: t('packs.row.size') })}>
+          <ChipGroup isCompact label={t('calculator.shortcutsOf', { label: t('packs.row.size') })}>
             {AUGHT_SIZES.map((value) => (
               <Chip
                 key={value}
@@ -140,6 +144,5 @@ export function ConductorFormFields({ controller }: { controller: ConductorFormC
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   inputRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
-  input: { flexGrow: 1, maxWidth: '100%' },
-  unitChoice: { flexGrow: 1, maxWidth: '100%' },
+  column: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -11,9 +11,10 @@ import {
 import { isResistancePlausible } from '@/cable-packs/resistancePlausibility';
 import { describeConductor } from '@/calculators/core/conductor';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import { spacing } from '@/theme/metrics';
 
-import { Badge, BadgeRow } from '../common/Badge';
+import { Badge } from '../common/Badge';
 import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable, type TouchableProps } from '../common/Touchable';
@@ -30,6 +31,10 @@ export function ConductorSummary({ conductor, leading, ...touchableProps }: Cond
   const warnings = isResistancePlausible(conductor) ? [] : [t('packs.plausibility.title')];
   const label = formatValue({ items: [name, describeRowValues(conductor, ' · '), ...warnings] });
   const hasAmpacity = conductor.ampacityA !== null;
+  // Large text leaves room for only the name and the ampacity on the first line.
+  const isTextLarge = useIsTextLarge();
+  const area = describeArea(conductor);
+  const detailLines = [...(isTextLarge ? area : []), describeImpedance(conductor)];
 
   const content = (
     <>
@@ -38,26 +43,29 @@ export function ConductorSummary({ conductor, leading, ...touchableProps }: Cond
         <SplitRow>
           <ThemedText weight="semibold">
             {name}
-            <ThemedText variant="caption" color="textTertiary">
-              {formatValue({ items: ['', ...describeArea(conductor)], separator: '  ' })}
-            </ThemedText>
+            {!isTextLarge && (
+              <ThemedText variant="caption" color="textTertiary">
+                {formatValue({ items: ['', ...area], separator: '  ' })}
+              </ThemedText>
+            )}
           </ThemedText>
           <ThemedText
             isTabular
             variant={hasAmpacity ? 'body' : 'caption'}
             weight={hasAmpacity ? 'semibold' : 'regular'}
             color={hasAmpacity ? 'textPrimary' : 'textTertiary'}
+            style={hasAmpacity && styles.ampacity}
           >
             {formatValue(describeAmpacity(conductor))}
           </ThemedText>
         </SplitRow>
         <ThemedText variant="caption" color="textTertiary">
-          {formatValue(describeImpedance(conductor))}
+          {formatValue({ items: detailLines, separator: '\n' })}
         </ThemedText>
         {warnings.map((warning) => (
-          <BadgeRow key={warning}>
+          <View key={warning} style={styles.warning}>
             <Badge tone="warning" icon="warning" label={warning} />
-          </BadgeRow>
+          </View>
         ))}
       </View>
     </>
@@ -80,5 +88,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  ampacity: { marginLeft: 'auto' },
+  warning: { alignItems: 'flex-start', paddingTop: spacing.xs },
   texts: { flex: 1, gap: spacing.xxs },
 });

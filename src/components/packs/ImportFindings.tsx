@@ -70,7 +70,7 @@ export function ImportErrorList({ errors }: { errors: readonly ImportError[] }) 
 
 /** A list of its own if any resistance is implausible; otherwise plain content. */
 export function ImportSummary({ pack }: { pack: CablePack }) {
-  const { formatValue } = useFormatter();
+  const { t, formatValue } = useFormatter();
   const { withoutAmpacityCount, withoutReactanceCount, resistanceNotes } = summarizeImport(
     pack.conductors,
   );
@@ -95,7 +95,9 @@ export function ImportSummary({ pack }: { pack: CablePack }) {
           title={formatValue(
             createCountMessage('packs.import.implausible', resistanceNotes.length),
           )}
-        />
+        >
+          <ThemedText color="textSecondary">{t('packs.import.implausibleMessage')}</ThemedText>
+        </Callout>
       )}
     </View>
   );

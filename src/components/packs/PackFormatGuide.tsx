@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MAXIMUM_CONDUCTOR_COUNT } from '@/cable-packs/cablePack';
 import { MAXIMUM_FILE_MEGABYTES } from '@/cable-packs/parseCablePack';
 import { SAMPLE_FILE } from '@/cable-packs/sampleFile';
+import { convertUnit } from '@/calculators/core/convertUnit';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme/metrics';
@@ -21,9 +22,13 @@ const FIELD_NAMES = [
   'ampacityA',
 ] as const;
 
+/** The largest text size at which no line of the sample wraps on a small phone. */
+const MAXIMUM_SAMPLE_FONT_SCALE = 1.3;
+
 export function PackFormatGuide() {
   const styles = useStyles();
   const { t, formatValue } = useFormatter();
+  const divisor = formatValue(convertUnit(1, 'ohmPerKm', 'ohmPerKft'));
   return (
     <>
       <ThemedText color="textSecondary">
@@ -33,7 +38,12 @@ export function PackFormatGuide() {
         })}
       </ThemedText>
       <View style={styles.sample}>
-        <ThemedText selectable variant="caption" color="resultText">
+        <ThemedText
+          selectable
+          maxFontSizeMultiplier={MAXIMUM_SAMPLE_FONT_SCALE}
+          variant="caption"
+          color="resultText"
+        >
           {SAMPLE_FILE}
         </ThemedText>
       </View>
@@ -42,7 +52,7 @@ export function PackFormatGuide() {
           <View key={name} style={styles.field}>
             <ThemedText weight="semibold">{name}</ThemedText>
             <ThemedText variant="caption" color="textTertiary">
-              {t(`packs.format.fields.${name}`)}
+              {t(`packs.format.fields.${name}`, { divisor })}
             </ThemedText>
           </View>
         ))}

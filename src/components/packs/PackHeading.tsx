@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CablePackSummary } from '@/cable-packs/cablePack';
 import { describeConductorCount, formatPackDetails } from '@/cable-packs/describePack';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import { spacing } from '@/theme/metrics';
 
 import { Badge, BadgeRow, DataSourceBadge } from '../common/Badge';
@@ -25,10 +26,11 @@ export function PackBadges({ verification }: Pick<CablePackSummary, 'verificatio
 export function PackHeading({ pack }: { pack: CablePackSummary }) {
   const formatter = useFormatter();
   const { formatValue } = formatter;
+  const isTextLarge = useIsTextLarge();
   const isExample = pack.verification === 'example';
   return (
     <View style={styles.heading}>
-      <IconTile icon="layers-outline" tone={isExample ? 'info' : 'accent'} />
+      {!isTextLarge && <IconTile icon="layers-outline" tone={isExample ? 'info' : 'accent'} />}
       <View style={styles.texts}>
         <ThemedText variant="heading">{formatPackDetails(pack, formatter).name}</ThemedText>
         <ThemedText variant="caption" color="textTertiary" style={styles.count}>

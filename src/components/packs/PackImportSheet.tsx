@@ -43,6 +43,7 @@ export function PackImportSheet({ step, controller, onOpenPack }: PackImportShee
       return (
         <Sheet
           hasOwnList
+          isFullHeight={false}
           title={t('packs.import.rejectedTitle')}
           onClose={closeSheet}
           footer={
@@ -64,6 +65,7 @@ export function PackImportSheet({ step, controller, onOpenPack }: PackImportShee
       return (
         <Sheet
           hasOwnList={hasFindings}
+          isFullHeight={false}
           title={t('packs.import.importedTitle')}
           onClose={closeSheet}
           footer={

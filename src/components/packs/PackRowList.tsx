@@ -2,11 +2,12 @@ import { memo, useMemo, type ReactElement, type ReactNode, type Ref } from 'reac
 import { FlatList, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { sortByArea } from '@/cable-packs/cablePack';
+import { isSameGroup, sortConductors } from '@/cable-packs/conductorOrder';
 import { describeConductorCount } from '@/cable-packs/describePack';
 import type { PackRow } from '@/cable-packs/packDraft';
 import { describeConductor } from '@/calculators/core/conductor';
 import type { PackRowActions } from '@/hooks/packs/usePackRowActions';
+import { useSettings } from '@/hooks/useAppEnvironment';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme/metrics';
@@ -65,11 +66,12 @@ interface PackRowListProps {
   ref?: Ref<FlatList<PackRow>>;
 }
 
-/** The rows of a pack by size, drawn as one card. */
+/** The rows of a pack by size, with one card for each size series and material. */
 export function PackRowList({ rows, header, emptyState, actions, ref }: PackRowListProps) {
   const styles = useStyles();
   const { formatValue } = useFormatter();
-  const sortedRows = useMemo(() => sortByArea(rows), [rows]);
+  const isMetric = useSettings().unitSystem === 'metric';
+  const sortedRows = useMemo(() => sortConductors(rows, isMetric), [rows, isMetric]);
   return (
     <FlatList
       ref={ref}
@@ -79,8 +81,8 @@ export function PackRowList({ rows, header, emptyState, actions, ref }: PackRowL
       renderItem={({ item, index }) => (
         <Row
           row={item}
-          isFirst={index === 0}
-          isLast={index === rows.length - 1}
+          isFirst={!isSameGroup(item, sortedRows[index - 1])}
+          isLast={!isSameGroup(item, sortedRows[index + 1])}
           actions={actions}
         />
       )}
@@ -104,7 +106,11 @@ const useStyles = createStylesHook((colors) => ({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   cell: { paddingHorizontal: spacing.lg, backgroundColor: colors.cardBackground },
   firstCell: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastCell: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  lastCell: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    marginBottom: spacing.md,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   delete: { marginRight: -spacing.md },
 }));

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import { sortByArea } from '@/cable-packs/cablePack';
 import {
   filterConductors,
   inferFilter,
   relaxFilter,
   type ConductorFilter,
 } from '@/cable-packs/conductorFilter';
+import { sortConductors } from '@/cable-packs/conductorOrder';
 import {
   createPackReference,
   createRowReference,
@@ -46,7 +46,8 @@ export function useConductorSheet(fieldController: ConductorFieldController) {
 
   const [view, setView] = useState(() => {
     const selectedPackId = selections.find((item) => !item.isPackDeleted)?.reference.packId;
-    const packId = sheet?.initialPackId ?? selectedPackId ?? packs[0]?.id ?? EXAMPLE_PACK_ID;
+    const initialPack = packs.find(({ id }) => id === sheet?.initialPackId);
+    const packId = initialPack?.id ?? selectedPackId ?? packs[0]?.id ?? EXAMPLE_PACK_ID;
     return createView(packId, getPreferredFilter());
   });
   const { packId, filter } = view;
@@ -54,7 +55,7 @@ export function useConductorSheet(fieldController: ConductorFieldController) {
     () => filterConductors(readSnapshots(packId) ?? [], filter),
     [readSnapshots, packId, filter],
   );
-  const rows = useMemo(() => sortByArea(matchingRows), [matchingRows]);
+  const rows = useMemo(() => sortConductors(matchingRows, isMetric), [matchingRows, isMetric]);
 
   // Deleted rows cannot be shown here, so the first change drops them.
   const references = selections

@@ -36,6 +36,6 @@ export const settings = {
   },
   backup: {
     title: 'Backup',
-    text: 'If your phone’s own backup is on, it includes your saved work. That is the only copy if the phone is lost.',
+    text: 'Your saved work is included in your phone’s backup, if that is turned on. Kilovar keeps no other copy.',
   },
 };

@@ -40,15 +40,16 @@ export const packs: typeof source = {
     importedTitle: 'Catálogo importado',
     openPack: 'Abrir catálogo',
     withoutAmpacity_one:
-      'Falta la ampacidad en {{total}} fila, que nunca superará esa comprobación.',
+      'Falta la ampacidad en {{total}} fila, así que no se podrá comprobar su corriente.',
     withoutAmpacity_other:
-      'Falta la ampacidad en {{total}} filas, que nunca superarán esa comprobación.',
+      'Falta la ampacidad en {{total}} filas, así que no se podrá comprobar su corriente.',
     withoutReactance_one:
       'Falta la reactancia en {{total}} fila; con FP menor que 1, la caída real será mayor que la calculada.',
     withoutReactance_other:
       'Falta la reactancia en {{total}} filas; con FP menor que 1, la caída real será mayor que la calculada.',
     implausible_one: 'Revise la resistencia de {{total}} fila',
     implausible_other: 'Revise la resistencia de {{total}} filas',
+    implausibleMessage: 'Los valores se importaron tal cual. Abra el catálogo para corregirlos.',
     failedTitle: 'No se pudo importar',
     rejectedTitle: 'Importación rechazada',
     problemCount_one: '{{total}} problema en este archivo',
@@ -61,14 +62,14 @@ export const packs: typeof source = {
   format: {
     title: 'Formato del archivo',
     introduction:
-      'Un catálogo es un archivo JSON de hasta {{megabytes}} MB y {{rowLimit}} filas. Exporte cualquier catálogo para usarlo como plantilla.',
+      'Un catálogo es un archivo JSON de hasta {{megabytes}} MB y {{rowLimit}} filas. En el archivo, los decimales se escriben con punto. Exporte cualquier catálogo para usarlo como plantilla.',
     fields: {
       name: 'El nombre del catálogo.',
       sourceNote: 'Opcional. De dónde proceden los valores.',
       sizeLabel: 'El calibre, como 6, 1/0, 250 o 2.5.',
       sizeSystem: 'AWG, kcmil o mm2.',
       material: 'Cu o Al.',
-      resistanceOhmPerKm: 'En Ω/km, mayor que 0. Divida los Ω/kft entre 0.3048.',
+      resistanceOhmPerKm: 'En Ω/km, mayor que 0. Divida los Ω/kft entre {{divisor}}.',
       reactanceOhmPerKm: 'Opcional. En Ω/km.',
       ampacityA: 'Opcional. En amperios.',
     },
@@ -77,7 +78,7 @@ export const packs: typeof source = {
     editTitle: 'Editar catálogo',
     name: 'Nombre del catálogo',
     sourceNote: 'Fuente de los datos',
-    sourceNotePlaceholder: 'Ficha técnica, edición, temperatura',
+    sourceNotePlaceholder: 'Ficha técnica y temperatura',
     addConductor: 'Añadir conductor',
     saved: 'Catálogo guardado',
     emptyTitle: 'Aún no hay conductores',
@@ -114,9 +115,9 @@ export const packs: typeof source = {
   selector: {
     pack: 'Catálogo',
     allMaterials: 'Ambos',
-    enterConductor: 'Añadir propio',
+    enterConductor: 'Nuevo conductor',
     defaultPackName: 'Mis cables',
-    targetPack: 'Se guarda en el catálogo «{{name}}» como datos sin verificar.',
+    targetPack: 'Se guardará en «{{name}}» como datos sin verificar.',
     useRows_one: 'Usar {{total}} conductor',
     useRows_other: 'Usar {{total}} conductores',
     limitReached: 'Puede comparar hasta {{limit}}. Quite uno para añadir otro.',
@@ -143,6 +144,8 @@ export const packs: typeof source = {
     notAPack: 'El archivo debe contener un catálogo, con «name» y «conductors».',
     noRows: 'Incluya al menos un conductor, entre [ y ].',
     invalidRow: 'Una fila debe llevar sus campos entre { y }.',
+    required: 'Este campo falta o está vacío.',
+    nameRequired: 'Introduzca un nombre para el catálogo.',
     wrongType: 'Introduzca un solo texto o número.',
     tooLong: 'Use como máximo {{limit}} caracteres.',
     unknownSizeSystem: 'Introduzca AWG, kcmil o mm2.',

@@ -26,12 +26,12 @@ export const settings: typeof source = {
     Letter: 'Carta',
   },
   preparedBy: 'Elaborado por',
-  preparedByPlaceholder: 'Nombre o empresa',
+  preparedByPlaceholder: 'Su nombre',
   about: 'Acerca de',
   version: 'Versión {{version}}',
   disclaimer: {
     title: 'Aviso legal',
-    text: 'Kilovar solo documenta datos y resultados. Un resultado no es una aprobación, un sello profesional, un acta de inspección ni una garantía de cumplimiento. Un profesional habilitado debe verificar toda instalación real según la normativa y las condiciones aplicables. No incluye tablas normativas con licencia.',
+    text: 'Kilovar solo documenta datos y resultados. Un resultado no es una aprobación, un sello profesional, un acta de inspección ni una garantía de cumplimiento. Un profesional habilitado debe verificar toda instalación real según la normativa y las condiciones aplicables. Kilovar no incluye tablas normativas sujetas a licencia.',
   },
   privacy: {
     title: 'Privacidad',
@@ -39,6 +39,6 @@ export const settings: typeof source = {
   },
   backup: {
     title: 'Copia de seguridad',
-    text: 'Si la copia de seguridad del teléfono está activada, incluye sus cálculos guardados. Es la única copia si pierde el teléfono.',
+    text: 'Si la copia de seguridad del teléfono está activada, incluye sus cálculos guardados. Si pierde el teléfono, solo podrá recuperarlos de esa copia.',
   },
 };
