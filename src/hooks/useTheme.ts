@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { darkColors, lightColors, type Colors } from '@/theme/colors';
+import { darkColors, lightColors, type ColorName, type Colors } from '@/theme/colors';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -24,3 +24,18 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
     return styleSheets[use(ColorSchemeContext)];
   };
 }
+
+function createColorStylesHook(property: 'color' | 'backgroundColor') {
+  const useStyles = createStylesHook((colors) =>
+    Object.fromEntries(
+      Object.entries(colors).map(([name, value]) => [name, { [property]: value }]),
+    ),
+  );
+  return function useColorStyle(name: ColorName) {
+    return useStyles()[name];
+  };
+}
+
+// Prebuilt styles, for the components that a screen renders by the hundred.
+export const useTextColorStyle = createColorStylesHook('color');
+export const useBackgroundStyle = createColorStylesHook('backgroundColor');

@@ -88,7 +88,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
               ? t('savedWork.project.deleteMessage', { count })
               : t('savedWork.project.deleteEmptyMessage')
           }
-          confirmLabel={t('common.delete')}
+          confirmLabel={t('savedWork.project.delete')}
           errorText={sheet.errorText}
           onConfirm={confirmDelete}
           onCancel={closeSheet}

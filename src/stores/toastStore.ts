@@ -13,12 +13,15 @@ export interface Toast {
 
 interface ToastState {
   toast?: Toast;
+  /** The height of the front screen's footer, which a toast stays clear of. */
+  footerHeight: number;
   showToast: (toast: Toast) => void;
   hideToast: () => void;
 }
 
 export function createToastStore() {
   return createStore<ToastState>((set) => ({
+    footerHeight: 0,
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: undefined }),
   }));

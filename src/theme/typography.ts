@@ -1,32 +1,46 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { Language } from '@/i18n/languages';
 
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
-const FONT_FACES = {
-  regular: { fontFamily: 'Inter_400Regular', fontWeight: '400' },
-  semibold: { fontFamily: 'Inter_600SemiBold', fontWeight: '600' },
-  bold: { fontFamily: 'Inter_700Bold', fontWeight: '700' },
-} as const;
+const interFaces = StyleSheet.create({
+  regular: { fontFamily: 'Inter_400Regular' },
+  semibold: { fontFamily: 'Inter_600SemiBold' },
+  bold: { fontFamily: 'Inter_700Bold' },
+});
 
-export type FontWeightName = keyof typeof FONT_FACES;
+const systemFaces = StyleSheet.create({
+  regular: { fontWeight: '400' },
+  semibold: { fontWeight: '600' },
+  bold: { fontWeight: '700' },
+});
+
+export type FontWeightName = keyof typeof interFaces;
+
+const textSizes = StyleSheet.create({
+  result: { fontSize: 44, lineHeight: 52, letterSpacing: -1 },
+  title: { fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
+  header: { fontSize: 19, lineHeight: 24, letterSpacing: -0.3 },
+  heading: { fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  body: { fontSize: 15, lineHeight: 21 },
+  caption: { fontSize: 13, lineHeight: 18 },
+  label: { fontSize: 12, lineHeight: 16 },
+  overline: { fontSize: 12, lineHeight: 16, letterSpacing: 0.7, textTransform: 'uppercase' },
+});
 
 export const TEXT_VARIANTS = {
-  result: { weight: 'bold', style: { fontSize: 44, lineHeight: 52, letterSpacing: -1 } },
-  title: { weight: 'bold', style: { fontSize: 24, lineHeight: 30, letterSpacing: -0.5 } },
-  header: { weight: 'bold', style: { fontSize: 19, lineHeight: 24, letterSpacing: -0.3 } },
-  heading: { weight: 'semibold', style: { fontSize: 17, lineHeight: 22, letterSpacing: -0.2 } },
-  body: { weight: 'regular', style: { fontSize: 15, lineHeight: 21 } },
-  caption: { weight: 'regular', style: { fontSize: 13, lineHeight: 18 } },
-  label: { weight: 'semibold', style: { fontSize: 12, lineHeight: 16 } },
-  overline: {
-    weight: 'semibold',
-    style: { fontSize: 12, lineHeight: 16, letterSpacing: 0.7, textTransform: 'uppercase' },
-  },
+  result: { weight: 'bold', style: textSizes.result },
+  title: { weight: 'bold', style: textSizes.title },
+  header: { weight: 'bold', style: textSizes.header },
+  heading: { weight: 'semibold', style: textSizes.heading },
+  body: { weight: 'regular', style: textSizes.body },
+  caption: { weight: 'regular', style: textSizes.caption },
+  label: { weight: 'semibold', style: textSizes.label },
+  overline: { weight: 'semibold', style: textSizes.overline },
 } satisfies Record<string, { weight: FontWeightName; style: TextStyle }>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
@@ -36,6 +50,5 @@ export const SUBSCRIPT_FONT_SIZE = 11;
 
 /** Inter has no Chinese glyphs, so Chinese is set entirely in the system face. */
 export function getFontStyle(weight: FontWeightName, language: Language): TextStyle {
-  const { fontFamily, fontWeight } = FONT_FACES[weight];
-  return language === 'zh-Hans' ? { fontWeight } : { fontFamily };
+  return language === 'zh-Hans' ? systemFaces[weight] : interFaces[weight];
 }

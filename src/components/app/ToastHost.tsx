@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -59,14 +59,16 @@ function ToastView({ toast, hideToast }: { toast: Toast; hideToast: () => void }
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { toast, hideToast } = useStore(useAppEnvironment().toastStore);
-  if (!toast) return null;
+  const { toast, footerHeight, hideToast } = useStore(useAppEnvironment().toastStore);
+  // A toast follows the change that it confirms, and never delays it.
+  const deferredToast = useDeferredValue(toast);
+  if (!toast || !deferredToast) return null;
   return (
     <KeyboardStickyView
-      style={[styles.host, { bottom: insets.bottom + sizes.footer + spacing.md }]}
+      style={[styles.host, { bottom: insets.bottom + footerHeight + spacing.md }]}
     >
       <View style={styles.centered}>
-        <ToastView toast={toast} hideToast={hideToast} />
+        <ToastView toast={deferredToast} hideToast={hideToast} />
       </View>
     </KeyboardStickyView>
   );

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { CheckStatus, DataSource } from '@/calculators/core/result';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTheme } from '@/hooks/useTheme';
+import { ColorSchemeContext, useBackgroundStyle } from '@/hooks/useTheme';
 import type { IconName } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
 import { STATUS_APPEARANCES, TONES, type Tone } from '@/theme/tones';
@@ -20,10 +20,9 @@ export const Badge = memo(function Badge({
   icon: IconName;
   tone: Tone;
 }) {
-  const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+    <View style={[styles.badge, useBackgroundStyle(background)]}>
       <Icon name={icon} size="small" color={foreground} />
       <ThemedText variant="label" color={foreground}>
         {label}
@@ -55,8 +54,13 @@ export function PackDeletedBadge() {
   return <Badge tone="neutral" icon="trash" label={t('common.packDeleted')} />;
 }
 
-export function BadgeRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
+export function BadgeRow({ children, style }: { children: ReactNode; style?: ViewStyle }) {
+  return <View style={[styles.row, style]}>{children}</View>;
+}
+
+/** The dark theme's tints would vanish into a result card, which is dark in both themes. */
+export function OnResultCard({ children }: { children: ReactNode }) {
+  return <ColorSchemeContext value="light">{children}</ColorSchemeContext>;
 }
 
 const styles = StyleSheet.create({

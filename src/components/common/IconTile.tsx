@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useBackgroundStyle } from '@/hooks/useTheme';
 import type { IconName } from '@/theme/icons';
 import { radii, sizes } from '@/theme/metrics';
 import { TONES, type Tone } from '@/theme/tones';
@@ -15,10 +15,10 @@ export const IconTile = memo(function IconTile({
   icon: IconName;
   tone?: Tone;
 }) {
-  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
   return (
-    <View style={[styles.tile, { backgroundColor: colors[TONES[tone].background] }]}>
-      <Icon name={icon} color={TONES[tone].foreground} />
+    <View style={[styles.tile, useBackgroundStyle(background)]}>
+      <Icon name={icon} color={foreground} />
     </View>
   );
 });

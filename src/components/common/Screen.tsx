@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWindowShort } from '@/hooks/useWindowClass';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { borderWidths, sizes, spacing } from '@/theme/metrics';
 
 export function Screen({ children }: { children: ReactNode }) {
@@ -69,10 +70,13 @@ export function ScreenScrollView({ children, ref }: ScreenScrollViewProps) {
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const recordHeight = useToastClearance();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <View style={[useColumnStyle(), styles.footerRow]}>{children}</View>
+        <View style={[useColumnStyle(), styles.footerRow]} onLayout={recordHeight}>
+          {children}
+        </View>
       </View>
     </KeyboardStickyView>
   );

@@ -49,7 +49,7 @@ interface ScreenHeaderProps extends Omit<HeaderPanelProps, 'leading'> {
 }
 
 /** The header is pinned, so it grows less than the content does when text is enlarged. */
-const HEADER_MAXIMUM_FONT_SCALE = 1.3;
+export const HEADER_MAXIMUM_FONT_SCALE = 1.3;
 
 const BackButton = memo(function BackButton() {
   const navigation = useNavigation();

@@ -7,6 +7,7 @@ import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { HEADER_MAXIMUM_FONT_SCALE } from './ScreenHeader';
 import { ThemedTextInput } from './ThemedTextInput';
 
 const MAXIMUM_QUERY_LENGTH = 200;
@@ -31,6 +32,7 @@ export function SearchField({ label, placeholder, value, onChangeText }: SearchF
         value={value}
         onChangeText={onChangeText}
         maxLength={MAXIMUM_QUERY_LENGTH}
+        maxFontSizeMultiplier={HEADER_MAXIMUM_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTheme } from '@/hooks/useTheme';
+import { useTextColorStyle } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import {
   getFontStyle,
@@ -28,7 +28,7 @@ export const ThemedText = memo(function ThemedText({
   style,
   ...textProps
 }: ThemedTextProps) {
-  const { colors } = useTheme();
+  const colorStyle = useTextColorStyle(color);
   const { language } = useFormatter();
   return (
     <Text
@@ -37,7 +37,8 @@ export const ThemedText = memo(function ThemedText({
         styles.text,
         TEXT_VARIANTS[variant].style,
         getFontStyle(weight, language),
-        { color: colors[color], textAlign: align },
+        colorStyle,
+        align && styles[align],
         isTabular && styles.tabular,
         style,
       ]}
@@ -47,5 +48,7 @@ export const ThemedText = memo(function ThemedText({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -7,6 +7,7 @@ import type { CalculationSummary } from '@/calculators/savedCalculation';
 import { useAppEnvironment } from '@/hooks/useAppEnvironment';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useIsTextLarge, useIsWindowNarrow } from '@/hooks/useWindowClass';
 import type { ListedCalculation } from '@/storage/calculationSummaries';
 import { findRecordMatch } from '@/storage/search/matchingLine';
 import { radii, shadows, sizes, spacing } from '@/theme/metrics';
@@ -45,6 +46,8 @@ export interface RecordCardProps {
 export function RecordCard({ record, caption, onOpen, onShowActions }: RecordCardProps) {
   const styles = useStyles();
   const { t, formatValue } = useFormatter();
+  const isWindowNarrow = useIsWindowNarrow();
+  const isTextLarge = useIsTextLarge();
   const { title, isReadable } = record;
   const value = isReadable ? formatValue(describeHeadline(record.headline)) : '';
   const unreadableLabel = t('savedWork.record.unreadable.badge');
@@ -59,10 +62,15 @@ export function RecordCard({ record, caption, onOpen, onShowActions }: RecordCar
         onPress={() => onOpen(record.id)}
         onLongPress={() => onShowActions(record)}
       >
-        <IconTile icon={icon ?? 'help-outline'} tone={icon ? 'accent' : 'neutral'} />
+        {!isTextLarge && (
+          <IconTile icon={icon ?? 'help-outline'} tone={icon ? 'accent' : 'neutral'} />
+        )}
         <View style={styles.texts}>
           <View style={styles.titleLine}>
-            <ThemedText weight="semibold" style={styles.title}>
+            <ThemedText
+              weight="semibold"
+              style={isWindowNarrow ? styles.stackedTitle : styles.title}
+            >
               {title}
             </ThemedText>
             <ThemedText variant="heading">{value}</ThemedText>
@@ -106,6 +114,7 @@ const useStyles = createStylesHook((colors) => ({
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flexGrow: 1, flexBasis: sizes.labelMinimumWidth },
+  stackedTitle: { width: '100%' },
   details: { gap: spacing.sm, paddingRight: spacing.xxl },
   actionsButton: { position: 'absolute', right: spacing.xs, bottom: 0 },
 }));

@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 
-import { describeHeadline, splitHeadline } from '@/calculators/core/describeResult';
+import { describeHeadline } from '@/calculators/core/describeResult';
 import type { CalculationSummary } from '@/calculators/savedCalculation';
 import { useDateLabels } from '@/hooks/saved-work/useDateLabels';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/useWindowClass';
 import { radii, sizes, spacing } from '@/theme/metrics';
 
+import { OnResultCard } from '../common/Badge';
+import { HeadlineAmount } from '../common/HeadlineAmount';
 import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
@@ -22,10 +25,9 @@ interface RecordHeroProps {
 /** A saved calculation on the dark card of a result. */
 export function RecordHero({ overline, record, hint, onPress }: RecordHeroProps) {
   const styles = useStyles();
-  const formatter = useFormatter();
-  const { t, formatValue } = formatter;
+  const { t, formatValue } = useFormatter();
+  const isWindowNarrow = useIsWindowNarrow();
   const date = useDateLabels().formatDayAndTime(record.updatedAt);
-  const { amount, suffix } = splitHeadline(record.headline, formatter);
   const projectName = record.project?.name ?? t('savedWork.noProject');
   const value = formatValue(describeHeadline(record.headline));
   const isFailed = record.failedCheckCount > 0;
@@ -54,7 +56,7 @@ export function RecordHero({ overline, record, hint, onPress }: RecordHeroProps)
         </ThemedText>
       </SplitRow>
       <SplitRow>
-        <View style={styles.names}>
+        <View style={isWindowNarrow ? styles.stackedNames : styles.names}>
           <ThemedText variant="heading" color="resultText">
             {record.title}
           </ThemedText>
@@ -62,16 +64,11 @@ export function RecordHero({ overline, record, hint, onPress }: RecordHeroProps)
             {projectName}
           </ThemedText>
         </View>
-        <ThemedText variant="title" color="resultText">
-          {amount}
-          {suffix !== undefined && (
-            <ThemedText weight="semibold" color={captionColor} style={styles.suffix}>
-              {` ${suffix}`}
-            </ThemedText>
-          )}
-        </ThemedText>
+        <HeadlineAmount headline={record.headline} color="resultText" suffixColor={captionColor} />
       </SplitRow>
-      <RecordBadges record={record} />
+      <OnResultCard>
+        <RecordBadges record={record} />
+      </OnResultCard>
     </Touchable>
   );
 }
@@ -86,6 +83,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   failed: { backgroundColor: colors.failedResultBackground },
   names: { flexGrow: 1, flexBasis: sizes.labelMinimumWidth },
-  // A nested line height would replace that of the whole line on Android.
-  suffix: { lineHeight: undefined },
+  stackedNames: { width: '100%' },
 }));

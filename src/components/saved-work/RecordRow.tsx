@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -52,16 +52,19 @@ export const RecordRow = memo(function RecordRow(props: RecordRowProps) {
   const { record, caption, onOpen, onShowActions, onDelete } = props;
   const styles = useStyles();
   // The touch that swipes the card, or closes it again, does not also press it.
-  const [swipedRecordId, setSwipedRecordId] = useState<string>();
-  const isSwiped = swipedRecordId === record.id;
+  const [isSwiped, setIsSwiped] = useState(false);
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // New callbacks would make Swipeable build and attach its gestures again.
+  const markSwiped = useCallback(() => setIsSwiped(true), []);
+  const markClosed = useCallback(() => setIsSwiped(false), []);
 
   // The list reuses this row for another record, which must not inherit a revealed Delete.
-  if (swipedRecordId !== undefined && !isSwiped) setSwipedRecordId(undefined);
-  useLayoutEffect(() => {
-    const swipeable = swipeableRef.current;
-    return isSwiped ? () => swipeable?.reset() : undefined;
-  }, [isSwiped]);
+  const hideDeleteAction = useEffectEvent(() => {
+    if (!isSwiped) return;
+    swipeableRef.current?.reset();
+    markClosed();
+  });
+  useLayoutEffect(() => () => hideDeleteAction(), [record.id]);
 
   return (
     <Swipeable
@@ -73,8 +76,8 @@ export const RecordRow = memo(function RecordRow(props: RecordRowProps) {
           {isSwiped && <DeleteAction onPress={() => onDelete(record.id)} />}
         </View>
       )}
-      onSwipeableOpenStartDrag={() => setSwipedRecordId(record.id)}
-      onSwipeableClose={() => setSwipedRecordId(undefined)}
+      onSwipeableOpenStartDrag={markSwiped}
+      onSwipeableClose={markClosed}
     >
       <RecordCard
         record={record}

@@ -100,11 +100,6 @@ export function SaveSheet({ duplicateTitle, ...options }: SaveSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  switchRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
+  switchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   switchLabel: { flex: 1 },
 });

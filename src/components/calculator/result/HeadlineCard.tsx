@@ -1,19 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { splitHeadline } from '@/calculators/core/describeResult';
 import type { CalculationResult } from '@/calculators/core/result';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { borderWidths, radii, sizes, spacing } from '@/theme/metrics';
 
-import { CheckStatusBadge, DataSourceBadge } from '../../common/Badge';
-import { SplitRow } from '../../common/SplitRow';
+import { BadgeRow, CheckStatusBadge, DataSourceBadge, OnResultCard } from '../../common/Badge';
+import { HeadlineAmount } from '../../common/HeadlineAmount';
 import { ThemedText } from '../../common/ThemedText';
-
-/** A longer value, such as a verdict, is set smaller so that it does not wrap mid-word. */
-const LONGEST_LARGE_VALUE = 9;
-const VALUE_MAXIMUM_FONT_SCALE = 1.3;
 
 const PALETTES = {
   normal: {
@@ -21,24 +16,28 @@ const PALETTES = {
     label: 'resultLabel',
     caption: 'resultCaption',
     text: 'resultText',
+    divider: 'resultDivider',
   },
   warning: {
     background: 'resultBackground',
     label: 'resultWarningLabel',
     caption: 'resultCaption',
     text: 'resultText',
+    divider: 'resultDivider',
   },
   fail: {
     background: 'failedResultBackground',
     label: 'failedResultLabel',
     caption: 'failedResultCaption',
     text: 'resultText',
+    divider: 'resultDivider',
   },
   outdated: {
     background: 'insetBackground',
     label: 'textTertiary',
     caption: 'textTertiary',
     text: 'textTertiary',
+    divider: 'divider',
   },
 } satisfies Record<string, Record<string, ColorName>>;
 
@@ -55,50 +54,38 @@ export function HeadlineCard({
   isOutdated: boolean;
 }) {
   const { colors } = useTheme();
-  const formatter = useFormatter();
-  const { formatValue } = formatter;
-  const { headline, highlights, status, dataSource } = result;
+  const { formatValue } = useFormatter();
+  const { headline, highlights, dataSource } = result;
   const palette = selectPalette(result, isOutdated);
-  const { amount, suffix } = splitHeadline(headline, formatter);
-  const hasDataSource = dataSource !== 'none';
-  const statusBadge = status && !isOutdated && <CheckStatusBadge status={status} />;
+  const status = isOutdated ? undefined : result.status;
 
   return (
     <View
       testID="headline-card"
       style={[styles.card, { backgroundColor: colors[palette.background] }]}
     >
-      <SplitRow>
-        <ThemedText role="heading" variant="overline" color={palette.label}>
-          {formatValue(headline.label)}
-        </ThemedText>
-        {hasDataSource ? <DataSourceBadge dataSource={dataSource} /> : statusBadge}
-      </SplitRow>
-      <SplitRow>
-        <ThemedText
-          variant={amount.length > LONGEST_LARGE_VALUE ? 'title' : 'result'}
-          color={palette.text}
-          maxFontSizeMultiplier={VALUE_MAXIMUM_FONT_SCALE}
-        >
-          {amount}
-          {suffix !== undefined && (
-            <ThemedText
-              variant="header"
-              weight="semibold"
-              color={palette.caption}
-              style={styles.suffix}
-            >
-              {` ${suffix}`}
-            </ThemedText>
-          )}
-        </ThemedText>
-        {hasDataSource && statusBadge}
-      </SplitRow>
+      <ThemedText role="heading" variant="overline" color={palette.label}>
+        {formatValue(headline.label)}
+      </ThemedText>
+      <HeadlineAmount
+        isLarge
+        headline={headline}
+        color={palette.text}
+        suffixColor={palette.caption}
+      />
       <ThemedText variant="caption" color={palette.caption}>
         {formatValue(headline.caption)}
       </ThemedText>
+      {(status !== undefined || dataSource !== 'none') && (
+        <OnResultCard>
+          <BadgeRow style={styles.badges}>
+            {status && <CheckStatusBadge status={status} />}
+            <DataSourceBadge dataSource={dataSource} />
+          </BadgeRow>
+        </OnResultCard>
+      )}
       {highlights.length > 0 && (
-        <View style={[styles.highlights, { borderTopColor: colors.resultDivider }]}>
+        <View style={[styles.highlights, { borderTopColor: colors[palette.divider] }]}>
           {highlights.map(({ label, value }, index) => (
             <View key={index} accessible style={styles.highlight}>
               <ThemedText variant="caption" color={palette.caption}>
@@ -117,8 +104,7 @@ export function HeadlineCard({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg + spacing.xs, gap: spacing.xs, borderRadius: radii.panel },
-  // A nested line height would replace that of the whole line on Android.
-  suffix: { lineHeight: undefined },
+  badges: { marginTop: spacing.xs },
   highlights: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -48,14 +48,16 @@ export function ResultView({ recordId }: { recordId?: string }) {
   const { definition, resultStore } = useCalculatorController();
   const result = useStore(resultStore, (state) => state.result);
   const isOutdated = useStore(resultStore, (state) => state.isOutdated);
-  // The answer is painted first; its long explanation follows.
-  const explainedResult = useDeferredValue(result);
+  // The answer is painted first; its actions and long explanation follow.
+  const hasActions = useDeferredValue(result !== undefined);
+  // Checks that passed for earlier inputs must not be read as passing for the edited ones.
+  const explainedResult = useDeferredValue(isOutdated ? undefined : result);
   const { height: windowHeight } = useWindowDimensions();
   if (!result) return null;
 
   const actionProps = { calculatorId: definition.id, result, recordId, isDisabled: isOutdated };
   return (
-    // The minimum height lets the result scroll to the top before its explanation has mounted.
+    // The minimum height keeps the scroll position valid while the explanation is not mounted.
     <View style={[styles.result, !explainedResult && { minHeight: windowHeight }]}>
       {isOutdated && (
         <Callout tone="info" icon="time" title={t('calculator.outdated')}>
@@ -63,11 +65,13 @@ export function ResultView({ recordId }: { recordId?: string }) {
         </Callout>
       )}
       <HeadlineCard result={result} isOutdated={isOutdated} />
-      <View style={styles.actions}>
-        <SaveAction {...actionProps} />
-        <ExportAction {...actionProps} />
-        <WatchAction {...actionProps} />
-      </View>
+      {hasActions && (
+        <View style={styles.actions}>
+          <SaveAction {...actionProps} />
+          <ExportAction {...actionProps} />
+          <WatchAction {...actionProps} />
+        </View>
+      )}
       {explainedResult && <Explanation result={explainedResult} />}
     </View>
   );
