@@ -17,7 +17,7 @@ import { renderFigure } from './sections/figures';
 import { renderChecks, renderHeadline, renderWarnings } from './sections/findings';
 
 function listFacts(
-  { title, calculatorName, projectName, savedAt, result }: ReportedCalculation,
+  { title, calculatorName, projectName, savedAt }: ReportedCalculation,
   formatter: Formatter,
 ): Content[] {
   const { t, formatValue, language } = formatter;
@@ -26,7 +26,6 @@ function listFacts(
     name !== title && name,
     projectName && t('report.project', { name: projectName }),
     savedAt && t('report.savedOn', { date: formatFullDate(savedAt, language) }),
-    [t('report.dataSourceLabel'), ' ', renderDataSourceBadge(result.dataSource, formatter)],
   ];
 }
 
@@ -63,6 +62,7 @@ export function renderCalculation(
   return markup`
     <article>
       ${renderTitleBlock(heading, listFacts(calculation, formatter))}
+      <p class="facts">${formatter.t('report.dataSourceLabel')} ${renderDataSourceBadge(result.dataSource, formatter)}</p>
       ${renderChangeNotice(calculation, formatter)}
       ${renderHeadline(result, formatter)}
       ${renderOverview(calculation, formatter)}

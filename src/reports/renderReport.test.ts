@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { CALCULATORS } from '@/calculators/registry';
+import { CALCULATORS, getCalculator } from '@/calculators/registry';
 import { LANGUAGES } from '@/i18n/languages';
 
 import { version } from '../../package.json';
@@ -59,6 +59,11 @@ describe('a calculation report', () => {
   test('draws the power triangle to scale', () => {
     const [, baseline, width, top] = /d="M\S+ (\S+)h(\S+)V(\S+)z"/.exec(html).map(Number);
     expect((baseline - top) / width).toBeCloseTo(Math.tan(Math.acos(0.9)), 6);
+  });
+
+  test('shows the warning of a failed check as a failure', () => {
+    const formValues = { ...getCalculator('pv-string').exampleValues, moduleCount: '24' };
+    expect(renderExample('pv-string', { formValues })).toContain('class="callout danger"');
   });
 
   test('forbids loading anything', () => {

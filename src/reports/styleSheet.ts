@@ -46,6 +46,7 @@ const paperRules = markup`
   .facts { margin-top: .35rem; color: ${colors.textTertiary}; font-size: 1.05rem; line-height: 1.7; }
   .facts li { display: inline-block; }
   .facts li:not(:last-child)::after { content: '·'; margin: 0 .4em; }
+  .facts + .facts { margin-top: 0; }
 
   .icon {
     width: .95em; height: .95em; margin-right: .35em; vertical-align: -.1em; fill: none;
@@ -63,11 +64,13 @@ const paperRules = markup`
   .headline {
     margin-top: 1rem; padding: 1.1rem 1.4rem; border-radius: ${radii.control}px; background: var(--background);
   }
-  .headline dl { display: flex; flex-wrap: wrap; align-items: flex-end; gap: .6rem 2.8rem; }
+  .headline strong { display: block; font-size: 2.1rem; font-weight: 700; line-height: 1.25; }
+  .headline dl {
+    display: flex; flex-wrap: wrap; gap: .5rem 2.8rem; margin-top: .7rem; padding-top: .7rem;
+    border-top: 1px solid ${colors.cardBackground};
+  }
   .headline dt, .headline p { color: ${colors.textSecondary}; }
-  .headline dd { font-size: 1.4rem; }
-  .headline dl > :first-child dd { font-size: 2.1rem; font-weight: 700; line-height: 1.2; }
-  .headline .split { margin-top: .5rem; }
+  .headline dd { font-size: 1.25rem; }
   .headline .badge { background: ${colors.cardBackground}; }
 
   .columns { display: table; table-layout: fixed; width: 100%; }
@@ -96,7 +99,9 @@ const paperRules = markup`
   thead th { border-top: 0; color: ${colors.textTertiary}; font-size: .92rem; vertical-align: bottom; }
   .stacking { table-layout: fixed; font-variant-numeric: normal; }
   .stacking th, .stacking td { text-align: left; }
-  .summary tr > :first-child { width: 35%; }
+  .summary tbody th, .summary td { vertical-align: top; }
+  .summary tr > :first-child { width: 28%; }
+  .summary thead th:nth-child(2) { width: 26%; }
   .options tr > * + * { padding-left: 1.6rem; }
   .unbreakable + .pack, .pack table { margin-top: .5rem; }
 
@@ -126,7 +131,6 @@ const previewRules = markup`
     .facts li:not(:last-child)::after { content: none; }
     .headline { padding: 1rem; }
     .headline dl { column-gap: 1.1rem; }
-    .headline dl > :first-child { width: 100%; }
     .headline dt { font-size: .92rem; }
     .headline dd { font-size: 1.08rem; }
     .columns, .columns > div, .columns > div + div { display: block; padding: 0; }

@@ -22,17 +22,21 @@ export function renderHeadline(
   formatter: Formatter,
 ): Markup {
   const { formatValue } = formatter;
-  const values = [{ label: headline.label, value: describeHeadline(headline) }, ...highlights].map(
+  const highlightEntries = highlights.map(
     ({ label, value }) =>
       markup`<div><dt>${formatValue(label)}</dt><dd>${formatValue(value)}</dd></div>`,
   );
   return markup`
     <div class="headline ${STATUS_APPEARANCES[status ?? 'pass'].tone}">
-      <dl>${values}</dl>
       <div class="split">
-        <p>${formatValue(headline.caption)}</p>
+        <div>
+          <p>${formatValue(headline.label)}</p>
+          <strong>${formatValue(describeHeadline(headline))}</strong>
+          <p>${formatValue(headline.caption)}</p>
+        </div>
         ${status && renderStatusBadge(status, formatter)}
       </div>
+      ${highlights.length > 0 && markup`<dl>${highlightEntries}</dl>`}
     </div>`;
 }
 
