@@ -24,7 +24,7 @@ test('a swipe reveals Delete without opening the record', async ({ page }) => {
   await app.pressButton('Delete');
   await expect(row).toBeHidden();
   // The record that takes its place is not swiped.
-  await expect.poll(async () => (await getRow(page, 'Incomer CT-07').boundingBox()).x).toBe(x);
+  await expect.poll(async () => (await getRow(page, 'Main breaker CT-07').boundingBox()).x).toBe(x);
 });
 
 test('scrolling reaches the oldest record of several pages without keeping every row', async ({

@@ -28,14 +28,14 @@ function createSamplePack(id: string, name: string, sourceNote: string): CablePa
 
 export const SAMPLE_PACK = createSamplePack('sample-pack', 'Site cable schedule', 'Sample figures');
 /** Never stored, so its records show as "pack deleted". */
-const DELETED_PACK = createSamplePack('deleted-pack', 'Tender quote', 'Sample figures');
+const DELETED_PACK = createSamplePack('deleted-pack', 'Vendor quote', 'Sample figures');
 
 export const SAMPLE_PROJECTS = [
   {
     id: 'riverside',
     name: 'Riverside plant',
     notes:
-      'Main switchboard upgrade, 480 V. Utility meter readings are from the worst month. Confirm the upstream fault level before the capacitor bank is ordered.',
+      'Main switchboard upgrade, 480 V. Utility meter readings are from the worst month. Confirm the available fault current before the capacitor bank is ordered.',
   },
   { id: 'depot', name: 'Depot', notes: 'Fleet charging and rooftop PV, phase 1.' },
 ];
@@ -61,15 +61,15 @@ export const SAMPLE_CALCULATIONS: SampleCalculation[] = [
     projectId: 'riverside',
     values: { conductor: createSnapshots(SAMPLE_PACK)[2], current: '170' },
   },
-  { calculatorId: 'ct-ratio', title: 'Incomer CT-07', projectId: null },
-  { calculatorId: 'ev-feeder', title: 'Car park chargers', projectId: 'depot' },
+  { calculatorId: 'ct-ratio', title: 'Main breaker CT-07', projectId: null },
+  { calculatorId: 'ev-feeder', title: 'Parking lot chargers', projectId: 'depot' },
   {
     calculatorId: 'pv-string',
     title: 'Roof string A4',
     projectId: 'depot',
     values: { moduleCount: '12' },
   },
-  { calculatorId: 'transformer', title: 'TX-2 loading', projectId: 'depot' },
+  { calculatorId: 'transformer', title: 'TX-2 full load', projectId: 'depot' },
   {
     calculatorId: 'voltage-drop',
     title: 'Pump house supply',
@@ -77,7 +77,7 @@ export const SAMPLE_CALCULATIONS: SampleCalculation[] = [
     values: { conductor: createSnapshots(DELETED_PACK)[0], length: '900' },
   },
   { calculatorId: 'three-phase-power', title: 'Compressor 1', projectId: 'riverside' },
-  { calculatorId: 'cable-sizing', title: 'Workshop submain', projectId: 'depot' },
+  { calculatorId: 'cable-sizing', title: 'Shop subpanel feeder', projectId: 'depot' },
   { calculatorId: 'pt-ratio', title: 'Metering PT, phase B', projectId: 'riverside' },
   { calculatorId: 'battery-pcs', title: 'Storage container', projectId: 'depot' },
   { calculatorId: 'unit-conversion', title: 'Motor nameplate', projectId: null },

@@ -51,7 +51,11 @@ export const savedWorkScenes = {
     await app.launch('?fault=unreadableRecord');
     await app.pressButton(t('home.savedWork'));
     await inspect('history');
-    const titles = { unreadable: 'Bay 3', 'unknown-calculator': 'Incomer', changed: 'Car park' };
+    const titles = {
+      unreadable: 'Bay 3',
+      'unknown-calculator': 'Main breaker',
+      changed: 'Parking lot',
+    };
     for (const [stateName, title] of Object.entries(titles)) {
       await app.pressRow(title);
       await inspect(stateName);
