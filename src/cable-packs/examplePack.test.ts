@@ -5,6 +5,7 @@ import {
   EXAMPLE_PACK,
   EXAMPLE_SNAPSHOTS,
 } from './examplePack';
+import { describeImpedanceValue } from './impedanceUnit';
 
 // Resistivity at 20 °C in Ω·mm²/km and its temperature coefficient.
 const MATERIAL_CONSTANTS = {
@@ -43,6 +44,16 @@ test('the pack spans 14 AWG to 1000 kcmil and 1.5 to 400 mm²', () => {
       'example-Al-400-mm2',
     ]),
   );
+});
+
+test.each([
+  ['example-Cu-2-AWG', '0.1938 Ω/kft'],
+  ['example-Cu-14-AWG', '3.133 Ω/kft'],
+  ['example-Cu-95-mm2', '0.2251 Ω/km'],
+])('the resistance of %s is shown as %s', (conductorId, expectedText) => {
+  const conductor = conductors.find(({ id }) => id === conductorId);
+  const resistance = describeImpedanceValue(conductor.resistanceOhmPerKm, conductor);
+  expect(formatText(resistance)).toBe(expectedText);
 });
 
 test('conductor ids are unique', () => {

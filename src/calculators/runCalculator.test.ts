@@ -62,7 +62,7 @@ test('a hidden field is ignored', () => {
 
 test('a unit conversion is the first step', () => {
   const [firstStep] = getResult({ voltage: '13.8', voltageUnit: 'kV' }).steps;
-  expect(firstStep).toMatchObject({ operands: { x: 13.8, k: 1000 }, value: 13_800, unit: 'V' });
+  expect(firstStep).toMatchObject({ operands: { kV: 13.8 }, value: 13_800, unit: 'V' });
 });
 
 test('stored inputs have dot decimals, explicit units and defaults', () => {

@@ -2,7 +2,7 @@ import type { UnitId } from '@/calculators/core/units';
 
 import type { TranslationKey } from './translationKeys';
 
-export const QUANTITY_STYLES = ['signed', 'exact', 'operand', 'money'] as const;
+export const QUANTITY_STYLES = ['signed', 'exact', 'size', 'operand', 'money'] as const;
 
 /** An unrounded number with what is needed to display it. */
 export interface Quantity {
@@ -13,10 +13,12 @@ export interface Quantity {
   /** Adds digits until `value` no longer displays as equal to a limit that it differs from. */
   limits?: readonly number[];
   /**
-   * `signed` prefixes positive values with +; `exact` does not round; `operand` has the digits of a
-   * step; `money` has two decimals.
+   * `signed` prefixes positive values with +; `exact` does not round; `size` neither rounds nor
+   * groups; `operand` has the digits of a step; `money` has two decimals.
    */
   style?: (typeof QUANTITY_STYLES)[number];
+  /** Replaces the significant digits and keeps trailing zeros, so that a table's values align. */
+  fractionDigitCount?: number;
 }
 
 /** A translatable text. A numeric `count` parameter selects the plural form. */
@@ -35,6 +37,9 @@ export interface ValueList {
 
 /** Language-free content. A string is shown verbatim; a number is a quantity without a unit. */
 export type DisplayValue = string | number | Quantity | Message | ValueList;
+
+/** Separates the facts of a caption. A line can break after the dot, but not before it. */
+export const FACT_SEPARATOR = '\u00A0· ';
 
 export function createMessage(key: TranslationKey, parameters?: MessageParameters): Message {
   return parameters ? { key, parameters } : { key };

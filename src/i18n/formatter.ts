@@ -3,6 +3,8 @@ import { UNITS } from '@/calculators/core/units';
 
 import type { DisplayValue, Message, Quantity } from './displayValue';
 import {
+  formatFixed,
+  formatInputNumber,
   formatMoney,
   formatNumber,
   MAXIMUM_SIGNIFICANT_DIGITS,
@@ -24,31 +26,49 @@ export interface Formatter {
 const NO_BREAK_SPACE = '\u00A0';
 const BOUND_SYMBOLS = { atLeast: '≥', atMost: '≤' };
 
-function selectSignificantDigits(quantity: Quantity, separators: NumberSeparators): number {
-  const { value, limits = [], style } = quantity;
-  if (style === 'exact') return MAXIMUM_SIGNIFICANT_DIGITS;
-  if (style === 'operand') return STEP_SIGNIFICANT_DIGITS;
+/** Rounds to `initialDigitCount`, or to as many more digits as tell `value` from its `limits`. */
+function formatRounded(
+  { value, limits = [] }: Quantity,
+  initialDigitCount: number,
+  format: (value: number, digitCount: number) => string,
+): string {
   const distinctLimits = limits.filter((limit) => !isNearlyEqual(value, limit));
-  const hidesDifference = (digits: number) =>
-    distinctLimits.some(
-      (limit) =>
-        formatNumber(limit, separators, digits) === formatNumber(value, separators, digits),
-    );
+  const hidesDifference = (digitCount: number) =>
+    distinctLimits.some((limit) => format(limit, digitCount) === format(value, digitCount));
 
-  let significantDigits = RESULT_SIGNIFICANT_DIGITS;
-  while (hidesDifference(significantDigits)) significantDigits += 1;
-  return significantDigits;
+  let digitCount = initialDigitCount;
+  while (hidesDifference(digitCount)) digitCount += 1;
+  return format(value, digitCount);
+}
+
+function formatDigits(quantity: Quantity, separators: NumberSeparators): string {
+  const { value, style, fractionDigitCount } = quantity;
+  switch (style) {
+    case 'money':
+      return formatMoney(value, separators);
+    case 'exact':
+      return formatNumber(value, separators, MAXIMUM_SIGNIFICANT_DIGITS);
+    case 'size':
+      return formatInputNumber(value, separators.decimalSeparator);
+    case 'operand':
+      return formatNumber(value, separators, STEP_SIGNIFICANT_DIGITS);
+    default: {
+      const format = fractionDigitCount === undefined ? formatNumber : formatFixed;
+      return formatRounded(
+        quantity,
+        fractionDigitCount ?? RESULT_SIGNIFICANT_DIGITS,
+        (amount, digitCount) => format(amount, separators, digitCount),
+      );
+    }
+  }
 }
 
 /** Formats the number of a quantity with its bound and sign, without its unit. */
 export function formatAmount(quantity: Quantity, separators: NumberSeparators): string {
   const { value, bound, style } = quantity;
-  const digits =
-    style === 'money'
-      ? formatMoney(value, separators)
-      : formatNumber(value, separators, selectSignificantDigits(quantity, separators));
+  const prefix = bound ? BOUND_SYMBOLS[bound] + NO_BREAK_SPACE : '';
   const sign = style === 'signed' && value > 0 ? '+' : '';
-  return (bound ? BOUND_SYMBOLS[bound] + NO_BREAK_SPACE : '') + sign + digits;
+  return prefix + sign + formatDigits(quantity, separators);
 }
 
 export function appendUnit(amount: string, unit: Quantity['unit']): string {

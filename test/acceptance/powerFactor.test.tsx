@@ -87,13 +87,13 @@ test('adding the transformer checks for resonance', async () => {
   await pressButton('Add Transformer and harmonics');
   await fillFields({ 'Transformer rating': '630', 'Transformer impedance': '5.5' });
   await pressButton('Calculate');
-  expect(screen.getByText('Resonance near the 7th')).toBeOnTheScreen();
+  expect(screen.getByText('Harmonic resonance near the 7th')).toBeOnTheScreen();
 });
 
 test('adding a tariff gives the payback', async () => {
   await openWithLoad();
   await pressButton('Add Savings');
-  await pressButton(/^Tariff/);
+  await pressButton(/^Billing method/);
   await selectOption(/^kVA demand/);
   await fillFields({ 'Monthly rate per kVA': '12', 'Installed cost': '15000' });
   await pressButton('Calculate');
@@ -114,7 +114,7 @@ test('changing the tariff empties the rate, whose unit has changed', async () =>
   await renderApp();
   await calculateExample('Power-factor correction');
   await pressButton(/^Savings,/);
-  await pressButton('Tariff: kVA demand');
+  await pressButton('Billing method: kVA demand');
   await selectOption(/^Adjusted kW demand/);
   expect(getInput('Monthly rate per kW')).toHaveDisplayValue('');
 });

@@ -1,4 +1,4 @@
-import { createMessage } from '@/i18n/displayValue';
+import { createMessage, FACT_SEPARATOR } from '@/i18n/displayValue';
 
 import { assertSolvedValueInRange, currentField } from '../core/electricalFields';
 import type { Range } from '../core/fields';
@@ -39,7 +39,7 @@ function addWindowSteps(builder: ResultBuilder, { battery, pcs }: VoltageRanges,
   builder.addOutputs({
     usableMinimumVoltageV: builder.addStep({
       label: createMessage('batteryPcs.usableMinimum'),
-      symbol: 'V_low',
+      symbol: 'V_1',
       formula: 'max(V_Bmin, V_Pmin)',
       operands: { V_Bmin: battery.minimum, V_Pmin: pcs.minimum },
       value: overlap.minimum,
@@ -47,7 +47,7 @@ function addWindowSteps(builder: ResultBuilder, { battery, pcs }: VoltageRanges,
     }),
     usableMaximumVoltageV: builder.addStep({
       label: createMessage('batteryPcs.usableMaximum'),
-      symbol: 'V_high',
+      symbol: 'V_2',
       formula: 'min(V_Bmax, V_Pmax)',
       operands: { V_Bmax: battery.maximum, V_Pmax: pcs.maximum },
       value: overlap.maximum,
@@ -62,8 +62,8 @@ function solvePeakCurrent(builder: ResultBuilder, dcPowerKw: number, overlap: Ra
   const peakDcCurrentA = builder.addStep({
     label,
     symbol: 'I_dc',
-    formula: '1000 × P_dc ÷ V_low',
-    operands: { P_dc: dcPowerKw, V_low: overlap.minimum },
+    formula: '1000 × P_dc ÷ V_1',
+    operands: { P_dc: dcPowerKw, V_1: overlap.minimum },
     value: (1000 * dcPowerKw) / overlap.minimum,
     unit: 'A',
   });
@@ -113,6 +113,9 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
           value: createMessage('batteryPcs.mismatch'),
         };
   const findings = [voltageWindow, powerRating].flatMap(({ finding }) => finding ?? []);
-  const caption = { items: [...findings, createMessage('batteryPcs.preCheck')], separator: ' · ' };
+  const caption = {
+    items: [...findings, createMessage('batteryPcs.preCheck')],
+    separator: FACT_SEPARATOR,
+  };
   return builder.build({ headline: { ...summary, caption }, highlights });
 }

@@ -1,7 +1,12 @@
 import { EXAMPLE_SNAPSHOTS } from '@/cable-packs/examplePack';
 
 import { createMetricConductor, ROUND_CIRCUIT } from '../../../test/cableFixtures';
-import { calculateResult, formatText, getWarningCodes } from '../../../test/calculate';
+import {
+  calculateErrors,
+  calculateResult,
+  formatText,
+  getWarningCodes,
+} from '../../../test/calculate';
 import { describeHeadline, describeWarning } from '../core/describeResult';
 
 // In the round circuit at 50 A, each resistance is also the drop in percent.
@@ -194,4 +199,9 @@ describe('200 A at 400 V over 100 m on the example pack', () => {
   test('orders the three size systems together by area', () => {
     expect(listSizes(result.conductorOptions.slice(0, 4))).toEqual(['1.5', '14', '2.5', '12']);
   });
+});
+
+test('without a pack, the error asks for one', () => {
+  const errors = calculateErrors('cable-sizing', { ...ROUND_CIRCUIT, current: '50' });
+  expect(errors).toMatchObject([{ field: 'conductors', code: 'packRequired' }]);
 });

@@ -19,7 +19,7 @@ import {
 import { addScreeningChecks, addCircuitAssumptions, addScreeningWarnings } from './findings';
 import { getScreeningOutputs, type Screening } from './screenConductor';
 import { calculateUtilization } from './selectConductor';
-import { addAllowedDropStep, addScreeningSteps } from './steps';
+import { addAllowedDropStep, addAreaStep, addScreeningSteps } from './steps';
 
 /** Smaller conductors, below about 1/0 AWG, are not commonly run in parallel. */
 const SMALLEST_PARALLEL_AREA_MM2 = 50;
@@ -111,7 +111,7 @@ function listHighlights({ circuit, reported }: Comparison): LabeledValue[] {
   const designCurrent = { value: circuit.designCurrentA, unit: 'A' } as const;
   return [
     { label: createMessage('cables.designCurrent'), value: designCurrent },
-    { label: createMessage('cables.drop'), value: describeDropPercent(circuit, reported) },
+    { label: createMessage('cables.shortDrop'), value: describeDropPercent(circuit, reported) },
     { label: createMessage('cables.shortMargin'), value: describeMargin(reported) },
   ];
 }
@@ -124,11 +124,13 @@ export function buildComparisonResult(
   const { circuit, screenings, reported, unfolded } = comparison;
   const hasPassingRow = reported.status === 'pass';
 
-  for (const row of [reported, ...unfolded.filter((other) => other !== reported)]) {
+  const explainedRows = [reported, ...unfolded.filter((other) => other !== reported)];
+  for (const row of explainedRows) {
     addScreeningSteps(builder, circuit, row, describeRow(row, unfolded));
   }
   if (hasPassingRow) builder.addOutputs(getScreeningOutputs(reported));
   else if (reported.status !== 'notChecked') addNonePassesWarning(builder, comparison);
+  for (const row of explainedRows) addAreaStep(builder, row.conductor, describeRow(row, unfolded));
   addScreeningWarnings(builder, circuit, reported);
   addScreeningChecks(builder, circuit, reported, describeConductor(reported.conductor));
   builder.addDetails(describeConductorData(reported.conductor));

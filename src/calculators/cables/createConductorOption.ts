@@ -47,7 +47,7 @@ export function createConductorOption(
         label: createMessage('cables.shortMargin'),
         value: describeMargin(screening),
         status: screening.ampacityStatus,
-        ...(ampacity && { gauge: createGauge(ampacity.usableA, [circuit.designCurrentA]) }),
+        ...(ampacity && { gauge: createGauge(circuit.designCurrentA, [ampacity.usableA]) }),
       },
     ],
     isHeadline,

@@ -1,6 +1,12 @@
 import { describePackName, describeSourceNote } from '@/cable-packs/examplePack';
-import { describeImpedanceValue } from '@/cable-packs/impedanceUnit';
-import { createMessage, type DisplayValue, type Message, type Quantity } from '@/i18n/displayValue';
+import { describeImpedanceValue, inferImpedanceUnit } from '@/cable-packs/impedanceUnit';
+import {
+  createMessage,
+  FACT_SEPARATOR,
+  type DisplayValue,
+  type Message,
+  type Quantity,
+} from '@/i18n/displayValue';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
 import { describeConductor, type Conductor, type ConductorSnapshot } from '../core/conductor';
@@ -10,7 +16,7 @@ import type { Circuit } from './circuit';
 import type { Screening } from './screenConductor';
 
 export function joinFacts(items: DisplayValue[]): DisplayValue {
-  return { items, separator: ' · ' };
+  return { items, separator: FACT_SEPARATOR };
 }
 
 /** Returns a label, followed by `conductorName` where a result covers several conductors. */
@@ -75,12 +81,14 @@ export function listRatingFacts(conductor: Conductor): DisplayValue[] {
   return facts;
 }
 
-/** As typed, followed by the Ω/km that the steps use if that differs. */
+/** A typed value keeps its digits. One in Ω/kft is followed by the Ω/km that the steps use. */
 export function describeImpedanceData(ohmPerKm: number | null, conductor: Conductor): DisplayValue {
   if (ohmPerKm === null) return createMessage('cables.notGiven');
-  const typed: Quantity = { ...describeImpedanceValue(ohmPerKm, conductor), style: 'operand' };
-  if (typed.unit === 'ohmPerKm') return typed;
-  return { items: [typed, { value: ohmPerKm, unit: 'ohmPerKm' }], separator: ' = ' };
+  const impedance = describeImpedanceValue(ohmPerKm, conductor);
+  const isAsTyped = impedance.unit === inferImpedanceUnit(conductor);
+  const displayed: Quantity = isAsTyped ? { ...impedance, style: 'operand' } : impedance;
+  if (displayed.unit === 'ohmPerKm') return displayed;
+  return { items: [displayed, { value: ohmPerKm, unit: 'ohmPerKm' }], separator: ' =\u00A0' };
 }
 
 export function describeAmpacityData({ ampacityA }: Conductor): DisplayValue {

@@ -29,7 +29,7 @@ export function addDesignLoad(
     title: createMessage('cables.load.title'),
     entries: [
       { label: createMessage('cables.load.loadCurrent'), value: loadCurrent },
-      { label: createMessage('cables.load.designCurrent'), value: designCurrent },
+      { label: createMessage('cables.designCurrent'), value: designCurrent },
     ],
   });
   builder.addAssumption('cables.assumptions.continuousLoad', {

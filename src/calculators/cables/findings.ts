@@ -68,7 +68,7 @@ export function addScreeningChecks(
   });
   builder.addCheck({
     id: 'ampacity',
-    label: createLabel('cables.ampacity', conductorName),
+    label: createLabel('cables.checks.ampacity', conductorName),
     status: screening.ampacityStatus,
     ...describeCurrentAgainstAmpacity(circuit, screening),
   });
@@ -89,12 +89,12 @@ function addDropWarnings(builder: ResultBuilder, circuit: Circuit, screening: Sc
     );
   }
   if (isAbove(screening.totalDropPercent, circuit.totalLimitPercent)) {
-    const parameters = {
-      drop,
-      totalDrop,
-      upstreamDrop: describeEnteredPercent(circuit.upstreamDropPercent),
-      limit: describeEnteredPercent(circuit.totalLimitPercent),
-    };
+    const upstreamDrop = describeEnteredPercent(circuit.upstreamDropPercent);
+    const breakdown =
+      circuit.upstreamDropPercent > 0
+        ? createMessage('cables.totalWithUpstream', { upstreamDrop, drop, totalDrop })
+        : createMessage('cables.totalWithoutUpstream', { drop: totalDrop });
+    const parameters = { breakdown, limit: describeEnteredPercent(circuit.totalLimitPercent) };
     builder.addWarning('cables.warnings.totalDropExceeded', parameters, screening.totalDropStatus);
   }
   if (screening.exceedsSupply) {

@@ -85,7 +85,7 @@ function listAmpacitySteps(circuit: Circuit, { ampacity }: Screening, name?: Dis
   ];
 }
 
-/** Adds the derivation of `screenConductor`, and of the conductor's mm² equivalent. */
+/** Adds the derivation of `screenConductor`. */
 export function addScreeningSteps(
   builder: ResultBuilder,
   circuit: Circuit,
@@ -97,8 +97,15 @@ export function addScreeningSteps(
     ...listAmpacitySteps(circuit, screening, conductorName),
   ];
   for (const step of steps) builder.addStep(step);
+}
 
-  const areaDerivation = explainArea(screening.conductor);
+/** Adds the mm² equivalent of an AWG or kcmil size. No other step uses it, so it goes last. */
+export function addAreaStep(
+  builder: ResultBuilder,
+  conductor: Conductor,
+  conductorName?: DisplayValue,
+): void {
+  const areaDerivation = explainArea(conductor);
   if (!areaDerivation) return;
   const label = createLabel('cables.area', conductorName);
   builder.addStep({ label, symbol: 'A', ...areaDerivation, unit: 'mm2' });

@@ -52,6 +52,7 @@ test('gauge numbers below 1 are written as aughts', () => {
 test.each([
   ['1/0', 'AWG', '1/0 AWG Al'],
   ['250', 'kcmil', '250 kcmil Al'],
+  ['1000', 'kcmil', '1000 kcmil Al'],
   ['2.5', 'mm2', '2.5 mm² Al'],
 ])('size %s in %s is shown as "%s"', (sizeLabel, sizeSystem, expectedText) => {
   const conductor = { sizeLabel, sizeSystem, material: 'Al' };

@@ -80,12 +80,12 @@ export function describeSize({
 }: Pick<Conductor, 'sizeLabel' | 'sizeSystem'>): DisplayValue {
   return sizeSystem === 'AWG'
     ? `${sizeLabel}\u00A0AWG`
-    : { value: Number(sizeLabel), unit: sizeSystem, style: 'exact' };
+    : { value: Number(sizeLabel), unit: sizeSystem, style: 'size' };
 }
 
 /** `4 AWG Cu` */
 export function describeConductor(
   conductor: Pick<Conductor, 'sizeLabel' | 'sizeSystem' | 'material'>,
 ): DisplayValue {
-  return { items: [describeSize(conductor), conductor.material], separator: ' ' };
+  return { items: [describeSize(conductor), conductor.material], separator: '\u00A0' };
 }

@@ -1,15 +1,20 @@
+import { formatInputNumber } from '@/i18n/formatNumber';
+
 import { calculateDifference } from './comparison';
 import type { Derivation } from './result';
 import { UNITS, type UnitId } from './units';
 
 const TEMPERATURE_FORMULAS: Partial<Record<`${UnitId}>${UnitId}`, string>> = {
-  'degC>degF': 'x × 1.8 + 32',
-  'degC>K': 'x + 273.15',
-  'degF>degC': '(x − 32) ÷ 1.8',
-  'degF>K': '(x + 459.67) ÷ 1.8',
-  'K>degC': 'x − 273.15',
-  'K>degF': 'x × 1.8 − 459.67',
+  'degC>degF': 'T × 1.8 + 32',
+  'degC>K': 'T + 273.15',
+  'degF>degC': '(T − 32) ÷ 1.8',
+  'degF>K': '(T + 459.67) ÷ 1.8',
+  'K>degC': 'T − 273.15',
+  'K>degF': 'T × 1.8 − 459.67',
 };
+
+/** Enough that rounding the factor never changes a digit of the step's value. */
+const FACTOR_SIGNIFICANT_DIGITS = 10;
 
 function getOffset(unitId: UnitId): number {
   const unit = UNITS[unitId];
@@ -23,14 +28,28 @@ export function convertUnit(value: number, fromUnit: UnitId, toUnit: UnitId): nu
   return calculateDifference(scaled, getOffset(toUnit));
 }
 
-/** Returns the derivation of `convertUnit`. */
+/** `× 0.3048` or `÷ 0.3048`: the operation with the shorter constant. */
+function formatScaling(fromUnit: UnitId, toUnit: UnitId): string {
+  const formatFactor = (factor: number) =>
+    formatInputNumber(Number(factor.toPrecision(FACTOR_SIGNIFICANT_DIGITS)), '.');
+  const multiplier = formatFactor(UNITS[fromUnit].factor / UNITS[toUnit].factor);
+  const divisor = formatFactor(UNITS[toUnit].factor / UNITS[fromUnit].factor);
+  return divisor.length < multiplier.length ? `÷ ${divisor}` : `× ${multiplier}`;
+}
+
+/** Returns the derivation of `convertUnit`, as the trade writes it: `ft × 0.3048`. */
 export function explainConversion(value: number, fromUnit: UnitId, toUnit: UnitId): Derivation {
+  const converted = { value: convertUnit(value, fromUnit, toUnit), unit: toUnit };
   const temperatureFormula = TEMPERATURE_FORMULAS[`${fromUnit}>${toUnit}`];
-  const factor = UNITS[fromUnit].factor / UNITS[toUnit].factor;
+  if (temperatureFormula) {
+    return { formula: temperatureFormula, operands: { T: value }, ...converted };
+  }
+  // A symbol such as `Ω/km` or `mm²` would read as an operation.
+  const { symbol } = UNITS[fromUnit];
+  const operandName = /^[A-Za-z]+$/.test(symbol) ? symbol : 'a';
   return {
-    formula: temperatureFormula ?? 'x × k',
-    operands: temperatureFormula ? { x: value } : { x: value, k: factor },
-    value: convertUnit(value, fromUnit, toUnit),
-    unit: toUnit,
+    formula: `${operandName} ${formatScaling(fromUnit, toUnit)}`,
+    operands: { [operandName]: value },
+    ...converted,
   };
 }

@@ -10,11 +10,11 @@ function summarizeInstallation(formValues) {
 }
 
 test('neutral defaults are left out', () => {
-  expect(summarizeInstallation({})).toBe('3 % branch · 5 % total');
+  expect(summarizeInstallation({})).toBe('Branch drop ≤ 3 % · Total ≤ 5 %');
 });
 
 test('a changed value is listed with its label', () => {
   expect(summarizeInstallation({ deratingFactor: '0,8' })).toBe(
-    'Derating factor 0.8 · 3 % branch · 5 % total',
+    'Derating factor 0.8 · Branch drop ≤ 3 % · Total ≤ 5 %',
   );
 });

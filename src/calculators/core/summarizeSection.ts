@@ -1,4 +1,4 @@
-import { createMessage, type DisplayValue } from '@/i18n/displayValue';
+import { createMessage, FACT_SEPARATOR, type DisplayValue } from '@/i18n/displayValue';
 import type { DecimalSeparator } from '@/i18n/formatNumber';
 
 import { resolveDynamic, type FormValues, type Section } from './fields';
@@ -14,7 +14,7 @@ function summarizeInput(
   if (formValues[field.name] === field.defaultValue) return [];
   const label = createMessage(resolveDynamic(field.labelKey, state));
   const isSelfExplanatory = field.unit !== undefined && field.unit !== 'percent';
-  return [isSelfExplanatory ? displayValue : { items: [label, displayValue], separator: ' ' }];
+  return [isSelfExplanatory ? displayValue : { items: [label, displayValue], separator: '\u00A0' }];
 }
 
 /** The valid values of a section in one line, such as `Three-phase · 480 V · 60 Hz`. */
@@ -28,5 +28,5 @@ export function summarizeSection(
     if (!validation.ok || !validation.input) return [];
     return summarizeInput(validation.input, state);
   });
-  return { items, separator: ' · ' };
+  return { items, separator: FACT_SEPARATOR };
 }

@@ -30,7 +30,7 @@ export const UNITS = {
   MW: { symbol: 'MW', factor: 1e6 },
   hp: { symbol: 'hp', factor: 550 * METERS_PER_FOOT * NEWTONS_PER_POUND_FORCE },
   hpElectrical: { symbol: 'hp(E)', factor: 746 },
-  hpMetric: { symbol: 'CV', factor: 75 * STANDARD_GRAVITY },
+  hpMetric: { symbol: 'hp(M)', factor: 75 * STANDARD_GRAVITY },
   btuPerHour: { symbol: 'BTU/h', factor: JOULES_PER_BTU / SECONDS_PER_HOUR },
 
   VA: { symbol: 'VA', factor: 1 },

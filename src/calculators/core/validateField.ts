@@ -99,7 +99,9 @@ function validateConductorField(field: ConductorField, values: FormValues): Fiel
     value && typeof value === 'object' ? [value].flat().map(completeConductor) : [];
   const [firstConductor] = conductors;
   if (!firstConductor || !conductors.every(hasValidRatings)) {
-    return { ok: false, message: createMessage('validation.conductorRequired') };
+    const key =
+      field.selection === 'pack' ? 'validation.packRequired' : 'validation.conductorRequired';
+    return { ok: false, message: createMessage(key) };
   }
 
   const limit = field.selection === 'single' ? 1 : (field.maximumCount ?? Infinity);

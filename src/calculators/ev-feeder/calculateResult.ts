@@ -14,7 +14,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   const chargerCurrentA = inputs.getNumber(fields.chargerCurrent);
   const chargerCount = inputs.getNumber(fields.chargerCount);
   const loadCurrentA = builder.addStep({
-    label: createMessage('cables.evFeeder.loadCurrent'),
+    label: createMessage('cables.load.loadCurrent'),
     symbol: 'I',
     formula: 'N × I_c',
     operands: { N: chargerCount, I_c: chargerCurrentA },

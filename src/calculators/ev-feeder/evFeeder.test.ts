@@ -29,6 +29,14 @@ test('a 48 A charger passes a 60 A row', () => {
   expect(screenOption({ ampacityA: 60 })).toMatchObject({ status: 'pass', ampacityMarginA: 0 });
 });
 
+test.each([
+  [55, true],
+  [65, false],
+])('the bar of a %d A row is past its mark at 60 A: %s', (ampacityA, isPastMark) => {
+  const { end, marks } = screenOption({ ampacityA }).metrics[1].gauge;
+  expect(end > marks[0]).toBe(isPastMark);
+});
+
 test('a row without ampacity is not checked and has no margin', () => {
   expect(screenOption({ ampacityA: null })).toMatchObject({
     status: 'notChecked',

@@ -58,7 +58,6 @@ export function createRatioFields(kind: TransformerKind) {
       // A shorted CT or a blown PT fuse reads 0, which must fail the check, not the form.
       range: { ...baseField.range, minimum: 0 },
       isOptional: true,
-      isHalfWidth: true,
       isVisible: isSolvingForSecondary,
     },
     tolerancePercent: {
@@ -68,7 +67,6 @@ export function createRatioFields(kind: TransformerKind) {
       unit: 'percent',
       range: createPositiveRange(100),
       defaultValue: '1',
-      isHalfWidth: true,
       isVisible: isSolvingForSecondary,
     },
   } satisfies Record<string, Field>;

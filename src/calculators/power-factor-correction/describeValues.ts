@@ -1,12 +1,20 @@
-import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
+import { createMessage, type DisplayValue, type Message, type Quantity } from '@/i18n/displayValue';
+import { selectSharedFractionDigitCount } from '@/i18n/formatNumber';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
 import { UNITS, type UnitId } from '../core/units';
 import type { OperatingPoint } from './types';
 
 /** `Current (A)`. Tables name the unit once, since four columns with units overflow a phone. */
-export function describeTableHeading(key: TranslationKey, unit: UnitId): DisplayValue {
-  return { items: [createMessage(key), `(${UNITS[unit].symbol})`], separator: ' ' };
+export function describeTableHeading(key: TranslationKey, unit: UnitId): Message {
+  const parameters = { label: createMessage(key), unit: UNITS[unit].symbol };
+  return createMessage('powerFactor.tableHeading', parameters);
+}
+
+/** Gives the values of one quantity in a table the same number of decimals. */
+export function alignDecimals(values: number[]): Quantity[] {
+  const fractionDigitCount = selectSharedFractionDigitCount(values);
+  return values.map((value) => ({ value, fractionDigitCount }));
 }
 
 export function describeStageCount(count: number): Message {
@@ -21,10 +29,16 @@ export function isLeading(point: Pick<OperatingPoint, 'reactivePowerKvar'>): boo
 export function describePowerFactor(
   point: Pick<OperatingPoint, 'powerFactor' | 'reactivePowerKvar'>,
   targetPowerFactor: number,
+  fractionDigitCount?: number,
 ): DisplayValue {
   const value = point.powerFactor;
   if (isLeading(point)) {
-    return createMessage('powerFactor.bank.leading', { powerFactor: { value, limits: [1] } });
+    const powerFactor = { value, limits: [1], fractionDigitCount };
+    return createMessage('powerFactor.bank.leading', { powerFactor });
   }
-  return { value, limits: value < targetPowerFactor ? [targetPowerFactor] : [] };
+  return {
+    value,
+    limits: value < targetPowerFactor ? [targetPowerFactor] : [],
+    fractionDigitCount,
+  };
 }

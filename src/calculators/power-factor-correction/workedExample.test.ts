@@ -43,8 +43,8 @@ test('the comparison table has the present load, the target and the bank', () =>
   expect(formatRows(result.tables[0])).toEqual([
     ['PF', '0.78', '0.95', '0.9572'],
     ['Reactive (kvar)', '401.1', '164.3', '151.1'],
-    ['Apparent (kVA)', '641', '526.3', '522.3'],
-    ['Current (A)', '771', '633.1', '628.3'],
+    ['Apparent (kVA)', '641.0', '526.3', '522.3'],
+    ['Current (A)', '771.0', '633.1', '628.3'],
   ]);
 });
 
@@ -52,14 +52,14 @@ test('the stage table has a row for every stage', () => {
   expect(formatRows(result.tables[1])).toEqual([
     ['50', '0.8184', '734.9', '18.65'],
     ['100', '0.8566', '702.1', '13.19'],
-    ['150', '0.8936', '673', '10.77'],
-    ['200', '0.9277', '648.2', '9.325'],
-    ['250', '0.9572', '628.3', '8.341'],
+    ['150', '0.8936', '673.0', '10.77'],
+    ['200', '0.9277', '648.2', '9.33'],
+    ['250', '0.9572', '628.3', '8.34'],
   ]);
 });
 
 test('the stage table calls its orders upper bounds, since the upstream power is unknown', () => {
-  expect(formatText(result.tables[1].columns[3])).toBe('Resonant order, at most');
+  expect(formatText(result.tables[1].columns[3])).toBe('Max. order');
 });
 
 test('the second and third stages are marked as resonant', () => {
@@ -74,8 +74,8 @@ test('resonance is the only warning', () => {
 
 test('the resonance warning names the harmonics and the stages', () => {
   const { title, body } = describeWarning(result.warnings[0]);
-  expect(formatText(title)).toBe('Resonance near the 11th and 13th');
-  expect(formatText(body)).toContain('order ≤ 10.77 (3 stages) and order ≤ 13.19 (2 stages)');
+  expect(formatText(title)).toBe('Harmonic resonance near the 11th and 13th');
+  expect(formatText(body)).toContain('order ≤ 13.19 (2 stages) and order ≤ 10.77 (3 stages)');
 });
 
 test('every output that is not an input has a step', () => {

@@ -1,4 +1,4 @@
-import { createMessage } from '@/i18n/displayValue';
+import { createMessage, FACT_SEPARATOR } from '@/i18n/displayValue';
 
 import type { CalculatorInputs } from '../core/inputs';
 import type { CalculationResult } from '../core/result';
@@ -32,7 +32,10 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
     headline: {
       label: createMessage('pvString.checks.coldVoltage'),
       value: coldVoltage.quantity,
-      caption: { items: [...findings, createMessage('pvString.preCheck')], separator: ' · ' },
+      caption: {
+        items: [...findings, createMessage('pvString.preCheck')],
+        separator: FACT_SEPARATOR,
+      },
     },
     highlights: [
       {

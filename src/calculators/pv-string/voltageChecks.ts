@@ -38,7 +38,7 @@ export function checkColdVoltage(inputs: CalculatorInputs, builder: ResultBuilde
 
   const coldModuleVocV = builder.addStep({
     label: createMessage('pvString.steps.coldModuleVoc'),
-    symbol: 'V_cold',
+    symbol: 'V_Tmin',
     formula: 'V_oc × k',
     operands: { V_oc: moduleVocV, k: coldFactor },
     value: moduleVocV * coldFactor,
@@ -46,9 +46,9 @@ export function checkColdVoltage(inputs: CalculatorInputs, builder: ResultBuilde
   });
   const coldStringVocV = builder.addStep({
     label: createMessage('pvString.checks.coldVoltage'),
-    symbol: 'V_string',
-    formula: 'N × V_cold',
-    operands: { N: moduleCount, V_cold: coldModuleVocV },
+    symbol: 'V_tot',
+    formula: 'N × V_Tmin',
+    operands: { N: moduleCount, V_Tmin: coldModuleVocV },
     value: moduleCount * coldModuleVocV,
     unit: 'V',
   });
@@ -56,8 +56,8 @@ export function checkColdVoltage(inputs: CalculatorInputs, builder: ResultBuilde
   const maximumModuleCount = builder.addStep({
     label: createMessage('pvString.steps.maximumModuleCount'),
     symbol: 'N_max',
-    formula: 'floor(V_max ÷ V_cold)',
-    operands: { V_max: limitV, V_cold: coldModuleVocV },
+    formula: 'floor(V_max ÷ V_Tmin)',
+    operands: { V_max: limitV, V_Tmin: coldModuleVocV },
     value: roundDownCount(limitV / coldModuleVocV),
   });
 
@@ -91,7 +91,7 @@ export function checkHotVoltage(
 
   const hotModuleVmpV = builder.addStep({
     label: createMessage('pvString.steps.hotModuleVmp'),
-    symbol: 'V_hot',
+    symbol: 'V_Tmax',
     formula: 'V_mp × (1 + γ ÷ 100 × (T_max − 25))',
     operands: { V_mp: moduleVmpV, γ: coefficient, T_max: temperatureDegC },
     value: moduleVmpV * calculateTemperatureFactor(coefficient, temperatureDegC),
@@ -100,16 +100,16 @@ export function checkHotVoltage(
   const hotStringVmpV = builder.addStep({
     label: createMessage('pvString.checks.hotVoltage'),
     symbol: 'V_mppt',
-    formula: 'N × V_hot',
-    operands: { N: moduleCount, V_hot: hotModuleVmpV },
+    formula: 'N × V_Tmax',
+    operands: { N: moduleCount, V_Tmax: hotModuleVmpV },
     value: moduleCount * hotModuleVmpV,
     unit: 'V',
   });
   const minimumModuleCount = builder.addStep({
     label: createMessage('pvString.steps.minimumModuleCount'),
     symbol: 'N_min',
-    formula: 'ceil(V_min ÷ V_hot)',
-    operands: { V_min: limitV, V_hot: hotModuleVmpV },
+    formula: 'ceil(V_min ÷ V_Tmax)',
+    operands: { V_min: limitV, V_Tmax: hotModuleVmpV },
     value: roundUpCount(limitV / hotModuleVmpV),
   });
 

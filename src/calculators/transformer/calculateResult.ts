@@ -30,7 +30,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
     value: { value: rating.ratedPowerKva, unit: 'kVA' },
   };
   const secondaryCurrent: LabeledValue = {
-    label: createMessage('transformer.fullLoadCurrent'),
+    label: createMessage('transformer.secondaryFullLoadCurrent'),
     value: { value: rating.secondaryCurrentA, unit: 'A' },
   };
   const [solved, given] =

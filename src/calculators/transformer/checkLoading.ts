@@ -60,7 +60,7 @@ export function checkLoading(
   });
   const spareCapacityKva = builder.addStep({
     label: spareCapacityLabel,
-    symbol: 'S_spare',
+    symbol: 'ΔS',
     formula: 'S_n − S',
     operands: { S: loadKva, S_n: ratedPowerKva },
     value: calculateDifference(ratedPowerKva, loadKva),

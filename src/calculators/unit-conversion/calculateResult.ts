@@ -7,7 +7,7 @@ import type { Bar } from '../core/figures';
 import type { CalculatorInputs } from '../core/inputs';
 import type { CalculationResult, Headline } from '../core/result';
 import { ResultBuilder } from '../core/ResultBuilder';
-import type { UnitId } from '../core/units';
+import { UNITS, type UnitId } from '../core/units';
 import {
   addAwgFigure,
   describeAwgPosition,
@@ -20,7 +20,6 @@ import {
   createUnitField,
   createValueField,
   describeUnit,
-  getUnitSymbol,
   quantityField,
 } from './fields';
 import { QUANTITIES, type ListedUnit, type QuantityName } from './quantities';
@@ -65,36 +64,50 @@ function convertToAwg(builder: ResultBuilder, { value, unit, entered }: SourceVa
   };
 }
 
+function addConversionStep(
+  builder: ResultBuilder,
+  value: number,
+  fromUnit: UnitId,
+  toUnit: UnitId,
+): number {
+  const symbols = { fromUnit: UNITS[fromUnit].symbol, toUnit: UNITS[toUnit].symbol };
+  return builder.addStep({
+    label: createMessage('unitConversion.step', symbols),
+    symbol: symbols.toUnit,
+    ...explainConversion(value, fromUnit, toUnit),
+  });
+}
+
 function convertSource(builder: ResultBuilder, source: SourceValue, unit: ListedUnit): Conversion {
   if (unit === 'AWG') return convertToAwg(builder, source);
 
-  const derivation = explainConversion(source.value, source.unit, unit);
-  if (unit !== source.unit) {
-    const symbols = { fromUnit: getUnitSymbol(source.unit), toUnit: getUnitSymbol(unit) };
-    const label = createMessage('unitConversion.step', symbols);
-    builder.addStep({ label, symbol: 'y', ...derivation });
-  }
+  const value =
+    unit === source.unit
+      ? source.value
+      : addConversionStep(builder, source.value, source.unit, unit);
   return {
-    convertedValue: derivation.value,
+    convertedValue: value,
     label: describeUnit(unit),
-    value: { value: derivation.value, unit },
+    value: { value, unit },
     caption: createMessage('unitConversion.caption', { entered: source.entered }),
   };
 }
 
-/** Draws one of each unit on a common scale. Temperature scales differ by an offset and have none. */
+/** Draws one of each unit on a common scale, with its size in the other. */
 function addUnitSizeFigure(builder: ResultBuilder, fromUnit: UnitId, toUnit: UnitId): void {
-  const factor = explainConversion(1, fromUnit, toUnit).operands.k;
-  if (factor === undefined || fromUnit === toUnit) return;
-  const createBar = (unit: UnitId, size: number): Bar => ({
+  const fullScale = Math.max(UNITS[fromUnit].factor, UNITS[toUnit].factor);
+  const createBar = (unit: UnitId, value: number, otherUnit: UnitId): Bar => ({
     label: { value: 1, unit },
-    value: unit === toUnit ? '' : { value: size, unit: toUnit },
-    gauge: { start: 0, end: size / Math.max(factor, 1), marks: [] },
+    value: { value, unit: otherUnit },
+    gauge: { start: 0, end: UNITS[unit].factor / fullScale, marks: [] },
   });
   builder.addFigure({
     type: 'bars',
     title: createMessage('unitConversion.unitSizes'),
-    bars: [createBar(fromUnit, factor), createBar(toUnit, 1)],
+    bars: [
+      createBar(fromUnit, convertUnit(1, fromUnit, toUnit), toUnit),
+      createBar(toUnit, addConversionStep(builder, 1, toUnit, fromUnit), fromUnit),
+    ],
   });
 }
 
@@ -112,7 +125,9 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
     .map((unit) => convertSource(builder, source, unit));
 
   builder.addOutputs({ convertedValue });
-  if (fromUnit !== 'AWG' && toUnit !== 'AWG') addUnitSizeFigure(builder, fromUnit, toUnit);
+  // Temperature scales differ by an offset and AWG is logarithmic, so neither has a unit size.
+  const isProportional = quantityName !== 'temperature' && fromUnit !== 'AWG' && toUnit !== 'AWG';
+  if (isProportional && fromUnit !== toUnit) addUnitSizeFigure(builder, fromUnit, toUnit);
   builder.addDetails({
     title: createMessage('unitConversion.otherUnits'),
     entries: otherConversions.map((other) => ({

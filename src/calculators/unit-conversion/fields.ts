@@ -6,7 +6,7 @@ import type { ChoiceField, Field, NumberField, TextField } from '../core/fields'
 import { UNITS, type UnitId } from '../core/units';
 import { QUANTITIES, QUANTITY_NAMES, type ListedUnit, type QuantityName } from './quantities';
 
-export function getUnitSymbol(unit: ListedUnit): string {
+function getUnitSymbol(unit: ListedUnit): string {
   return unit === 'AWG' ? unit : UNITS[unit].symbol;
 }
 

@@ -164,3 +164,20 @@ test('the figure draws one foot at 30.48 % of one meter', () => {
   const [{ bars }] = calculateResult('unit-conversion', formValues).figures;
   expect(bars.map(({ gauge }) => gauge.end)).toEqual([0.3048, 1]);
 });
+
+test('each bar gives its size in the other unit', () => {
+  const formValues = { quantity: 'length', value: '100', fromUnit: 'ft', toUnit: 'm' };
+  const [{ bars }] = calculateResult('unit-conversion', formValues).figures;
+  expect(bars.map(({ value }) => formatText(value))).toEqual(['0.3048 m', '3.281 ft']);
+});
+
+test.each([
+  ['length', 'ft', 'm', 'm = ft × 0.3048'],
+  ['length', 'm', 'ft', 'ft = m ÷ 0.3048'],
+  ['voltage', 'mV', 'V', 'V = mV ÷ 1000'],
+  ['resistancePerLength', 'ohmPerKm', 'ohmPerKft', 'Ω/kft = a × 0.3048'],
+])('the %s step from %s to %s is %s', (quantity, fromUnit, toUnit, expectedEquation) => {
+  const formValues = { quantity, value: '1', fromUnit, toUnit };
+  const [{ symbol, formula }] = calculateResult('unit-conversion', formValues).steps;
+  expect(`${symbol} = ${formula}`).toBe(expectedEquation);
+});

@@ -18,7 +18,12 @@ import {
   addScreeningWarnings,
 } from '../cables/findings';
 import { getScreeningOutputs, screenConductor, type Screening } from '../cables/screenConductor';
-import { addAllowedDropStep, addScreeningSteps, divideByLengthScale } from '../cables/steps';
+import {
+  addAllowedDropStep,
+  addAreaStep,
+  addScreeningSteps,
+  divideByLengthScale,
+} from '../cables/steps';
 import { describeConductor } from '../core/conductor';
 import { convertUnit, explainConversion } from '../core/convertUnit';
 import { InvalidInputError } from '../core/fieldError';
@@ -108,6 +113,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
   const loadVoltage = addLoadVoltage(builder, circuit, screening);
   const powerLoss = addPowerLoss(builder, circuit, screening);
   const longestRun = addLongestRun(builder, circuit, screening);
+  addAreaStep(builder, conductor);
   addScreeningWarnings(builder, circuit, screening);
   addScreeningChecks(builder, circuit, screening);
   builder.addDetails({
@@ -134,7 +140,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
     },
     highlights: [
       {
-        label: createMessage('cables.shortDrop'),
+        label: createMessage('cables.voltageDrop.dropInVolts'),
         value: { value: screening.dropV, unit: 'V', bound: getDropBound(screening) },
       },
       { label: createMessage('cables.voltageDrop.atLoad'), value: loadVoltage },

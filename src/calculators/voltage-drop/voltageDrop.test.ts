@@ -123,6 +123,18 @@ describe('drop limits', () => {
     expect(getWarningCodes(result)).toEqual(['totalDropExceeded']);
   });
 
+  test.each([
+    ['0', 'This run alone drops 6 %'],
+    ['1', '1 % upstream and 6 % on this run make 7 %'],
+  ])(
+    'with %s percent upstream, the total warning says "%s"',
+    (upstreamDropPercent, expectedText) => {
+      const { warnings } = calculateDrop({ upstreamDropPercent }, { resistanceOhmPerKm: 6 });
+      const warning = warnings.find(({ code }) => code === 'totalDropExceeded');
+      expect(formatText(describeWarning(warning).body)).toContain(expectedText);
+    },
+  );
+
   test('the limits are editable', () => {
     expect(getCheckStatus(calculateDrop({ branchLimitPercent: '1.5' }), 'branchDrop')).toBe(
       'warning',

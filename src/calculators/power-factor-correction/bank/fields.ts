@@ -30,7 +30,7 @@ export const bankFields = {
     labelKey: 'powerFactor.bank.stageSize',
     summaryKey: 'powerFactor.summaries.stageSize',
     unit: 'kvar',
-    unitPicker: { units: ['var', 'kvar', 'Mvar'], symbol: 'Q_stage' },
+    unitPicker: { units: ['var', 'kvar', 'Mvar'], symbol: 'Q_n' },
     range: POWER_RANGE,
   },
   stageCount: {

@@ -39,9 +39,9 @@ function resolveStageOutputKvar(context: SectionContext, detuningRatio: number):
   return builder.addStep({
     label: createMessage('powerFactor.bank.stageOutput'),
     symbol: 'Q_s',
-    formula: `Q_stage × (V ÷ V_n)² × (f ÷ f_n)${detuningRatio > 0 ? ' ÷ (1 − p)' : ''}`,
+    formula: `Q_n × (V ÷ V_n)² × (f ÷ f_n)${detuningRatio > 0 ? ' ÷ (1 − p)' : ''}`,
     operands: {
-      Q_stage: stageSizeKvar,
+      Q_n: stageSizeKvar,
       V: supply.voltageV,
       V_n: nameplate.voltageV,
       f: supply.frequencyHz,

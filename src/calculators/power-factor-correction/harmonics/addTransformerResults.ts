@@ -97,12 +97,12 @@ function checkLoading(context: SectionContext, { point, symbols }: Installation)
   const correctedLabel = createMessage('powerFactor.harmonics.correctedLoading');
   const initialLoadingPercent = builder.addStep({
     label: initialLabel,
-    symbol: 'L_before',
+    symbol: 'L_1',
     ...explainPercentage(['S_1', correction.initial.apparentPowerKva], ['S_t', ratingKva]),
   });
   const correctedLoadingPercent = builder.addStep({
     label: correctedLabel,
-    symbol: 'L_after',
+    symbol: 'L_2',
     ...explainPercentage([symbols.apparentPower, point.apparentPowerKva], ['S_t', ratingKva]),
   });
   builder.addOutputs({ initialLoadingPercent, correctedLoadingPercent });

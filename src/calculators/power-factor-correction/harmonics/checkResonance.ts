@@ -85,7 +85,7 @@ function addResonanceWarning(
   if (harmonics.some(isExpected)) advice.push(createMessage('powerFactor.harmonics.thirdAdvice'));
   builder.addWarning('powerFactor.warnings.harmonicResonance', {
     harmonics: joinWithAnd(harmonics.map(describeHarmonic)),
-    resonances: joinWithAnd(resonances.map(({ description }) => description).reverse()),
+    resonances: joinWithAnd(resonances.map(({ description }) => description)),
     advice: { items: advice, separator: ' ' },
   });
 }

@@ -76,19 +76,19 @@ export function addSavingsResults(
 
   const initialCharge: Step = {
     label: createMessage('powerFactor.savings.initialCharge'),
-    symbol: 'M_before',
+    symbol: 'M_1',
     ...explainCharge(context, correction.initial, INITIAL_SYMBOLS),
   };
   const correctedCharge: Step = {
     label: createMessage('powerFactor.savings.correctedCharge'),
-    symbol: 'M_after',
+    symbol: 'M_2',
     ...explainCharge(context, point, symbols),
   };
   const monthlySaving: Step = {
     label: createMessage('powerFactor.savings.monthlySaving'),
     symbol: 'ΔM',
-    formula: 'M_before − M_after',
-    operands: { M_before: initialCharge.value, M_after: correctedCharge.value },
+    formula: 'M_1 − M_2',
+    operands: { M_1: initialCharge.value, M_2: correctedCharge.value },
     value: calculateDifference(initialCharge.value, correctedCharge.value),
   };
   const yearlySaving: Step = {

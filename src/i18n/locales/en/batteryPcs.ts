@@ -5,8 +5,8 @@ export const batteryPcs = {
   usableWindow: 'Usable DC window',
   voltageWindow: 'Voltage window',
   mismatch: 'Mismatch',
-  usableMinimum: 'Lowest voltage that both allow',
-  usableMaximum: 'Highest voltage that both allow',
+  usableMinimum: 'Lowest usable voltage',
+  usableMaximum: 'Highest usable voltage',
   dcPower: 'DC power needed',
   peakCurrent: 'Peak DC current',
   fields: {
@@ -34,7 +34,7 @@ export const batteryPcs = {
     title: 'DC voltage ranges',
     battery: 'Battery',
     pcs: 'PCS',
-    note: 'The marks are the limits of the PCS. The battery should lie between them.',
+    note: 'The battery range should fit between the PCS marks.',
   },
   errors: {
     minimumAboveMaximum:
@@ -66,6 +66,6 @@ export const batteryPcs = {
       'Efficiency is taken as {{efficiency}}. Real losses raise the DC power and current, so enter the datasheet value.',
     efficiency: 'The PCS discharges at a constant efficiency of {{efficiency}}.',
     fullPower:
-      'Peak current is at full PCS power and the lowest voltage that both allow. Some converters reduce power there.',
+      'Peak current is at full PCS power and the lowest usable voltage. Some converters reduce power there.',
   },
 };

@@ -7,12 +7,13 @@ export const cables = {
   voltageDrop: {
     name: 'Voltage drop',
     summary: 'Drop, loss and longest run',
-    run: 'This run',
+    run: 'Circuit',
+    dropInVolts: 'Drop',
     atLoad: 'At the load',
     loadVoltage: 'Voltage at the load',
     powerLoss: 'Power loss',
     longestRun: 'Longest run',
-    longestRunWithinLimits: 'Longest run within both drop limits',
+    longestRunWithinLimits: 'Longest run within limits',
   },
   cableSizing: {
     name: 'Cable sizing',
@@ -31,9 +32,8 @@ export const cables = {
     chargerCurrent: 'Charger current',
     chargerCurrentHint:
       'The AC input current on one charger’s nameplate, not its breaker size or DC output.',
-    chargerCount: 'Chargers',
+    chargerCount: 'Number of chargers',
     conductors: 'Conductors to compare',
-    loadCurrent: 'Load current',
     chargers_one: '{{current}} charger',
     chargers_other: '{{count}} chargers of {{current}}',
   },
@@ -48,9 +48,9 @@ export const cables = {
     continuousLoadFactor: 'Continuous load factor',
   },
   summaries: {
-    branchLimit: '{{value}} branch',
-    totalLimit: '{{value}} total',
-    continuousLoadFactor: 'Continuous load × {{value}}',
+    branchLimit: 'Branch\u00A0drop\u00A0≤\u00A0{{value}}',
+    totalLimit: 'Total\u00A0≤\u00A0{{value}}',
+    continuousLoadFactor: 'Continuous load\u00A0×\u00A0{{value}}',
   },
   hints: {
     deratingFactor:
@@ -78,13 +78,15 @@ export const cables = {
   designCurrent: 'Design current',
   drop: 'Voltage drop',
   totalDrop: 'Total drop',
+  totalWithUpstream: '{{upstreamDrop}} upstream and {{drop}} on this run make {{totalDrop}}',
+  totalWithoutUpstream: 'This run alone drops {{drop}}',
   shortDrop: 'Drop',
-  shortMargin: 'Margin',
+  shortMargin: 'Amp margin',
   notGiven: 'Not given',
   unknown: 'Unknown',
-  oneWay: '{{length}} one way',
-  parallelSets: '{{setCount}} parallel sets',
-  labelWithConductor: '{{label}} · {{conductor}}',
+  oneWay: '{{length}}\u00A0one\u00A0way',
+  parallelSets: '{{setCount}}\u00A0parallel sets',
+  labelWithConductor: '{{label}}\u00A0· {{conductor}}',
   smallestToPass: 'Smallest to pass',
   verdict: {
     nonePasses: 'None passes',
@@ -97,11 +99,10 @@ export const cables = {
   },
   load: {
     title: 'Load',
-    loadCurrent: 'Load current, for the drop',
-    designCurrent: 'Design current, for ampacity',
+    loadCurrent: 'Load current',
   },
   options: {
-    gaugeNote: 'Marks show the drop limit and design current.',
+    gaugeNote: 'A bar past its mark is over the limit.',
     showAll: 'Show all {{total}} conductors',
     all: 'All conductors',
   },
@@ -115,6 +116,7 @@ export const cables = {
   },
   checks: {
     branchDrop: 'Branch drop',
+    ampacity: 'Load vs. ampacity',
     guidanceLimit: 'Guidance limit {{limit}}',
     ampacityLimit: 'Usable ampacity {{limit}}',
     ampacityMissing: 'The pack gives no ampacity',
@@ -137,11 +139,11 @@ export const cables = {
     },
     branchDropExceeded: {
       title: 'Voltage drop is above {{limit}}',
-      body: '{{conductor}} drops {{drop}} on this run, against a guidance limit of {{limit}}. Choose a larger conductor or shorten the run.',
+      body: 'Use a larger conductor or shorten the run. {{conductor}} drops {{drop}} on this run, against a guidance limit of {{limit}}.',
     },
     totalDropExceeded: {
       title: 'Total drop is above {{limit}}',
-      body: '{{upstreamDrop}} upstream and {{drop}} on this run make {{totalDrop}}, against a guidance limit of {{limit}}. Reduce the drop with larger conductors or shorter runs.',
+      body: 'Use larger conductors or shorter runs. {{breakdown}}, against a guidance limit of {{limit}} in total.',
     },
     approximationInvalid: {
       title: 'The formula is unreliable above {{limit}}',

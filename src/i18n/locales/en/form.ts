@@ -11,7 +11,7 @@ export const form = {
   reactivePower: 'Reactive power',
   solveFor: 'Solve for',
   conversionStep: '{{label}}: {{fromUnit}} to {{toUnit}}',
-  lineVoltageSuggestion: '{{voltage}} is often line to neutral.',
+  lineVoltageSuggestion: '{{voltage}} is usually line to neutral.',
   useValue: 'Use {{value}}',
   warnings: {
     lineToNeutralVoltage: {

@@ -9,9 +9,9 @@ export const instrumentTransformer = {
   tolerance: 'Tolerance',
   ratio: 'Ratio',
   ratioError: 'Ratio error',
-  shareOfRating: 'Share of rating',
+  shareOfRating: 'Percent of rating',
   toleranceCaption: 'Tolerance ±{{tolerance}}',
-  figureTitle: 'Against the nameplate',
+  figureTitle: 'Compared with nameplate',
   figureNote: 'The mark is the rated value.',
   valueOfRating: '{{value}} of {{rating}}',
   captions: {
@@ -36,7 +36,7 @@ export const instrumentTransformer = {
       'The CT is ideal: the primary turns of its nameplate, no saturation, and a burden within its rating.',
     ctOpenSecondary: {
       title: 'Never open an energized CT secondary',
-      body: 'The secondary of an energized CT must never be open-circuited. With primary current flowing, an open secondary can reach thousands of volts, which can kill, start an arc and destroy the CT. Short the secondary at a shorting block before you disconnect a meter or relay. Never fuse it, and keep it grounded at one point.',
+      body: 'It can reach thousands of volts and kill. Short it at a shorting block before you disconnect a meter or relay. The secondary of an energized CT must never be open-circuited, even briefly: it can also start an arc and destroy the CT. Never fuse it, and keep it grounded at one point.',
     },
     aboveRating: {
       title: '{{value}} is above the {{rating}} rating',
@@ -52,12 +52,12 @@ export const instrumentTransformer = {
     summary: 'Primary and secondary voltage',
     primaryValue: 'Primary voltage',
     secondaryValue: 'Secondary voltage',
-    ratingHint: 'If the nameplate divides by √3, apply it to both ratings or to neither.',
+    ratingHint: 'If the nameplate shows /√3, include it in both ratings or in neither.',
     idealTransformer:
       'The PT is ideal, with a burden within its rating. Ratings and readings share one basis: all line to line or all line to neutral.',
     ptShortedSecondary: {
       title: 'Never short-circuit a PT secondary',
-      body: 'The secondary of an energized PT must never be short-circuited. The fault current can burn out or rupture it within seconds. Keep the secondary fused and grounded at one point. Isolate it before you apply a test voltage, because a back-fed secondary puts full voltage on the primary.',
+      body: 'A short can burn out or rupture the PT within seconds. The secondary of an energized PT must never be short-circuited, so keep it fused, and grounded at one point. Isolate it before you apply a test voltage, because a back-fed secondary puts full voltage on the primary.',
     },
     aboveRating: {
       title: '{{value}} is above the {{rating}} rating',

@@ -2,13 +2,14 @@ export const powerFactor = {
   name: 'Power-factor correction',
   summary: 'Capacitor bank, resonance, payback',
   abbreviation: 'PF',
+  tableHeading: '{{label}} ({{unit}})',
   caption: 'Needed to raise the power factor from {{initial}} to {{target}}',
   summaries: {
-    stageSize: '{{value}} stages',
-    detuning: '{{value}} reactor',
-    impedance: 'Z {{value}}',
-    rate: 'Rate {{value}}',
-    cost: 'Cost {{value}}',
+    stageSize: '{{value}}\u00A0stages',
+    detuning: '{{value}}\u00A0reactor',
+    impedance: 'Z\u00A0{{value}}',
+    rate: 'Rate\u00A0{{value}}',
+    cost: 'Cost\u00A0{{value}}',
   },
   highlights: {
     bank: 'Bank',
@@ -22,7 +23,7 @@ export const powerFactor = {
     note: 'Reaching the target releases {{capacity}} and cuts upstream I²R losses by {{losses}}.',
   },
   load: {
-    mode: 'Load given as',
+    mode: 'What do you know?',
     modes: {
       activePower: 'kW and PF',
       utilityBill: 'Utility bill',
@@ -35,7 +36,8 @@ export const powerFactor = {
     reactiveEnergy: 'Reactive energy',
     peakDemand: 'Peak demand',
     operatingHours: 'Operating hours',
-    operatingHoursHint: 'Hours under load in the billing period. Used only without a peak demand.',
+    operatingHoursHint:
+      'Hours under load in the billing period. Not needed if you enter peak demand.',
     initialPowerFactor: 'Present PF',
     bankOffHint: 'With the bank off.',
     targetPowerFactor: 'Target PF',
@@ -57,7 +59,7 @@ export const powerFactor = {
     targetCurrent: 'Line current at the target',
     capacitorCurrent: 'Capacitor current',
     capacitance: 'Capacitance',
-    starCapacitance: 'Capacitance per phase, star',
+    starCapacitance: 'Capacitance per phase, wye',
     deltaCapacitance: 'Capacitance per phase, delta',
   },
   bank: {
@@ -65,14 +67,15 @@ export const powerFactor = {
     description: 'Stages and reactors',
     stageSize: 'Stage size',
     stageCount: 'Installed stages',
-    stageCountHint: 'To check an existing bank. The present PF is then the one with the bank off.',
+    stageCountHint:
+      'Only for an existing bank. Enter the present PF as measured with the bank off.',
     detuning: 'Detuning reactor',
     detuningSuggestion: 'This field is a percentage.',
     minimumLoad: 'Minimum load',
     minimumLoadHint: 'Checks for overcorrection at night or on weekends.',
     capacitorVoltage: 'Capacitor rated voltage',
     capacitorVoltageHint:
-      'With a rated voltage or frequency, the stage size is the capacitor’s nameplate kvar. Without, it is what a stage delivers here.',
+      'Fill in the voltage or frequency if the stage size is nameplate kvar. Leave both blank if it is the kvar delivered on your supply.',
     capacitorFrequency: 'Capacitor rated frequency',
     stages_one: '{{count}} stage',
     stages_other: '{{count}} stages',
@@ -86,7 +89,7 @@ export const powerFactor = {
     achievedPowerFactor: 'Power factor with the bank',
     achievedCurrent: 'Line current with the bank',
     bankCurrent: 'Bank current',
-    conductorCurrent: 'For conductors, 135 %',
+    conductorCurrent: 'Conductor ampacity (135 %)',
     tuningOrder: 'Tuning order',
     tuningFrequency: 'Tuning frequency',
     terminalVoltage: 'Capacitor terminal voltage',
@@ -101,7 +104,7 @@ export const powerFactor = {
     title: 'Bank, stage by stage',
     inService: 'In service',
     order: 'Resonant order',
-    orderAtMost: 'Resonant order, at most',
+    orderAtMost: 'Max. order',
     output: 'Output',
     stepLabel: '{{quantity}} with {{stages}} in',
     note: 'The steps below work through the first row, the last and any near resonance. The other rows use the same formulas.',
@@ -112,12 +115,12 @@ export const powerFactor = {
     rating: 'Transformer rating',
     impedance: 'Transformer impedance',
     upstreamPower: 'Upstream short-circuit power',
-    upstreamPowerHint: 'From the utility. Without it, resonant orders are upper bounds.',
+    upstreamPowerHint: 'Ask the utility. Without it, the real resonant order is lower than shown.',
     nonlinearLoad: 'Nonlinear load',
     nonlinearLoadHint: 'Drives, rectifiers, UPS and LED lighting.',
     shortCircuitPower: 'Short-circuit power',
     order: 'Resonant order',
-    fullOrder: 'Resonant order, all capacitors in',
+    fullOrder: 'Resonant order, full bank',
     voltageRise: 'Voltage rise',
     riseUnknown:
       'The true rise is higher. Enter the upstream short-circuit power to check it against the common guidance of {{limit}}.',
@@ -135,7 +138,7 @@ export const powerFactor = {
     singleOrder: 'order {{order}} ({{inService}})',
     orderRange: 'orders {{firstOrder}} to {{order}} ({{firstStageCount}} to {{inService}})',
     advice:
-      'That amplifies harmonic currents and can destroy capacitors. Measure the harmonics on site, and consider 7 % detuning reactors, or 14 % where third harmonic is present.',
+      'Resonance amplifies harmonic currents and can destroy capacitors. Measure the harmonics on site, and consider 7 % detuning reactors, or 14 % where third harmonic is present.',
     thirdAdvice:
       'Resonance near order 3 is normal for 5.67 % and 7 % reactors. It matters only where third harmonic is present; use 14 % reactors there.',
     nearHarmonic: 'Within 0.5 of the {{harmonic}} harmonic',
@@ -145,11 +148,11 @@ export const powerFactor = {
   },
   guidance: {
     title: 'Common guidance',
-    bankShare: 'Capacitors, share of transformer',
+    bankShare: 'Bank vs. transformer kVA',
     switching: 'Switching',
     automaticBank: 'Automatic',
     fixedBank: 'Fixed or automatic',
-    nonlinearShare: 'Nonlinear load, share of transformer',
+    nonlinearShare: 'Nonlinear load vs. transformer kVA',
     capacitorType: 'Capacitor type',
     standardCapacitors: 'Standard',
     overratedCapacitors: 'Overrated',
@@ -158,8 +161,8 @@ export const powerFactor = {
   },
   savings: {
     title: 'Savings',
-    description: 'Payback from your tariff',
-    tariffType: 'Tariff',
+    description: 'Payback on your utility bill',
+    tariffType: 'Billing method',
     tariffs: {
       kvaDemand: {
         name: 'kVA demand',
@@ -179,19 +182,19 @@ export const powerFactor = {
     },
     rate: 'Rate',
     threshold: 'Threshold PF',
-    thresholdHint: 'The tariff charges extra below this power factor.',
+    thresholdHint: 'The utility charges extra below this power factor.',
     installedCost: 'Installed cost',
     installedCostHint: 'In the same currency as the rate.',
     initialCharge: 'Monthly charge before',
     correctedCharge: 'Monthly charge after',
-    monthlySaving: 'Monthly saving',
-    yearlySaving: 'Yearly saving',
+    monthlySaving: 'Monthly savings',
+    yearlySaving: 'Annual savings',
     payback: 'Payback',
     paybackInMonths: 'Payback, in months',
     months_one: '{{months}} month',
     months_other: '{{months}} months',
     thresholdAlreadyMet:
-      'The present PF of {{powerFactor}} already meets the threshold of {{threshold}}, so there is no penalty to remove. Check the threshold on your tariff.',
+      'The present PF of {{powerFactor}} already meets the threshold of {{threshold}}, so there is no penalty to remove. Check the threshold on your bill.',
     bankTooLarge:
       'The bank leads by at least as much as the load lags now, so the charge does not fall. Use fewer or smaller stages.',
     bankTooSmall:
@@ -206,7 +209,7 @@ export const powerFactor = {
       '{{compensation}} would take {{stageCount}} stages, and the limit is {{limit}}. Enter a larger stage.',
     minimumLoadAboveLoad: 'The minimum load cannot exceed the load of {{load}}.',
     tariffNeedsBill:
-      'This tariff needs your energy use. Choose “Utility bill” at the top, or another tariff.',
+      'This billing method needs your energy use. Choose “Utility bill” at the top, or another method.',
   },
   warnings: {
     leadingPowerFactor: {
@@ -226,8 +229,8 @@ export const powerFactor = {
       body: 'At {{minimumLoad}} the load draws {{load}}, less than the bank’s {{bank}}. {{advice}}',
     },
     harmonicResonance: {
-      title: 'Resonance near the {{harmonics}}',
-      body: 'The capacitors resonate at {{resonances}}. {{advice}}',
+      title: 'Harmonic resonance near the {{harmonics}}',
+      body: '{{advice}} The capacitors resonate at {{resonances}}.',
     },
     voltageRise: {
       title: 'Large voltage rise',
@@ -242,7 +245,7 @@ export const powerFactor = {
       body: 'Correction lowers the loading from {{before}} to {{after}}, but the overload returns whenever the capacitors are off. Plan to shed load if they trip.',
     },
     noSaving: {
-      title: 'No saving, so no payback',
+      title: 'No savings, so no payback',
       body: '{{reason}}',
     },
     demandTooLow: {
@@ -251,7 +254,7 @@ export const powerFactor = {
     },
     billLongerThanMonth: {
       title: 'The bill covers more than a month',
-      body: 'A month has at most 744 h and you entered {{hours}}, so the monthly saving is overstated. Enter one month’s energy and hours.',
+      body: 'A month has at most 744 h and you entered {{hours}}, so the monthly savings are overstated. Enter one month’s energy and hours.',
     },
   },
   assumptions: {

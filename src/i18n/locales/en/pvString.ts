@@ -1,6 +1,6 @@
 export const pvString = {
   name: 'PV string',
-  summary: 'Modules against inverter limits',
+  summary: 'String voltage and inverter limits',
   preCheck: 'Nameplate pre-check',
   layout_one: '{{count}} module',
   layout_other: '{{count}} modules in series',
@@ -46,13 +46,13 @@ export const pvString = {
   },
   highlights: {
     maximumModuleCount: 'Max. modules',
-    coldModuleVoc: 'Per module',
+    coldModuleVoc: 'Cold Voc',
   },
   steps: {
     coldModuleVoc: 'Module Voc in the cold',
-    maximumModuleCount: 'Most modules in series',
+    maximumModuleCount: 'Max. modules in series',
     hotModuleVmp: 'Module Vmp in the heat',
-    minimumModuleCount: 'Fewest modules in series',
+    minimumModuleCount: 'Min. modules in series',
   },
   warnings: {
     coldVoltageExceeded: {

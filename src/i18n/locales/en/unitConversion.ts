@@ -8,7 +8,7 @@ export const unitConversion = {
   awgSize: 'Size in AWG',
   caption: 'Converted from {{entered}}',
   step: '{{fromUnit}} to {{toUnit}}',
-  unitSizes: 'Size of the units',
+  unitSizes: 'How the units compare',
   otherUnits: 'In other units',
   awg: {
     areaStep: 'Area of {{size}} AWG',
@@ -63,7 +63,7 @@ export const unitConversion = {
     MW: 'Megawatts',
     hp: 'Mechanical horsepower',
     hpElectrical: 'Electrical horsepower',
-    hpMetric: 'Metric horsepower',
+    hpMetric: 'Metric horsepower (PS, CV)',
     btuPerHour: 'BTU per hour',
     AWG: 'American Wire Gauge',
     kcmil: 'Thousand circular mils (MCM)',

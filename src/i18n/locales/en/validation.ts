@@ -2,6 +2,7 @@ export const validation = {
   required: 'Enter a value.',
   choiceRequired: 'Choose one.',
   conductorRequired: 'Choose a conductor.',
+  packRequired: 'Choose a cable pack.',
   tooManyConductors: 'Choose at most {{limit}} conductors.',
   unknownUnit: 'Choose a unit.',
   notNumeric: 'Enter a number, without units or letters.',

@@ -4,17 +4,18 @@ export const cables: typeof source = {
   examplePack: {
     name: 'Catálogo de ejemplo',
     sourceNote:
-      'Solo ilustrativo; no procede de ninguna tabla normativa. La resistencia se calcula con la resistividad a 75 °C más un 2 % por el trenzado. La reactancia es un valor nominal, igual para todos los calibres. La ampacidad es una estimación deliberadamente baja. Use sus propios datos en trabajos reales.',
+      'Solo ilustrativo; no procede de ninguna tabla normativa. La resistencia se calcula con la resistividad a 75 °C más un 2 % por el trenzado. La reactancia es un valor típico, igual para todos los calibres. La ampacidad es una estimación deliberadamente baja. Use sus propios datos en trabajos reales.',
   },
   voltageDrop: {
     name: 'Caída de tensión',
     summary: 'Caída, pérdidas y longitud máxima',
-    run: 'Este tramo',
+    run: 'Circuito',
+    dropInVolts: 'Caída',
     atLoad: 'En la carga',
     loadVoltage: 'Tensión en la carga',
     powerLoss: 'Pérdidas',
     longestRun: 'Longitud máxima',
-    longestRunWithinLimits: 'Longitud máxima con ambos límites de caída',
+    longestRunWithinLimits: 'Longitud máxima admisible',
   },
   cableSizing: {
     name: 'Selección de cable',
@@ -35,7 +36,6 @@ export const cables: typeof source = {
       'La corriente de entrada CA que indica la placa de un cargador, no la del interruptor ni la de salida CC.',
     chargerCount: 'N.º de cargadores',
     conductors: 'Conductores a comparar',
-    loadCurrent: 'Corriente de carga',
     chargers_one: 'Cargador de {{current}}',
     chargers_other: '{{count}} cargadores de {{current}}',
   },
@@ -50,9 +50,9 @@ export const cables: typeof source = {
     continuousLoadFactor: 'Factor de carga continua',
   },
   summaries: {
-    branchLimit: 'Tramo {{value}}',
-    totalLimit: 'Total {{value}}',
-    continuousLoadFactor: 'Carga continua × {{value}}',
+    branchLimit: 'Caída del\u00A0tramo\u00A0≤\u00A0{{value}}',
+    totalLimit: 'Total\u00A0≤\u00A0{{value}}',
+    continuousLoadFactor: 'Carga continua\u00A0×\u00A0{{value}}',
   },
   hints: {
     deratingFactor:
@@ -80,13 +80,16 @@ export const cables: typeof source = {
   designCurrent: 'Corriente de diseño',
   drop: 'Caída de tensión',
   totalDrop: 'Caída total',
+  totalWithUpstream:
+    'Las caídas aguas arriba ({{upstreamDrop}}) y en este tramo ({{drop}}) suman {{totalDrop}}',
+  totalWithoutUpstream: 'Solo en este tramo la caída ya es de {{drop}}',
   shortDrop: 'Caída',
   shortMargin: 'Margen',
   notGiven: 'Sin dato',
   unknown: 'Sin dato',
-  oneWay: '{{length}} de ida',
-  parallelSets: '{{setCount}} conductores por fase',
-  labelWithConductor: '{{label}} · {{conductor}}',
+  oneWay: '{{length}}\u00A0de\u00A0ida',
+  parallelSets: '{{setCount}}\u00A0conductores por fase',
+  labelWithConductor: '{{label}}\u00A0· {{conductor}}',
   smallestToPass: 'Sección mínima',
   verdict: {
     nonePasses: 'Ninguna basta',
@@ -100,11 +103,10 @@ export const cables: typeof source = {
   },
   load: {
     title: 'Carga',
-    loadCurrent: 'Corriente de carga (caída)',
-    designCurrent: 'Corriente de diseño (ampacidad)',
+    loadCurrent: 'Corriente de carga',
   },
   options: {
-    gaugeNote: 'Las marcas indican el límite de caída y la corriente de diseño.',
+    gaugeNote: 'Si la barra pasa de la marca, supera el límite.',
     showAll: 'Ver los {{total}} conductores',
     all: 'Todos los conductores',
   },
@@ -118,6 +120,7 @@ export const cables: typeof source = {
   },
   checks: {
     branchDrop: 'Caída del tramo',
+    ampacity: 'Carga y ampacidad',
     guidanceLimit: 'Límite orientativo: {{limit}}',
     ampacityLimit: 'Ampacidad corregida: {{limit}}',
     ampacityMissing: 'El catálogo no indica la ampacidad',
@@ -140,11 +143,11 @@ export const cables: typeof source = {
     },
     branchDropExceeded: {
       title: 'La caída de tensión supera el {{limit}}',
-      body: 'Con {{conductor}} la caída del tramo es {{drop}}, frente a un límite orientativo del {{limit}}. Elija una sección mayor o acorte el tramo.',
+      body: 'Elija una sección mayor o acorte el tramo. Con {{conductor}} la caída del tramo es de {{drop}}, frente a un límite orientativo del {{limit}}.',
     },
     totalDropExceeded: {
       title: 'La caída total supera el {{limit}}',
-      body: 'Las caídas aguas arriba ({{upstreamDrop}}) y en este tramo ({{drop}}) suman {{totalDrop}}, frente a un límite orientativo del {{limit}}. Reduzca la caída con secciones mayores o tramos más cortos.',
+      body: 'Use secciones mayores o tramos más cortos. {{breakdown}}, frente a un límite total orientativo del {{limit}}.',
     },
     approximationInvalid: {
       title: 'La fórmula no es fiable por encima del {{limit}}',

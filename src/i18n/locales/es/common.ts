@@ -39,7 +39,7 @@ export const common: typeof source = {
   dataSource: {
     example: 'Datos de ejemplo',
     unverified: 'Datos sin verificar',
-    none: 'Solo valores introducidos',
+    none: 'Datos introducidos',
   },
   packDeleted: 'Catálogo eliminado',
   materials: {

@@ -38,7 +38,7 @@ export const instrumentTransformer: typeof source = {
       'Se supone un TC ideal, con las espiras primarias de placa, sin saturación y con una carga secundaria que no supera la nominal.',
     ctOpenSecondary: {
       title: 'Nunca abra el secundario de un TC energizado',
-      body: 'El secundario de un TC energizado nunca debe quedar en circuito abierto. Con corriente en el primario, un secundario abierto puede alcanzar miles de voltios, capaces de causar la muerte, iniciar un arco y destruir el TC. Cortocircuite el secundario en la bornera de pruebas antes de desconectar un medidor o un relé. No le instale fusibles y manténgalo a tierra en un solo punto.',
+      body: 'Puede alcanzar miles de voltios y causar la muerte. Cortocircuítelo en la bornera de pruebas antes de desconectar un medidor o un relé. El secundario de un TC energizado nunca debe quedar en circuito abierto, ni por un instante: también puede iniciar un arco y destruir el TC. No le instale fusibles y manténgalo a tierra en un solo punto.',
     },
     aboveRating: {
       title: '{{value}} supera el valor nominal de {{rating}}',
@@ -59,7 +59,7 @@ export const instrumentTransformer: typeof source = {
       'Se supone un TP ideal, con una carga secundaria que no supera la nominal. Los valores nominales y las lecturas tienen la misma base: todos entre fases o todos fase-neutro.',
     ptShortedSecondary: {
       title: 'Nunca cortocircuite el secundario de un TP',
-      body: 'El secundario de un TP energizado nunca debe cortocircuitarse. La corriente de falla puede quemarlo o hacerlo estallar en segundos. Mantenga el secundario protegido con fusibles y a tierra en un solo punto. Aíslelo antes de aplicar una tensión de prueba, porque alimentar el secundario genera la tensión plena en el primario.',
+      body: 'Puede quemarse o estallar en segundos. El secundario de un TP energizado nunca debe cortocircuitarse: manténgalo protegido con fusibles y a tierra en un solo punto. Aíslelo antes de aplicar una tensión de prueba, porque alimentar el secundario genera la tensión plena en el primario.',
     },
     aboveRating: {
       title: '{{value}} supera el valor nominal de {{rating}}',

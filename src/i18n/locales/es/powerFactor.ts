@@ -4,13 +4,14 @@ export const powerFactor: typeof source = {
   name: 'Corrección del factor de potencia',
   summary: 'Capacitores, resonancia y amortización',
   abbreviation: 'FP',
-  caption: 'Necesaria para elevar el FP de {{initial}} a {{target}}',
+  tableHeading: '{{label}} ({{unit}})',
+  caption: 'Eleva el FP de {{initial}} a\u00A0{{target}}',
   summaries: {
-    stageSize: 'Escalones de {{value}}',
-    detuning: 'Reactor de {{value}}',
-    impedance: 'Z {{value}}',
-    rate: 'Precio {{value}}',
-    cost: 'Inversión {{value}}',
+    stageSize: 'Escalones de\u00A0{{value}}',
+    detuning: 'Reactor de\u00A0{{value}}',
+    impedance: 'Z\u00A0{{value}}',
+    rate: 'Precio\u00A0{{value}}',
+    cost: 'Inversión\u00A0{{value}}',
   },
   highlights: {
     bank: 'Banco',
@@ -38,7 +39,7 @@ export const powerFactor: typeof source = {
     peakDemand: 'Demanda máxima',
     operatingHours: 'Horas de operación',
     operatingHoursHint:
-      'Horas con carga en el periodo facturado. Solo se usan si no indica la demanda máxima.',
+      'Horas con carga en el periodo facturado. No hacen falta si indica la demanda máxima.',
     initialPowerFactor: 'FP actual',
     bankOffHint: 'Con el banco desconectado.',
     targetPowerFactor: 'FP objetivo',
@@ -73,7 +74,7 @@ export const powerFactor: typeof source = {
     detuning: 'Reactor de rechazo',
     detuningSuggestion: 'Este campo es un porcentaje.',
     minimumLoad: 'Carga mínima',
-    minimumLoadHint: 'Para detectar sobrecompensación de noche o en fin de semana.',
+    minimumLoadHint: 'Para detectar sobrecompensación de noche o los fines de semana.',
     capacitorVoltage: 'Tensión nominal del capacitor',
     capacitorVoltageHint:
       'Si indica tensión o frecuencia nominal, la potencia por escalón es la de la placa del capacitor. Si no, es la que entrega en esta red.',
@@ -107,7 +108,7 @@ export const powerFactor: typeof source = {
     title: 'El banco, escalón por escalón',
     inService: 'En servicio',
     order: 'Orden reson.',
-    orderAtMost: 'Orden reson. máximo',
+    orderAtMost: 'Orden máx.',
     output: 'Potencia entregada',
     stepLabel: '{{quantity}} con {{stages}}',
     note: 'Más abajo se desarrolla el cálculo de la primera fila, la última y las cercanas a una resonancia. Las demás usan las mismas fórmulas.',
@@ -119,7 +120,7 @@ export const powerFactor: typeof source = {
     impedance: 'Impedancia del transformador',
     upstreamPower: 'Potencia de cortocircuito de la red',
     upstreamPowerHint:
-      'La facilita la compañía eléctrica. Sin ella, los órdenes de resonancia son valores máximos.',
+      'La facilita la compañía eléctrica. Sin ella, el orden de resonancia real es menor que el mostrado.',
     nonlinearLoad: 'Carga no lineal',
     nonlinearLoadHint: 'Variadores, rectificadores, UPS e iluminación LED.',
     shortCircuitPower: 'Potencia de cortocircuito',
@@ -129,8 +130,8 @@ export const powerFactor: typeof source = {
     riseUnknown:
       'La elevación real es mayor. Indique la potencia de cortocircuito de la red para compararla con el límite orientativo del {{limit}}.',
     riseGuidance: 'Límite orientativo: {{limit}}',
-    initialLoading: 'Carga actual del transformador',
-    correctedLoading: 'Carga final del transformador',
+    initialLoading: 'Índice de carga actual',
+    correctedLoading: 'Índice de carga final',
     ordinals: {
       h3: '3',
       h5: '5',
@@ -139,13 +140,13 @@ export const powerFactor: typeof source = {
       h13: '13',
     },
     and: '{{first}} y {{last}}',
-    singleOrder: 'orden {{order}} ({{inService}})',
-    orderRange: 'órdenes de {{firstOrder}} a {{order}} (de {{firstStageCount}} a {{inService}})',
+    singleOrder: 'en el orden {{order}} con {{inService}}',
+    orderRange: 'en los órdenes {{firstOrder}} a {{order}} con {{firstStageCount}} a {{inService}}',
     advice:
-      'Esto amplifica las corrientes armónicas y puede destruir los capacitores. Mida los armónicos en la instalación y considere reactores de rechazo del 7 %, o del 14 % si hay tercer armónico.',
+      'La resonancia amplifica las corrientes armónicas y puede destruir los capacitores. Mida los armónicos en la instalación y considere reactores de rechazo del 7 %, o del 14 % si hay tercer armónico.',
     thirdAdvice:
       'La resonancia cerca del orden 3 es normal con reactores de hasta el 7 %. Solo importa si hay tercer armónico; en ese caso use reactores del 14 %.',
-    nearHarmonic: 'A medio orden o menos del armónico {{harmonic}}',
+    nearHarmonic: 'Cerca del armónico {{harmonic}} (±½)',
     tunedBelowThird: 'El reactor está sintonizado por debajo del tercer armónico',
     clearOfHarmonics: 'Lejos de los órdenes 3, 5, 7, 11 y 13',
     upstreamNeeded:
@@ -235,7 +236,7 @@ export const powerFactor: typeof source = {
     },
     harmonicResonance: {
       title: 'Resonancia cerca de armónicos de orden {{harmonics}}',
-      body: 'Los capacitores resuenan con la red: {{resonances}}. {{advice}}',
+      body: '{{advice}} Los capacitores resuenan {{resonances}}.',
     },
     voltageRise: {
       title: 'Elevación de tensión excesiva',

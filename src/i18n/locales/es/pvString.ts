@@ -48,7 +48,7 @@ export const pvString: typeof source = {
   },
   highlights: {
     maximumModuleCount: 'Máx. módulos',
-    coldModuleVoc: 'Por módulo',
+    coldModuleVoc: 'Voc con frío',
   },
   steps: {
     coldModuleVoc: 'Voc del módulo con frío',

@@ -4,7 +4,7 @@ export const threePhasePower: typeof source = {
   name: 'Potencia trifásica',
   summary: 'Potencia, corriente o tensión',
   power: 'Potencia',
-  caption: '{{system}} · {{voltage}} · FP {{powerFactor}}',
+  caption: '{{system}}\u00A0· {{voltage}}\u00A0· FP\u00A0{{powerFactor}}',
   assumptions: {
     balancedLoad: 'Las tres fases llevan la misma corriente y la tensión es entre fases.',
     singlePhaseLoad: 'La carga es monofásica y la tensión es la de sus bornes.',

@@ -10,7 +10,7 @@ export const unitConversion: typeof source = {
   awgSize: 'Calibre AWG',
   caption: 'Equivale a {{entered}}',
   step: 'De {{fromUnit}} a {{toUnit}}',
-  unitSizes: 'Tamaño de las unidades',
+  unitSizes: 'Equivalencia',
   otherUnits: 'En otras unidades',
   awg: {
     areaStep: 'Sección de {{size}} AWG',
@@ -68,7 +68,7 @@ export const unitConversion: typeof source = {
     MW: 'Megavatios',
     hp: 'HP mecánicos',
     hpElectrical: 'HP eléctricos',
-    hpMetric: 'Caballos de vapor',
+    hpMetric: 'Caballo de vapor (CV)',
     btuPerHour: 'BTU por hora',
     AWG: 'Calibre americano',
     kcmil: 'Miles de mils circulares (MCM)',

@@ -4,6 +4,7 @@ export const validation: typeof source = {
   required: 'Introduzca un valor.',
   choiceRequired: 'Elija una opción.',
   conductorRequired: 'Elija un conductor.',
+  packRequired: 'Elija un catálogo de cables.',
   tooManyConductors: 'Elija como máximo {{limit}} conductores.',
   unknownUnit: 'Elija una unidad.',
   notNumeric: 'Introduzca un número, sin unidades ni letras.',

@@ -2,7 +2,7 @@ import type { batteryPcs as source } from '../en/batteryPcs';
 
 export const batteryPcs: typeof source = {
   name: '电池与储能变流器',
-  summary: '核对电压范围与功率',
+  summary: '核对电池与 PCS 的电压和功率',
   preCheck: '铭牌参数预校核',
   usableWindow: '可用直流电压范围',
   voltageWindow: '电压范围',
@@ -14,7 +14,7 @@ export const batteryPcs: typeof source = {
   fields: {
     batteryMinimumVoltage: '电池最低电压',
     batteryMaximumVoltage: '电池最高电压',
-    batteryPower: '电池功率',
+    batteryPower: '电池额定功率',
     batteryPowerHint: '指持续放电功率，不是以 kWh 计的容量。',
     pcsMinimumVoltage: 'PCS 最低直流电压',
     pcsMaximumVoltage: 'PCS 最高直流电压',

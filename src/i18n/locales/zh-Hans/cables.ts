@@ -9,16 +9,17 @@ export const cables: typeof source = {
   voltageDrop: {
     name: '电压降',
     summary: '压降、损耗和最大长度',
-    run: '本段线路',
+    run: '线路',
+    dropInVolts: '压降值',
     atLoad: '负荷端电压',
     loadVoltage: '负荷端电压',
     powerLoss: '功率损耗',
-    longestRun: '最大长度',
-    longestRunWithinLimits: '满足两项压降限值的最大长度',
+    longestRun: '最大允许长度',
+    longestRunWithinLimits: '最大允许长度',
   },
   cableSizing: {
     name: '电缆选型',
-    summary: '按载流量和压降选最小截面',
+    summary: '按载流量和压降选截面',
     criteria: {
       ampacity: '由载流量决定',
       drop: '由电压降决定',
@@ -34,7 +35,6 @@ export const cables: typeof source = {
     chargerCurrentHint: '填单台充电桩铭牌上的交流输入电流，而非断路器额定值或直流输出电流。',
     chargerCount: '充电桩数量',
     conductors: '备选导线',
-    loadCurrent: '负荷电流',
     chargers_one: '{{current}} 充电桩',
     chargers_other: '{{count}} 台 {{current}} 充电桩',
   },
@@ -49,9 +49,9 @@ export const cables: typeof source = {
     continuousLoadFactor: '连续负荷系数',
   },
   summaries: {
-    branchLimit: '本段 {{value}}',
-    totalLimit: '合计 {{value}}',
-    continuousLoadFactor: '连续负荷 × {{value}}',
+    branchLimit: '本段压降\u00A0≤\u00A0{{value}}',
+    totalLimit: '总压降\u00A0≤\u00A0{{value}}',
+    continuousLoadFactor: '连续负荷\u00A0×\u00A0{{value}}',
   },
   hints: {
     deratingFactor: '校正系数与载流量相乘，应同时计入环境温度和成束敷设的影响。',
@@ -76,13 +76,15 @@ export const cables: typeof source = {
   designCurrent: '计算电流',
   drop: '电压降',
   totalDrop: '总压降',
+  totalWithUpstream: '上级压降 {{upstreamDrop}} 加本段压降 {{drop}}，合计 {{totalDrop}}',
+  totalWithoutUpstream: '仅本段压降已达 {{drop}}',
   shortDrop: '压降',
-  shortMargin: '裕量',
+  shortMargin: '载流量裕量',
   notGiven: '未提供',
   unknown: '未知',
-  oneWay: '单程 {{length}}',
-  parallelSets: '{{setCount}} 根并联',
-  labelWithConductor: '{{label}} · {{conductor}}',
+  oneWay: '单程\u00A0{{length}}',
+  parallelSets: '{{setCount}}\u00A0根并联',
+  labelWithConductor: '{{label}}\u00A0· {{conductor}}',
   smallestToPass: '满足限值的最小规格',
   verdict: {
     nonePasses: '均超限',
@@ -93,12 +95,11 @@ export const cables: typeof source = {
   },
   load: {
     title: '负荷',
-    loadCurrent: '负荷电流（用于压降）',
-    designCurrent: '计算电流（用于载流量）',
+    loadCurrent: '负荷电流',
   },
   options: {
-    gaugeNote: '标线表示压降限值和计算电流。',
-    showAll: '显示全部 {{total}} 种导线',
+    gaugeNote: '色条越过标线即为超限。',
+    showAll: '查看全部 {{total}} 种',
     all: '全部导线',
   },
   status: {
@@ -111,6 +112,7 @@ export const cables: typeof source = {
   },
   checks: {
     branchDrop: '本段压降',
+    ampacity: '电流与载流量',
     guidanceLimit: '参考限值 {{limit}}',
     ampacityLimit: '校正后载流量 {{limit}}',
     ampacityMissing: '电缆库未提供载流量',
@@ -132,12 +134,12 @@ export const cables: typeof source = {
       body: '{{conductor}} 校正后载流量为 {{ampacity}}，低于所需的 {{current}}，可能过热。请加大截面。',
     },
     branchDropExceeded: {
-      title: '电压降超过 {{limit}}',
-      body: '{{conductor}} 的本段压降为 {{drop}}，参考限值为 {{limit}}。请加大截面或缩短线路。',
+      title: '本段压降超过 {{limit}}',
+      body: '请加大截面或缩短线路。{{conductor}} 的本段压降为 {{drop}}，参考限值为 {{limit}}。',
     },
     totalDropExceeded: {
       title: '总压降超过 {{limit}}',
-      body: '上级压降 {{upstreamDrop}} 加本段压降 {{drop}}，合计 {{totalDrop}}，参考限值为 {{limit}}。请加大截面或缩短线路以降低压降。',
+      body: '请加大截面或缩短线路。{{breakdown}}，总压降参考限值为 {{limit}}。',
     },
     approximationInvalid: {
       title: '压降超过 {{limit}} 时公式不再可靠',

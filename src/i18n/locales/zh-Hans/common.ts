@@ -38,7 +38,7 @@ export const common: typeof source = {
   },
   dataSource: {
     example: '示例数据',
-    unverified: '未经核实的用户数据',
+    unverified: '用户数据未核实',
     none: '仅使用输入值',
   },
   packDeleted: '电缆库已删除',
@@ -60,14 +60,14 @@ export const common: typeof source = {
     after: '补偿后',
     capacitor: '电容器',
     remaining: '剩余',
-    apparent: '视在',
-    reactive: '无功',
+    apparent: '视在功率',
+    reactive: '无功功率',
     description: '功率三角形：有功 {{active}}，无功 {{reactive}}，视在 {{apparent}}。',
     correctedDescription:
       '有功 {{active}} 时的功率三角形：补偿后无功由 {{reactive}} 降至 {{correctedReactive}}，视在功率由 {{apparent}} 降至 {{correctedApparent}}。',
   },
   storageErrors: {
-    diskFull: '手机存储空间不足。请清理空间后重试，数据未被修改。',
+    diskFull: '存储空间不足，未能保存。请清理后重试。',
     writeFailed: '未能保存。数据未被修改，请重试。',
   },
 
@@ -79,7 +79,7 @@ export const common: typeof source = {
     },
     databaseUnavailable: {
       title: '无法打开已保存内容',
-      message: '数据未被删除。请确认手机有可用存储空间后重试。',
+      message: '数据未丢失。请检查存储空间后重试。',
     },
   },
 };

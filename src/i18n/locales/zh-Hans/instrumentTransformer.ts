@@ -6,19 +6,19 @@ export const instrumentTransformer: typeof source = {
   ratedPrimary: '一次额定值',
   ratedSecondary: '二次额定值',
   measuredSecondary: '二次实测值',
-  expected: '应有值',
+  expected: '理论值',
   measured: '实测值',
   tolerance: '允许误差',
   ratio: '变比',
   ratioError: '比差',
-  shareOfRating: '占额定值比例',
+  shareOfRating: '额定值占比',
   toleranceCaption: '允许误差 ±{{tolerance}}',
   figureTitle: '与铭牌额定值对比',
   figureNote: '标线为额定值。',
   valueOfRating: '{{value}} / {{rating}}',
   captions: {
-    primary: '{{nameplate}}，一次侧 {{value}}',
-    secondary: '{{nameplate}}，二次侧 {{value}}',
+    primary: '变比\u00A0{{nameplate}}\u00A0· 一次侧\u00A0{{value}}',
+    secondary: '变比\u00A0{{nameplate}}\u00A0· 二次侧\u00A0{{value}}',
   },
   ratingsSwapped: {
     title: '额定值可能填反',
@@ -36,7 +36,7 @@ export const instrumentTransformer: typeof source = {
     idealTransformer: '按理想电流互感器计算：一次匝数与铭牌一致，未饱和，二次负荷不超过额定值。',
     ctOpenSecondary: {
       title: '运行中的电流互感器二次侧严禁开路',
-      body: '带电运行的电流互感器二次侧严禁开路。一次侧有电流时，二次开路可产生数千伏高压，可能致人死亡、引发电弧并损坏互感器。拆除仪表或继电器前，应先在试验端子处可靠短接二次侧。二次回路不得装设熔断器，并应保持一点接地。',
+      body: '开路可产生数千伏高压，危及生命。拆除仪表或继电器前，应先在试验端子处可靠短接。带电运行的电流互感器二次侧严禁开路，即使瞬间开路也可能引发电弧并损坏互感器。二次回路不得装设熔断器，并应保持一点接地。',
     },
     aboveRating: {
       title: '{{value}} 超过额定值 {{rating}}',
@@ -56,8 +56,8 @@ export const instrumentTransformer: typeof source = {
     idealTransformer:
       '按理想电压互感器计算，二次负荷不超过额定值。额定值与读数基准一致：同为线电压或同为相电压。',
     ptShortedSecondary: {
-      title: '电压互感器二次侧严禁短路',
-      body: '带电运行的电压互感器二次侧严禁短路。短路电流可在数秒内使其烧毁甚至爆裂。二次回路应装设熔断器并保持一点接地。加试验电压前应先断开二次回路，否则反送电会在一次侧产生高电压。',
+      title: '运行中的电压互感器二次侧严禁短路',
+      body: '短路电流可在数秒内使其烧毁甚至爆裂。带电运行的电压互感器二次侧严禁短路，二次回路应装设熔断器并保持一点接地。加试验电压前应先断开二次回路，否则反送电会在一次侧产生高电压。',
     },
     aboveRating: {
       title: '{{value}} 超过额定值 {{rating}}',

@@ -48,7 +48,7 @@ export const pvString: typeof source = {
   },
   highlights: {
     maximumModuleCount: '最大串联数',
-    coldModuleVoc: '单块电压',
+    coldModuleVoc: '低温 Voc',
   },
   steps: {
     coldModuleVoc: '低温下组件开路电压',
@@ -58,7 +58,7 @@ export const pvString: typeof source = {
   },
   warnings: {
     coldVoltageExceeded: {
-      title: '低温电压超过逆变器上限 {{limit}}',
+      title: '低温组串电压超过逆变器上限 {{limit}}',
       body: '{{remedy}}寒冷的早晨该组串电压可达 {{value}}，可能损坏逆变器。',
     },
     inputCurrentExceeded: {
@@ -70,7 +70,7 @@ export const pvString: typeof source = {
       body: '故障时方阵电流可达 {{value}}，可能损坏输入端。请减少该路的组串数，或改用短路电流限值更高的逆变器。',
     },
     hotVoltageTooLow: {
-      title: '高温电压低于 MPPT 下限 {{limit}}',
+      title: '高温组串电压低于 MPPT 下限 {{limit}}',
       body: '{{remedy}}炎热天气下该组串电压降至 {{value}}，逆变器会降低出力或停机。',
     },
   },

@@ -10,7 +10,7 @@ export const unitConversion: typeof source = {
   awgSize: 'AWG 线号',
   caption: '由 {{entered}} 换算',
   step: '{{fromUnit}} 换算为 {{toUnit}}',
-  unitSizes: '单位大小对比',
+  unitSizes: '单位换算关系',
   otherUnits: '其他单位',
   awg: {
     areaStep: '{{size}} AWG 的截面积',
@@ -59,7 +59,7 @@ export const unitConversion: typeof source = {
     MW: '兆瓦',
     hp: '英制马力',
     hpElectrical: '电工马力',
-    hpMetric: '公制马力',
+    hpMetric: '公制马力（PS）',
     btuPerHour: '英热单位每小时',
     AWG: '美国线规',
     kcmil: '千圆密耳（MCM）',

@@ -4,6 +4,7 @@ export const validation: typeof source = {
   required: '此项必填。',
   choiceRequired: '请选择一项。',
   conductorRequired: '请选择导线。',
+  packRequired: '请选择电缆库。',
   tooManyConductors: '最多选择 {{limit}} 种导线。',
   unknownUnit: '请选择单位。',
   notNumeric: '请输入数字，不要带单位或字母。',

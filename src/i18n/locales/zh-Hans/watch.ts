@@ -4,7 +4,7 @@ export const watch: typeof source = {
   send: '发送到手表',
   outcomes: {
     sent: '已发送，请在手表上打开 Kilovar。',
-    'no-watch': '未找到手表。请将手表与本机配对并放在附近。',
+    'no-watch': '未找到手表，请确认已配对且在附近。',
     'not-installed': '手表尚未安装 Kilovar，请安装后重新发送。',
     failed: '发送失败。请确认蓝牙已开启后重试。',
   },
