@@ -11,15 +11,13 @@ import { STATUS_APPEARANCES, TONES, type Tone } from '@/theme/tones';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 
-export const Badge = memo(function Badge({
-  label,
-  icon,
-  tone,
-}: {
+export interface BadgeProps {
   label: string;
   icon: IconName;
   tone: Tone;
-}) {
+}
+
+export const Badge = memo(function Badge({ label, icon, tone }: BadgeProps) {
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.badge, useBackgroundStyle(background)]}>
@@ -36,7 +34,9 @@ export function CheckStatusBadge({ status, label }: { status: CheckStatus; label
   return <Badge {...STATUS_APPEARANCES[status]} label={label ?? t(`common.status.${status}`)} />;
 }
 
-const DATA_SOURCE_APPEARANCES = {
+export const PACK_DELETED_APPEARANCE = { tone: 'neutral', icon: 'trash' } as const;
+
+export const DATA_SOURCE_APPEARANCES = {
   example: { tone: 'info', icon: 'information-circle' },
   unverified: { tone: 'warning', icon: 'help-circle' },
 } as const;
@@ -51,7 +51,7 @@ export function DataSourceBadge({ dataSource }: { dataSource: DataSource }) {
 
 export function PackDeletedBadge() {
   const { t } = useFormatter();
-  return <Badge tone="neutral" icon="trash" label={t('common.packDeleted')} />;
+  return <Badge {...PACK_DELETED_APPEARANCE} label={t('common.packDeleted')} />;
 }
 
 export function BadgeRow({ children, style }: { children: ReactNode; style?: ViewStyle }) {

@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement, type RefObject } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
+import { LatestCellsContext, useDeferredCells } from '@/hooks/saved-work/useDeferredCells';
 import { usePagedQuery, type PageReader } from '@/hooks/saved-work/usePagedQuery';
 import { spacing } from '@/theme/metrics';
 
@@ -16,9 +17,6 @@ export interface PagedListProps<Row> {
 const INITIAL_ROW_COUNT = 8;
 const WINDOW_SCREEN_COUNT = 3;
 
-/** The rows above the keyboard, which a new query updates in the frame of its keystroke. */
-const URGENT_ROW_COUNT = 3;
-
 type RowRenderer<Row> = (row: Row, previousRow?: Row) => ReactElement;
 
 interface CellProps<Row> {
@@ -31,43 +29,18 @@ function Cell<Row>({ row, previousRow, renderRow }: CellProps<Row>) {
   return <View style={styles.cell}>{renderRow(row, previousRow)}</View>;
 }
 
-/**
- * After a new query the first cells update at once, and the rest in a render that typing can
- * interrupt. Until then the rest keep their elements, which React does not render again. Cells are
- * keyed by position, so that the mounted ones are updated instead of replaced.
- */
-function useCells<Row>(readPage: PageReader<Row>, rows: Row[], renderRow: RowRenderer<Row>) {
-  const cells = useMemo(
-    () =>
-      rows.map((row, index) => (
-        <Cell key={index} row={row} previousRow={rows[index - 1]} renderRow={renderRow} />
-      )),
-    [rows, renderRow],
-  );
-  const deferredCells = useDeferredValue(cells);
-  const isQuerySettled = useDeferredValue(readPage) === readPage;
-  if (isQuerySettled || cells.length <= URGENT_ROW_COUNT) return cells;
-  return [...cells.slice(0, URGENT_ROW_COUNT), ...deferredCells.slice(URGENT_ROW_COUNT)];
+interface CellListProps extends Partial<Omit<PagedListProps<ReactElement>, 'readPage'>> {
+  ref: RefObject<FlatList<ReactElement> | null>;
+  cells: ReactElement[];
+  isScrolledRef: RefObject<boolean>;
+  onEndReached: () => void;
 }
 
-export function PagedList<Row>({
-  readPage,
-  header,
-  emptyState,
-  renderRow,
-}: PagedListProps<Row> & { renderRow: RowRenderer<Row> }) {
-  const { rows, loadNextPage } = usePagedQuery(readPage);
-  const cells = useCells(readPage, rows, renderRow);
-  const listRef = useRef<FlatList<ReactElement>>(null);
-  const isScrolledRef = useRef(false);
-
-  useEffect(() => {
-    if (isScrolledRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [readPage]);
-
+const CellList = memo(function CellList(props: CellListProps) {
+  const { ref, cells, header, emptyState, isScrolledRef, onEndReached } = props;
   return (
     <FlatList
-      ref={listRef}
+      ref={ref}
       testID="record-list"
       data={cells}
       renderItem={({ item }) => item}
@@ -79,12 +52,49 @@ export function PagedList<Row>({
       onScroll={({ nativeEvent }) => {
         isScrolledRef.current = nativeEvent.contentOffset.y > 0;
       }}
-      onEndReached={loadNextPage}
+      onEndReached={onEndReached}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useListContentStyle()}
     />
+  );
+});
+
+export function PagedList<Row>({
+  readPage,
+  header,
+  emptyState,
+  renderRow,
+}: PagedListProps<Row> & { renderRow: RowRenderer<Row> }) {
+  const { rows, loadNextPage } = usePagedQuery(readPage);
+  // Cells are keyed by position, so that a new query updates the mounted ones.
+  const cells = useMemo(
+    () =>
+      rows.map((row, index) => (
+        <Cell key={index} row={row} previousRow={rows[index - 1]} renderRow={renderRow} />
+      )),
+    [rows, renderRow],
+  );
+  const deferredCells = useDeferredCells(readPage, cells);
+  const listRef = useRef<FlatList<ReactElement>>(null);
+  const isScrolledRef = useRef(false);
+
+  useEffect(() => {
+    if (isScrolledRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [readPage]);
+
+  return (
+    <LatestCellsContext value={cells}>
+      <CellList
+        ref={listRef}
+        cells={deferredCells}
+        header={header}
+        emptyState={rows.length === 0 ? emptyState : undefined}
+        isScrolledRef={isScrolledRef}
+        onEndReached={loadNextPage}
+      />
+    </LatestCellsContext>
   );
 }
 

@@ -15,15 +15,16 @@ import { ListRow } from '../common/ListRow';
 import { ThemedText } from '../common/ThemedText';
 
 interface StatisticProps {
-  label: string;
+  name: 'calculations' | 'failedChecks' | 'warnings';
   count: number;
   /** Marks a count above zero. */
   alert?: { icon: IconName; color: ColorName };
 }
 
-function Statistic({ label, count, alert }: StatisticProps) {
+function Statistic({ name, count, alert }: StatisticProps) {
   const styles = useStyles();
-  const { formatValue } = useFormatter();
+  const { t, formatValue } = useFormatter();
+  const label = t(`savedWork.project.counts.${name}`, { count });
   const activeAlert = count > 0 ? alert : undefined;
   return (
     <View accessible aria-label={`${label}: ${count}`} style={styles.statistic}>
@@ -43,7 +44,6 @@ function Statistic({ label, count, alert }: StatisticProps) {
 export function ProjectOverview({ project, onEdit }: { project: Project; onEdit: () => void }) {
   const styles = useStyles();
   const { t } = useFormatter();
-  const calculationsLabel = t('savedWork.project.calculations');
   return (
     <View style={styles.overview}>
       <View style={styles.panel}>
@@ -51,14 +51,14 @@ export function ProjectOverview({ project, onEdit }: { project: Project; onEdit:
           {project.name}
         </ThemedText>
         <View style={styles.statistics}>
-          <Statistic label={calculationsLabel} count={project.calculationCount} />
+          <Statistic name="calculations" count={project.calculationCount} />
           <Statistic
-            label={t('savedWork.project.failedChecks')}
+            name="failedChecks"
             count={project.failedCheckCount}
             alert={{ icon: 'close-circle', color: 'failedResultLabel' }}
           />
           <Statistic
-            label={t('common.result.warnings')}
+            name="warnings"
             count={project.warningCount}
             alert={{ icon: 'warning', color: 'resultWarningLabel' }}
           />
@@ -73,7 +73,9 @@ export function ProjectOverview({ project, onEdit }: { project: Project; onEdit:
           <ListRow icon="create-outline" title={t('savedWork.project.addNotes')} onPress={onEdit} />
         </ListCard>
       )}
-      {project.calculationCount > 0 && <GroupLabel>{calculationsLabel}</GroupLabel>}
+      {project.calculationCount > 0 && (
+        <GroupLabel>{t('savedWork.project.calculations')}</GroupLabel>
+      )}
     </View>
   );
 }

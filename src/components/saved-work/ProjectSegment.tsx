@@ -9,7 +9,6 @@ import { listProjects, type PageRange, type Project } from '@/storage/projectRep
 import { findNotesMatch } from '@/storage/search/matchingLine';
 import { radii, shadows, spacing } from '@/theme/metrics';
 
-import { BadgeRow, CheckStatusBadge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
@@ -21,18 +20,18 @@ import { MatchText } from './MatchText';
 import { NoMatchState } from './NoMatchState';
 import { PagedList } from './PagedList';
 import { ProjectFormSheet } from './ProjectFormSheet';
-import { listFindings } from './RecordBadges';
+import { BadgeList, listFindingBadges } from './RecordBadges';
 
 function ProjectCard({ project, query }: { project: Project; query: string }) {
   const styles = useStyles();
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const countText = t('savedWork.calculationCount', { count: project.calculationCount });
-  const findings = listFindings(project, t);
+  const badges = listFindingBadges(project, t);
   const line = query ? findNotesMatch(project, query) : undefined;
   return (
     <Touchable
-      aria-label={[project.name, countText, ...findings.map(({ label }) => label)].join(', ')}
+      aria-label={[project.name, countText, ...badges.map(({ label }) => label)].join(', ')}
       style={styles.card}
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
@@ -45,13 +44,7 @@ function ProjectCard({ project, query }: { project: Project; query: string }) {
           </ThemedText>
         </View>
         {line && <MatchText line={line} />}
-        {findings.length > 0 && (
-          <BadgeRow>
-            {findings.map((finding) => (
-              <CheckStatusBadge key={finding.status} {...finding} />
-            ))}
-          </BadgeRow>
-        )}
+        <BadgeList badges={badges} />
       </View>
       <View style={styles.chevron}>
         <Icon name="chevron-forward" size="medium" color="textTertiary" />

@@ -1,58 +1,55 @@
 import { findCalculator } from '@/calculators/registry';
 import type { CalculationSummary } from '@/calculators/savedCalculation';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { Translate } from '@/i18n/translator';
+import { STATUS_APPEARANCES } from '@/theme/tones';
 
 import {
   Badge,
   BadgeRow,
-  CheckStatusBadge,
-  DataSourceBadge,
-  PackDeletedBadge,
+  DATA_SOURCE_APPEARANCES,
+  PACK_DELETED_APPEARANCE,
+  type BadgeProps,
 } from '../common/Badge';
 
 type Findings = Pick<CalculationSummary, 'failedCheckCount' | 'warningCount'>;
 
 /** The counts of failed checks and of warnings that are not zero, in that order. */
-export function listFindings({ failedCheckCount, warningCount }: Findings, t: Translate) {
-  const findings = [
-    { status: 'fail', key: 'savedWork.failedCheckCount', count: failedCheckCount },
-    { status: 'warning', key: 'savedWork.warningCount', count: warningCount },
+export function listFindingBadges(findings: Findings, t: Translate): BadgeProps[] {
+  const counts = [
+    { status: 'fail', key: 'savedWork.failedCheckCount', count: findings.failedCheckCount },
+    { status: 'warning', key: 'savedWork.warningCount', count: findings.warningCount },
   ] as const;
-  return findings
+  return counts
     .filter(({ count }) => count > 0)
-    .map(({ status, key, count }) => ({ status, label: t(key, { count }) }));
+    .map(({ status, key, count }) => ({ ...STATUS_APPEARANCES[status], label: t(key, { count }) }));
 }
 
-/** What `RecordBadges` shows, for the accessible name of the control that contains it. */
-export function listBadgeLabels(record: CalculationSummary, t: Translate): string[] {
-  return [
-    record.isFavorite && t('savedWork.favorite'),
-    listFindings(record, t)[0]?.label,
-    record.dataSource !== 'none' && t(`common.dataSource.${record.dataSource}`),
-    record.deletedPackIds.length > 0 && t('common.packDeleted'),
-    !findCalculator(record.calculatorId) && t('savedWork.record.unknownCalculator.badge'),
-  ].filter((label) => typeof label === 'string');
+export function listRecordBadges(record: CalculationSummary, t: Translate): BadgeProps[] {
+  const { isFavorite, dataSource, deletedPackIds, calculatorId } = record;
+  const badges: (BadgeProps | false)[] = [
+    isFavorite && { tone: 'accent', icon: 'star', label: t('savedWork.favorite') },
+    ...listFindingBadges(record, t),
+    dataSource !== 'none' && {
+      ...DATA_SOURCE_APPEARANCES[dataSource],
+      label: t(`common.dataSource.${dataSource}`),
+    },
+    deletedPackIds.length > 0 && { ...PACK_DELETED_APPEARANCE, label: t('common.packDeleted') },
+    !findCalculator(calculatorId) && {
+      tone: 'neutral',
+      icon: 'arrow-up-circle',
+      label: t('savedWork.record.unknownCalculator.badge'),
+    },
+  ];
+  return badges.filter((badge) => badge !== false);
 }
 
-export function RecordBadges({ record }: { record: CalculationSummary }) {
-  const { t } = useFormatter();
-  if (listBadgeLabels(record, t).length === 0) return null;
-
-  const [worstFinding] = listFindings(record, t);
+export function BadgeList({ badges }: { badges: BadgeProps[] }) {
+  if (badges.length === 0) return null;
   return (
     <BadgeRow>
-      {record.isFavorite && <Badge tone="accent" icon="star" label={t('savedWork.favorite')} />}
-      {worstFinding && <CheckStatusBadge {...worstFinding} />}
-      <DataSourceBadge dataSource={record.dataSource} />
-      {record.deletedPackIds.length > 0 && <PackDeletedBadge />}
-      {!findCalculator(record.calculatorId) && (
-        <Badge
-          tone="neutral"
-          icon="arrow-up-circle"
-          label={t('savedWork.record.unknownCalculator.badge')}
-        />
-      )}
+      {badges.map((badge, index) => (
+        <Badge key={index} {...badge} />
+      ))}
     </BadgeRow>
   );
 }

@@ -12,13 +12,13 @@ import type { ListedCalculation } from '@/storage/calculationSummaries';
 import { findRecordMatch } from '@/storage/search/matchingLine';
 import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 
-import { Badge, BadgeRow } from '../common/Badge';
+import type { BadgeProps } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { MatchText } from './MatchText';
-import { listBadgeLabels, RecordBadges } from './RecordBadges';
+import { BadgeList, listRecordBadges } from './RecordBadges';
 
 /** Only the matching line reads the query, so a keystroke leaves the rest of a card alone. */
 export const SearchQueryContext = createContext('');
@@ -50,14 +50,16 @@ export function RecordCard({ record, caption, onOpen, onShowActions }: RecordCar
   const isTextLarge = useIsTextLarge();
   const { title, isReadable } = record;
   const value = isReadable ? formatValue(describeHeadline(record.headline)) : '';
-  const unreadableLabel = t('savedWork.record.unreadable.badge');
-  const details = isReadable ? [value, caption, ...listBadgeLabels(record, t)] : [unreadableLabel];
+  const badges: BadgeProps[] = isReadable
+    ? listRecordBadges(record, t)
+    : [{ tone: 'danger', icon: 'alert-circle', label: t('savedWork.record.unreadable.badge') }];
+  const details = isReadable ? [value, caption] : [];
   const icon = isReadable ? findCalculator(record.calculatorId)?.icon : undefined;
 
   return (
     <View style={styles.card}>
       <Touchable
-        aria-label={[title, ...details].join(', ')}
+        aria-label={[title, ...details, ...badges.map(({ label }) => label)].join(', ')}
         style={styles.content}
         onPress={() => onOpen(record.id)}
         onLongPress={() => onShowActions(record)}
@@ -76,19 +78,15 @@ export function RecordCard({ record, caption, onOpen, onShowActions }: RecordCar
             <ThemedText variant="heading">{value}</ThemedText>
           </View>
           <View style={styles.details}>
-            {isReadable ? (
+            {isReadable && (
               <>
                 <ThemedText variant="caption" color="textTertiary">
                   {caption}
                 </ThemedText>
                 <RecordMatch record={record} />
-                <RecordBadges record={record} />
               </>
-            ) : (
-              <BadgeRow>
-                <Badge tone="danger" icon="alert-circle" label={unreadableLabel} />
-              </BadgeRow>
             )}
+            <BadgeList badges={badges} />
           </View>
         </View>
       </Touchable>

@@ -13,7 +13,7 @@ import { HeadlineAmount } from '../common/HeadlineAmount';
 import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
-import { listBadgeLabels, RecordBadges } from './RecordBadges';
+import { BadgeList, listRecordBadges } from './RecordBadges';
 
 interface RecordHeroProps {
   overline: string;
@@ -30,6 +30,7 @@ export function RecordHero({ overline, record, hint, onPress }: RecordHeroProps)
   const date = useDateLabels().formatDayAndTime(record.updatedAt);
   const projectName = record.project?.name ?? t('savedWork.noProject');
   const value = formatValue(describeHeadline(record.headline));
+  const badges = listRecordBadges(record, t);
   const isFailed = record.failedCheckCount > 0;
   const captionColor = isFailed ? 'failedResultCaption' : 'resultCaption';
 
@@ -41,7 +42,7 @@ export function RecordHero({ overline, record, hint, onPress }: RecordHeroProps)
         value,
         projectName,
         date,
-        ...listBadgeLabels(record, t),
+        ...badges.map(({ label }) => label),
       ].join(', ')}
       accessibilityHint={hint}
       style={[styles.card, isFailed && styles.failed]}
@@ -67,7 +68,7 @@ export function RecordHero({ overline, record, hint, onPress }: RecordHeroProps)
         <HeadlineAmount headline={record.headline} color="resultText" suffixColor={captionColor} />
       </SplitRow>
       <OnResultCard>
-        <RecordBadges record={record} />
+        <BadgeList badges={badges} />
       </OnResultCard>
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Database } from '@/services/database';
@@ -31,11 +31,14 @@ export function usePagedQuery<Row>(readPage: PageReader<Row>) {
   else if (revision !== undefined && list.revision !== revision) list = loadRows(list.limit);
   if (list !== storedList) setList(list);
 
-  function loadNextPage() {
-    if (list.rows.length < list.limit) return;
-    const page = readPage(database, { offset: list.limit, limit: PAGE_SIZE });
-    setList({ ...list, rows: [...list.rows, ...page], limit: list.limit + PAGE_SIZE });
-  }
+  const loadNextPage = useCallback(() => {
+    setList((current) => {
+      const { rows, limit } = current;
+      if (rows.length < limit) return current;
+      const page = current.readPage(database, { offset: limit, limit: PAGE_SIZE });
+      return { ...current, rows: [...rows, ...page], limit: limit + PAGE_SIZE };
+    });
+  }, [database]);
 
   return { rows: list.rows, loadNextPage };
 }

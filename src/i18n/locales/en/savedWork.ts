@@ -1,7 +1,7 @@
 export const savedWork = {
   searchLabel: 'Search saved work',
   searchPlaceholder: 'Title, project, value, warning…',
-  projectSearchPlaceholder: 'Project name or notes…',
+  projectSearchPlaceholder: 'Name or notes…',
   segments: {
     history: 'History',
     favorites: 'Favorites',
@@ -14,7 +14,7 @@ export const savedWork = {
     },
     favorites: {
       title: 'No favorites yet',
-      message: 'Turn on Favorite when you save, or use the menu of a calculation in History.',
+      message: 'Turn on Favorite when you save, or tap ••• on a calculation in History.',
     },
     projects: {
       title: 'Keep each job together',
@@ -100,7 +100,7 @@ export const savedWork = {
     changed: {
       title: 'The result has changed since it was saved',
       message:
-        'This version of Kilovar calculates these inputs differently. Review the result, then choose Save and Update to keep it.',
+        'This version of Kilovar calculates these inputs differently. To keep the new result, tap Save, then Update.',
       savedValue: 'When saved: {{value}}',
       sameValue: 'Now: {{value}}, but other values or checks differ',
       currentValue: 'Now: {{value}}',
@@ -131,15 +131,22 @@ export const savedWork = {
     create: 'Create project',
     addNotes: 'Add notes',
     calculations: 'Calculations',
-    failedChecks: 'Failed checks',
+    counts: {
+      calculations_one: 'Calculation',
+      calculations_other: 'Calculations',
+      failedChecks_one: 'Failed check',
+      failedChecks_other: 'Failed checks',
+      warnings_one: 'Warning',
+      warnings_other: 'Warnings',
+    },
     exportAll: 'Export all as one PDF',
     delete: 'Delete project',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteEmptyMessage: 'The project has no calculations. Its name and notes are deleted.',
+    deleteEmptyMessage: 'This deletes the project and its notes. It has no calculations.',
     deleteMessage_one:
-      'Its name and notes are deleted. Its {{count}} calculation stays in History, without a project.',
+      'This deletes the project and its notes. Its {{count}} calculation stays in History.',
     deleteMessage_other:
-      'Its name and notes are deleted. Its {{count}} calculations stay in History, without a project.',
+      'This deletes the project and its notes. Its {{count}} calculations stay in History.',
     deleted: 'Project deleted',
     missing: {
       title: 'This project was deleted',

@@ -3,7 +3,7 @@ import type { savedWork as source } from '../en/savedWork';
 export const savedWork: typeof source = {
   searchLabel: 'Buscar en los cálculos guardados',
   searchPlaceholder: 'Título, proyecto, valor…',
-  projectSearchPlaceholder: 'Nombre o notas del proyecto…',
+  projectSearchPlaceholder: 'Nombre o notas…',
   segments: {
     history: 'Historial',
     favorites: 'Favoritos',
@@ -12,11 +12,11 @@ export const savedWork: typeof source = {
   empty: {
     history: {
       title: 'Guarde un cálculo para verlo aquí',
-      message: 'Se vuelve a abrir con todos los datos que introdujo.',
+      message: 'Podrá abrirlo de nuevo con todos sus datos.',
     },
     favorites: {
       title: 'Aún no hay favoritos',
-      message: 'Active «Favorito» al guardar o use el menú de un cálculo en el historial.',
+      message: 'Active «Favorito» al guardar o toque ••• en un cálculo del historial.',
     },
     projects: {
       title: 'Reúna los cálculos de cada obra',
@@ -30,7 +30,7 @@ export const savedWork: typeof source = {
   noMatch: {
     history: {
       title: 'No se encontraron cálculos',
-      message: 'Pruebe con menos palabras, un valor como 480 o una palabra de una advertencia.',
+      message: 'Use menos palabras, o busque un valor como 480 o el texto de una advertencia.',
     },
     favorites: {
       title: 'No se encontraron favoritos',
@@ -80,14 +80,14 @@ export const savedWork: typeof source = {
   },
   actions: {
     of: 'Acciones de «{{title}}»',
-    rename: 'Cambiar el nombre',
+    rename: 'Cambiar el título',
     move: 'Mover a un proyecto',
     confirmMove: 'Mover',
     addFavorite: 'Añadir a favoritos',
     removeFavorite: 'Quitar de favoritos',
     duplicate: 'Duplicar',
     copySuffix: ' (copia)',
-    renamed: 'Nombre cambiado',
+    renamed: 'Título cambiado',
     moved: 'Cálculo movido',
     favoriteAdded: 'Añadido a favoritos',
     favoriteRemoved: 'Quitado de favoritos',
@@ -122,7 +122,7 @@ export const savedWork: typeof source = {
         'Los datos de «{{title}}» están dañados. Puede eliminar este cálculo; los demás no se ven afectados.',
     },
     unknownCalculator: {
-      badge: 'Requiere actualizar',
+      badge: 'Actualice Kilovar',
       title: 'Actualice Kilovar para abrir este cálculo',
       message:
         '«{{title}}» se hizo con una calculadora que esta versión no tiene. Su resultado guardado es {{value}}.',
@@ -133,15 +133,22 @@ export const savedWork: typeof source = {
     create: 'Crear proyecto',
     addNotes: 'Añadir notas',
     calculations: 'Cálculos',
-    failedChecks: 'Fuera de límites',
+    counts: {
+      calculations_one: 'Cálculo',
+      calculations_other: 'Cálculos',
+      failedChecks_one: 'Fuera de límites',
+      failedChecks_other: 'Fuera de límites',
+      warnings_one: 'Advertencia',
+      warnings_other: 'Advertencias',
+    },
     exportAll: 'Exportar todo en un PDF',
     delete: 'Eliminar proyecto',
     deleteTitle: '¿Eliminar «{{name}}»?',
-    deleteEmptyMessage: 'El proyecto no tiene cálculos. Se eliminan su nombre y sus notas.',
+    deleteEmptyMessage: 'El proyecto no tiene cálculos. Se eliminará junto con sus notas.',
     deleteMessage_one:
-      'Se eliminan su nombre y sus notas. Queda {{count}} cálculo en el historial, sin proyecto.',
+      'Se eliminarán el proyecto y sus notas. Quedará {{count}} cálculo en el historial, sin proyecto.',
     deleteMessage_other:
-      'Se eliminan su nombre y sus notas. Quedan {{count}} cálculos en el historial, sin proyecto.',
+      'Se eliminarán el proyecto y sus notas. Los {{count}} cálculos seguirán en el historial, sin proyecto.',
     deleted: 'Proyecto eliminado',
     missing: {
       title: 'Este proyecto se eliminó',

@@ -16,7 +16,7 @@ export const savedWork: typeof source = {
     },
     favorites: {
       title: '还没有收藏',
-      message: '保存时打开“收藏”，或在历史记录的菜单中选择“加入收藏”。',
+      message: '保存时开启“收藏”，或在历史记录中点按 ••• 加入收藏。',
     },
     projects: {
       title: '按项目整理计算',
@@ -30,7 +30,7 @@ export const savedWork: typeof source = {
   noMatch: {
     history: {
       title: '没有匹配的计算记录',
-      message: '请减少关键词，或输入数值（如 480）、警告中的词语。',
+      message: '请减少关键词，或试试搜索数值（如 480）。',
     },
     favorites: {
       title: '没有匹配的收藏',
@@ -131,8 +131,15 @@ export const savedWork: typeof source = {
     create: '创建项目',
     addNotes: '添加备注',
     calculations: '计算记录',
-    failedChecks: '超限项',
-    exportAll: '全部导出为一份 PDF',
+    counts: {
+      calculations_one: '计算记录',
+      calculations_other: '计算记录',
+      failedChecks_one: '超限项',
+      failedChecks_other: '超限项',
+      warnings_one: '警告',
+      warnings_other: '警告',
+    },
+    exportAll: '导出项目报告',
     delete: '删除项目',
     deleteTitle: '删除“{{name}}”？',
     deleteEmptyMessage: '此项目没有计算。项目名称和备注将被删除。',
