@@ -74,7 +74,10 @@ export function renderConductorOptions(
     passing: formatValue(options.filter(({ status }) => status === 'pass').length),
   });
   return renderSection(t('common.result.conductorOptions'), [
-    markup`${table}${listedOptions.length < options.length && renderNote(screeningNote)}`,
+    markup`
+      ${table}
+      ${renderNote(t('cables.options.gaugeNote'))}
+      ${listedOptions.length < options.length && renderNote(screeningNote)}`,
   ]);
 }
 

@@ -10,7 +10,7 @@ export const form = {
   apparentPower: 'Apparent power',
   reactivePower: 'Reactive power',
   solveFor: 'Solve for',
-  conversionStep: '{{label}}: {{fromUnit}} to {{toUnit}}',
+  conversionStep: '{{label}}: {{fromUnit}}\u00A0to\u00A0{{toUnit}}',
   lineVoltageSuggestion: '{{voltage}} is usually line to neutral.',
   useValue: 'Use {{value}}',
   warnings: {

@@ -12,7 +12,7 @@ export const form: typeof source = {
   apparentPower: 'Potencia aparente',
   reactivePower: 'Potencia reactiva',
   solveFor: 'Valor a calcular',
-  conversionStep: '{{label}}: de {{fromUnit}} a {{toUnit}}',
+  conversionStep: '{{label}}: de\u00A0{{fromUnit}}\u00A0a\u00A0{{toUnit}}',
   lineVoltageSuggestion: '{{voltage}} suele ser tensión fase-neutro.',
   useValue: 'Usar {{value}}',
   warnings: {
