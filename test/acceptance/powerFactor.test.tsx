@@ -87,7 +87,7 @@ test('adding the transformer checks for resonance', async () => {
   await pressButton('Add Transformer and harmonics');
   await fillFields({ 'Transformer rating': '630', 'Transformer impedance': '5.5' });
   await pressButton('Calculate');
-  expect(screen.getByText('Harmonic resonance near the 7th')).toBeOnTheScreen();
+  expect(screen.getByText('Resonance near the 7th')).toBeOnTheScreen();
 });
 
 test('adding a tariff gives the payback', async () => {

@@ -15,6 +15,7 @@ const TEMPERATURE_FORMULAS: Partial<Record<`${UnitId}>${UnitId}`, string>> = {
 
 /** Enough that rounding the factor never changes a digit of the step's value. */
 const FACTOR_SIGNIFICANT_DIGITS = 10;
+const MAXIMUM_DIVISOR_LENGTH = 8;
 
 function getOffset(unitId: UnitId): number {
   const unit = UNITS[unitId];
@@ -28,13 +29,14 @@ export function convertUnit(value: number, fromUnit: UnitId, toUnit: UnitId): nu
   return calculateDifference(scaled, getOffset(toUnit));
 }
 
-/** `× 0.3048` or `÷ 0.3048`: the operation with the shorter constant. */
+/** `× 0.3048`, or `÷ 0.3048` where the divisor is the shorter constant and a round one. */
 function formatScaling(fromUnit: UnitId, toUnit: UnitId): string {
   const formatFactor = (factor: number) =>
     formatInputNumber(Number(factor.toPrecision(FACTOR_SIGNIFICANT_DIGITS)), '.');
   const multiplier = formatFactor(UNITS[fromUnit].factor / UNITS[toUnit].factor);
   const divisor = formatFactor(UNITS[toUnit].factor / UNITS[fromUnit].factor);
-  return divisor.length < multiplier.length ? `÷ ${divisor}` : `× ${multiplier}`;
+  const isRoundDivisor = divisor.length <= MAXIMUM_DIVISOR_LENGTH;
+  return isRoundDivisor && divisor.length < multiplier.length ? `÷ ${divisor}` : `× ${multiplier}`;
 }
 
 /** Returns the derivation of `convertUnit`, as the trade writes it: `ft × 0.3048`. */

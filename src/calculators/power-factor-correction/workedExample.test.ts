@@ -74,7 +74,7 @@ test('resonance is the only warning', () => {
 
 test('the resonance warning names the harmonics and the stages', () => {
   const { title, body } = describeWarning(result.warnings[0]);
-  expect(formatText(title)).toBe('Harmonic resonance near the 11th and 13th');
+  expect(formatText(title)).toBe('Resonance near the 11th and 13th');
   expect(formatText(body)).toContain('order ≤ 13.19 (2 stages) and order ≤ 10.77 (3 stages)');
 });
 

@@ -174,6 +174,7 @@ test('each bar gives its size in the other unit', () => {
 test.each([
   ['length', 'ft', 'm', 'm = ft × 0.3048'],
   ['length', 'm', 'ft', 'ft = m ÷ 0.3048'],
+  ['power', 'hp', 'kW', 'kW = hp × 0.7456998716'],
   ['voltage', 'mV', 'V', 'V = mV ÷ 1000'],
   ['resistancePerLength', 'ohmPerKm', 'ohmPerKft', 'Ω/kft = a × 0.3048'],
 ])('the %s step from %s to %s is %s', (quantity, fromUnit, toUnit, expectedEquation) => {

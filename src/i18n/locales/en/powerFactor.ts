@@ -229,7 +229,7 @@ export const powerFactor = {
       body: 'At {{minimumLoad}} the load draws {{load}}, less than the bank’s {{bank}}. {{advice}}',
     },
     harmonicResonance: {
-      title: 'Harmonic resonance near the {{harmonics}}',
+      title: 'Resonance near the {{harmonics}}',
       body: '{{advice}} The capacitors resonate at {{resonances}}.',
     },
     voltageRise: {

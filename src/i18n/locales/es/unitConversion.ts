@@ -68,7 +68,7 @@ export const unitConversion: typeof source = {
     MW: 'Megavatios',
     hp: 'HP mecánicos',
     hpElectrical: 'HP eléctricos',
-    hpMetric: 'Caballo de vapor (CV)',
+    hpMetric: 'Caballos de vapor (CV)',
     btuPerHour: 'BTU por hora',
     AWG: 'Calibre americano',
     kcmil: 'Miles de mils circulares (MCM)',
