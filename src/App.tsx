@@ -16,7 +16,7 @@ function Workspace() {
   const { theme } = useSettings();
   useEffect(() => services.setNativeTheme(theme), [services, theme]);
   return (
-    <AppearanceProvider theme={theme} separators={locale}>
+    <AppearanceProvider theme={theme} region={locale}>
       <NavigationRoot />
       <ToastHost />
     </AppearanceProvider>
@@ -36,7 +36,7 @@ export function App({ services }: { services: Services }) {
               <Workspace />
             </AppEnvironmentContext>
           ) : (
-            <AppearanceProvider theme="system" separators={services.getLocale()}>
+            <AppearanceProvider theme="system" region={services.getLocale()}>
               <LaunchErrorScreen code={launch.code} onRetry={retryLaunch} />
             </AppearanceProvider>
           )}

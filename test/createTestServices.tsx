@@ -8,6 +8,7 @@ export const TEST_TIME = new Date(2027, 0, 11, 9, 12);
 const US_LOCALE = {
   languageTags: ['en-US'],
   regionCode: 'US',
+  uses12HourClock: false,
   decimalSeparator: '.',
   groupSeparator: ',',
 };
@@ -27,6 +28,7 @@ export async function createTestServices({ locale = {}, ...overrides } = {}) {
     getCurrentTime: () => TEST_TIME,
     getLocale: () => ({ ...US_LOCALE, ...locale }),
     setNativeTheme: jest.fn(),
+    getResponseTimeoutMs: async (defaultMs) => defaultMs,
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
     filePicker: { pickTextFile: jest.fn().mockResolvedValue({ status: 'canceled' }) },
     fileSharer: { shareJsonFile: jest.fn().mockResolvedValue(undefined) },

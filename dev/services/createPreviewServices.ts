@@ -14,6 +14,9 @@ function getBrowserLocale(): DeviceLocale {
   return {
     languageTags: [...navigator.languages],
     regionCode: new Intl.Locale(navigator.language).region ?? null,
+    uses12HourClock:
+      new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12 ===
+      true,
     decimalSeparator: findPart('decimal') === ',' ? ',' : '.',
     groupSeparator: findPart('group') ?? '',
   };
@@ -37,6 +40,7 @@ export async function createPreviewServices(urlParameters: URLSearchParams): Pro
     setNativeTheme: (theme) => {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
     },
+    getResponseTimeoutMs: (defaultMs) => Promise.resolve(defaultMs),
     haptics: { signalSuccess: () => undefined, signalError: () => undefined },
     filePicker: browserFilePicker,
     fileSharer: browserFileSharer,

@@ -15,9 +15,16 @@ import {
 import type { Language } from './languages';
 import { TRANSLATORS, type Translate } from './translator';
 
+/** The phone's conventions, which apply in every language. */
+export interface Region extends NumberSeparators {
+  regionCode?: string | null;
+  uses12HourClock?: boolean;
+}
+
 /** Turns language-free content into text for one language and one region. */
 export interface Formatter {
   language: Language;
+  region: Region;
   separators: NumberSeparators;
   t: Translate;
   formatValue: (value: DisplayValue) => string;
@@ -75,7 +82,9 @@ export function appendUnit(amount: string, unit: Quantity['unit']): string {
   return unit ? amount + NO_BREAK_SPACE + UNITS[unit].symbol : amount;
 }
 
-export function createFormatter(language: Language, separators: NumberSeparators): Formatter {
+export function createFormatter(language: Language, region: Region): Formatter {
+  const { decimalSeparator, groupSeparator } = region;
+  const separators = { decimalSeparator, groupSeparator };
   const t = TRANSLATORS[language];
 
   function formatMessage({ key, parameters }: Message): string {
@@ -97,5 +106,5 @@ export function createFormatter(language: Language, separators: NumberSeparators
     return appendUnit(formatAmount(value, separators), value.unit);
   }
 
-  return { language, separators, t, formatValue };
+  return { language, region, separators, t, formatValue };
 }

@@ -20,12 +20,12 @@ function listFacts(
   { title, calculatorName, projectName, savedAt }: ReportedCalculation,
   formatter: Formatter,
 ): Content[] {
-  const { t, formatValue, language } = formatter;
+  const { t, formatValue } = formatter;
   const name = formatValue(calculatorName);
   return [
     name !== title && name,
     projectName && t('report.project', { name: projectName }),
-    savedAt && t('report.savedOn', { date: formatFullDate(savedAt, language) }),
+    savedAt && t('report.savedOn', { date: formatFullDate(savedAt, formatter) }),
   ];
 }
 

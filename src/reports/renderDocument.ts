@@ -31,9 +31,10 @@ interface DocumentContent {
 /** Wraps `body` in a self-contained document that can load nothing and ends with the disclaimer. */
 export function renderDocument(
   { type, title, body }: DocumentContent,
-  { formatter: { t, language }, createdAt, preparedBy }: ReportContext,
+  { formatter, createdAt, preparedBy }: ReportContext,
 ): string {
-  const date = formatFullDate(createdAt, language);
+  const { t, language } = formatter;
+  const date = formatFullDate(createdAt, formatter);
   const author = preparedBy.trim();
   return markup`<!doctype html>
     <html lang="${language}">
@@ -49,7 +50,7 @@ export function renderDocument(
         <header>
           <p class="brand">${LOGO}<strong>Kilovar</strong><span class="note">${APP_VERSION}</span></p>
           <div>
-            <p>${t(`report.types.${type}`)} · <time>${t('report.dateAndTime', { date, time: formatTime(createdAt) })}</time></p>
+            <p>${t(`report.types.${type}`)} · <time>${t('report.dateAndTime', { date, time: formatTime(createdAt, formatter) })}</time></p>
             ${author && markup`<p>${t('report.preparedBy', { name: author })}</p>`}
           </div>
         </header>

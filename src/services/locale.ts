@@ -1,7 +1,6 @@
-import type { NumberSeparators } from '@/i18n/formatNumber';
+import type { Region } from '@/i18n/formatter';
 
-export interface DeviceLocale extends NumberSeparators {
+export interface DeviceLocale extends Required<Region> {
   /** BCP 47 tags, most preferred first. */
   languageTags: string[];
-  regionCode: string | null;
 }

@@ -83,6 +83,16 @@ describe('a saved record', () => {
     });
   });
 
+  test('counts a failed check once, and not again for the warning that explains it', () => {
+    const inputs = { ...getCalculator('pv-string').exampleValues, moduleCount: '24' };
+    saveRecord(database, { title: 'Roof', calculatorId: 'pv-string', inputs });
+    expect(findCalculation(database, 'Roof')).toMatchObject({
+      failedCheckCount: 1,
+      warningCount: 0,
+      warnings: [{ code: 'coldVoltageExceeded' }],
+    });
+  });
+
   test('outlives the record that it was duplicated from', () => {
     saveRecord(database, { title: 'Pump' });
     duplicateCalculation(database, 'Pump', { id: 'copy', title: 'Spare' }, LATER_TIME);

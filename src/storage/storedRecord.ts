@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { describePackName } from '@/cable-packs/examplePack';
 import { describeConductor } from '@/calculators/core/conductor';
+import { getWarningStatus } from '@/calculators/core/describeResult';
 import type { CalculationResult, LabeledValue } from '@/calculators/core/result';
 import type { SavedResult } from '@/calculators/savedCalculation';
 import { createMessage } from '@/i18n/displayValue';
@@ -58,7 +59,9 @@ function listLabeledValues(result: CalculationResult): LabeledValue[] {
 
 function countWarnings({ warnings, checks }: CalculationResult): number {
   return Math.max(
-    warnings.filter(({ isUnconditional }) => !isUnconditional).length,
+    warnings.filter(
+      (warning) => !warning.isUnconditional && getWarningStatus(warning) === 'warning',
+    ).length,
     checks.filter(({ status }) => status === 'warning').length,
   );
 }

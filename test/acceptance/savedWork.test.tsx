@@ -88,7 +88,7 @@ describe('acceptance', () => {
     await openRow('Riverside');
     await pressButton('Delete project');
     expect(screen.getByText(/Its 1 calculation stays in History/)).toBeOnTheScreen();
-    await pressButton('Delete');
+    await pressSheetButton('Delete project');
 
     expect(queryRow('Riverside')).toBeNull();
     await selectOption('History');

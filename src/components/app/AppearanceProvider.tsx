@@ -6,8 +6,7 @@ import { useColorScheme } from 'react-native';
 
 import { FormatterContext } from '@/hooks/useFormatter';
 import { ColorSchemeContext } from '@/hooks/useTheme';
-import type { NumberSeparators } from '@/i18n/formatNumber';
-import { createFormatter } from '@/i18n/formatter';
+import { createFormatter, type Region } from '@/i18n/formatter';
 import { selectLanguage } from '@/i18n/languages';
 import { i18nInstance } from '@/i18n/translator';
 import type { Settings } from '@/stores/settings';
@@ -15,17 +14,17 @@ import { darkColors, lightColors } from '@/theme/colors';
 
 interface AppearanceProviderProps {
   theme: Settings['theme'];
-  separators: NumberSeparators;
+  region: Region;
   children: ReactNode;
 }
 
 /** Provides the colour scheme, and a formatter that follows the i18next language. */
-export function AppearanceProvider({ theme, separators, children }: AppearanceProviderProps) {
+export function AppearanceProvider({ theme, region, children }: AppearanceProviderProps) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = theme === 'system' ? systemScheme : theme;
   const { i18n } = useTranslation(undefined, { i18n: i18nInstance });
   const language = selectLanguage([i18n.language]);
-  const formatter = useMemo(() => createFormatter(language, separators), [language, separators]);
+  const formatter = useMemo(() => createFormatter(language, region), [language, region]);
 
   useEffect(() => {
     void setBackgroundColorAsync(

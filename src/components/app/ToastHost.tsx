@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useAppEnvironment } from '@/hooks/useAppEnvironment';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
 import { createStylesHook } from '@/hooks/useTheme';
+import type { Services } from '@/services';
 import type { Toast } from '@/stores/toastStore';
 import { durationsMs, radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { STATUS_APPEARANCES } from '@/theme/tones';
@@ -16,21 +17,33 @@ import { Icon } from '../common/Icon';
 import { TextButton } from '../common/TextButton';
 import { ThemedText } from '../common/ThemedText';
 
+async function getDurationMs({ action, status }: Toast, services: Services): Promise<number> {
+  if (action) return services.getResponseTimeoutMs(durationsMs.longToast);
+  return status ? durationsMs.longToast : durationsMs.toast;
+}
+
 function ToastView({ toast, hideToast }: { toast: Toast; hideToast: () => void }) {
   const styles = useStyles();
+  const { services } = useAppEnvironment();
   const entranceStyle = useEntranceStyle(spacing.sm);
   const { text, status = 'pass', action } = toast;
 
   useEffect(() => {
     const spokenText = toast.action ? `${toast.text}. ${toast.action.label}` : toast.text;
     AccessibilityInfo.announceForAccessibility(toast.announcement ?? spokenText);
-    const needsReadingTime = toast.action !== undefined || toast.status !== undefined;
-    const timer = setTimeout(
-      hideToast,
-      needsReadingTime ? durationsMs.longToast : durationsMs.toast,
-    );
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
+  }, [toast]);
+
+  useEffect(() => {
+    let isCurrent = true;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    void getDurationMs(toast, services).then((durationMs) => {
+      if (isCurrent) timer = setTimeout(hideToast, durationMs);
+    });
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [toast, services, hideToast]);
 
   return (
     <Animated.View

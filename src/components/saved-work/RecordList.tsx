@@ -21,7 +21,7 @@ interface RecordListProps extends PagedListProps<ListedCalculation> {
 }
 
 export function RecordList({ layout, ...listProps }: RecordListProps) {
-  const { t } = useFormatter();
+  const formatter = useFormatter();
   const { formatDay, formatDayAndTime } = useDateLabels();
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
@@ -37,8 +37,8 @@ export function RecordList({ layout, ...listProps }: RecordListProps) {
       if (!record.isReadable) return '';
       const { project, updatedAt } = record;
       if (layout === 'project') return formatDayAndTime(updatedAt);
-      const date = layout === 'days' ? formatTime(updatedAt) : formatDay(updatedAt);
-      return `${project?.name ?? t('savedWork.noProject')} · ${date}`;
+      const date = layout === 'days' ? formatTime(updatedAt, formatter) : formatDay(updatedAt);
+      return `${project?.name ?? formatter.t('savedWork.noProject')}\u00A0· ${date}`;
     }
 
     function getDayLabel({ updatedAt }: ListedCalculation, previous?: ListedCalculation) {
@@ -63,7 +63,7 @@ export function RecordList({ layout, ...listProps }: RecordListProps) {
         </View>
       );
     };
-  }, [layout, t, formatDay, formatDayAndTime, openRecord, deleteRecord, showActions]);
+  }, [layout, formatter, formatDay, formatDayAndTime, openRecord, deleteRecord, showActions]);
 
   return (
     <>

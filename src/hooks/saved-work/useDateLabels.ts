@@ -7,13 +7,16 @@ import { useFormatter } from '../useFormatter';
 
 export function useDateLabels() {
   const { services } = useAppEnvironment();
-  const { t, language } = useFormatter();
+  const formatter = useFormatter();
   return useMemo(() => {
-    const formatDay = (date: Date) => formatRelativeDay(date, services.getCurrentTime(), language);
+    const formatDay = (date: Date) => formatRelativeDay(date, services.getCurrentTime(), formatter);
     return {
       formatDay,
       formatDayAndTime: (date: Date) =>
-        t('savedWork.dayAndTime', { day: formatDay(date), time: formatTime(date) }),
+        formatter.t('savedWork.dayAndTime', {
+          day: formatDay(date),
+          time: formatTime(date, formatter),
+        }),
     };
-  }, [services, t, language]);
+  }, [services, formatter]);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Appearance } from 'react-native';
 
 import type { Services } from '..';
+import { getResponseTimeoutMs } from './accessibility';
 import { openDeviceDatabase } from './database';
 import { deviceFilePicker, deviceFileSharer } from './files';
 import { deviceHaptics } from './haptics';
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     getLocale: getDeviceLocale,
     setNativeTheme: (theme) =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    getResponseTimeoutMs,
     haptics: deviceHaptics,
     filePicker: deviceFilePicker,
     fileSharer: deviceFileSharer,

@@ -7,10 +7,11 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseSync } from 'expo-sqlite';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { getWriteErrorCode, runTransaction } from '@/storage/transaction';
 
+import { getResponseTimeoutMs } from './accessibility';
 import { openDeviceDatabase } from './database';
 import { deviceFilePicker, deviceFileSharer } from './files';
 import { deviceHaptics } from './haptics';
@@ -20,7 +21,10 @@ import { WebViewReportPreview } from './WebViewReportPreview';
 
 // expo-file-system runs on the in-memory file system that the library ships for Jest.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(),
+  getCalendars: () => [{ uses24hourClock: false }],
+}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }));
@@ -295,6 +299,7 @@ describe('locale', () => {
       },
     ]);
     expect(getDeviceLocale()).toEqual({
+      uses12HourClock: true,
       languageTags: ['es-ES', 'en-US'],
       regionCode: 'ES',
       decimalSeparator: ',',
@@ -319,5 +324,19 @@ describe('haptics', () => {
   test('an error is an error notification', () => {
     deviceHaptics.signalError();
     expect(notificationAsync).toHaveBeenCalledWith('error');
+  });
+});
+
+describe('the time to respond', () => {
+  test('is the one that the system recommends', async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(false);
+    AccessibilityInfo.getRecommendedTimeoutMillis.mockResolvedValueOnce(10_000);
+    await expect(getResponseTimeoutMs(6000)).resolves.toBe(10_000);
+  });
+
+  test('is half a minute with a screen reader', async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+    AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(async (ms) => ms);
+    await expect(getResponseTimeoutMs(6000)).resolves.toBe(30_000);
   });
 });

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '../locale';
 
@@ -8,6 +8,7 @@ export function getDeviceLocale(): DeviceLocale {
   return {
     languageTags: locales.map(({ languageTag }) => languageTag),
     regionCode,
+    uses12HourClock: getCalendars()[0].uses24hourClock === false,
     decimalSeparator: decimalSeparator === ',' ? ',' : '.',
     groupSeparator: digitGroupingSeparator ?? '',
   };

@@ -27,7 +27,7 @@ export function* generateSearchLines(
   const { calculatorId, dataSource, headline, values, warnings, checks, steps } = record;
   const definition = findCalculator(calculatorId);
   const formatLine = (label: DisplayValue, value: DisplayValue) =>
-    `${formatValue(label)}: ${formatValue(value)}`;
+    formatValue(label) + t('common.labelSeparator') + formatValue(value);
 
   yield formatLine(headline.label, describeHeadline(headline));
   if (definition) yield t(definition.nameKey);
@@ -48,7 +48,7 @@ export function createSearchText(record: SearchableRecord): string {
   const lines = INDEX_FORMATTERS.flatMap((formatter) => [
     ...generateSearchLines(record, formatter),
   ]);
-  const text = lines.join(' ');
+  const text = lines.join(' ').replaceAll('：', ' ');
   // The whole part is a word of its own, so that `236` finds 236.8.
   const wholeParts = text.match(/\b\d{2,}(?=\.\d)/g) ?? [];
   return normalizeSearchText([...new Set([...text.split(' '), ...wholeParts])].join(' '));

@@ -1,5 +1,6 @@
 export const common = {
   listSeparator: ', ',
+  labelSeparator: ': ',
   today: 'Today',
   yesterday: 'Yesterday',
   back: 'Back',

@@ -2,6 +2,7 @@ import type { common as source } from '../en/common';
 
 export const common: typeof source = {
   listSeparator: ', ',
+  labelSeparator: ': ',
   today: 'Hoy',
   yesterday: 'Ayer',
   back: 'Atrás',

@@ -2,6 +2,7 @@ import type { common as source } from '../en/common';
 
 export const common: typeof source = {
   listSeparator: '、',
+  labelSeparator: '：',
   today: '今天',
   yesterday: '昨天',
   back: '返回',
