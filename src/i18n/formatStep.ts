@@ -4,7 +4,9 @@ import { formatNumber, STEP_SIGNIFICANT_DIGITS, type NumberSeparators } from './
 import { appendUnit } from './formatter';
 
 export interface FormattedStep {
-  /** `Q_c = Q_1 − Q_2`; pass it to `splitSubscripts` for display. */
+  /** `Q_1 − Q_2`; pass it to `splitSubscripts` for display. */
+  formula: string;
+  /** `Q_c = Q_1 − Q_2` */
   equation: string;
   /** `401.14 − 164.342` */
   substitution: string;
@@ -24,8 +26,13 @@ function localizeFormula(formula: string, { decimalSeparator }: NumberSeparators
   return decimalSeparator === ',' ? formula.replace(/,/g, ';').replace(/\./g, ',') : formula;
 }
 
+/** Joins each operator to its right operand, so that a wrapped line starts with the operator. */
+function bindOperators(formula: string): string {
+  return formula.replace(/ ([+−×÷]) /g, ' $1\u00A0');
+}
+
 export function formatStep(step: Step, separators: NumberSeparators): FormattedStep {
-  const formula = localizeFormula(step.formula, separators);
+  const formula = bindOperators(localizeFormula(step.formula, separators));
   // Operands are not grouped, so that the line can be keyed into a calculator as printed.
   const operandSeparators = { ...separators, groupSeparator: '' };
   const substitution = formula.replace(IDENTIFIER_PATTERN, (identifier) => {
@@ -35,6 +42,7 @@ export function formatStep(step: Step, separators: NumberSeparators): FormattedS
     return operand < 0 ? `(${text})` : text;
   });
   return {
+    formula,
     equation: `${step.symbol} = ${formula}`,
     substitution,
     value: appendUnit(formatNumber(step.value, separators, STEP_SIGNIFICANT_DIGITS), step.unit),

@@ -67,11 +67,13 @@ describe('a step', () => {
   };
 
   test('substitutes operands to six digits, with negative ones in parentheses', () => {
-    expect(formatStep(step, DOT_SEPARATORS).substitution).toBe('max(1.5, 1234.57 × (−0.28))');
+    expect(formatStep(step, DOT_SEPARATORS).substitution).toBe('max(1.5, 1234.57 ×\u00A0(−0.28))');
   });
 
   test('separates arguments with a semicolon where the comma is decimal', () => {
-    expect(formatStep(step, COMMA_SEPARATORS).substitution).toBe('max(1,5; 1234,57 × (−0,28))');
+    expect(formatStep(step, COMMA_SEPARATORS).substitution).toBe(
+      'max(1,5; 1234,57 ×\u00A0(−0,28))',
+    );
   });
 });
 

@@ -17,7 +17,7 @@ export const sizes = {
   actionMinimumWidth: 84,
   labelMinimumWidth: 120,
   unitChoiceMinimumWidth: 160,
-  tableColumnMinimumWidth: 76,
+  formulaCharacterWidth: 9,
   swipeAction: 80,
   footer: 76,
   emptyStateMaximumWidth: 440,

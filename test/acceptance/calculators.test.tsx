@@ -39,7 +39,7 @@ test('check 2: 480 V, 100 A and PF 0.9 show 74.82 kW with a toast and the steps'
   await calculatePower(POWER_INPUTS);
   expect(getHeadline().getByText('74.82 kW')).toBeOnTheScreen();
   expect(screen.getByText('Calculated')).toBeOnTheScreen();
-  expect(screen.getByText('= √3 × 480 × 100 × 0.9 ÷ 1000')).toBeOnTheScreen();
+  expect(screen.getByText('√3 × 480 × 100 × 0.9 ÷ 1000')).toBeOnTheScreen();
   expect(screen.getByText('= 74.8246 kW')).toBeOnTheScreen();
 });
 

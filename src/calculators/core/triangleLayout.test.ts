@@ -1,4 +1,4 @@
-import { layOutTriangle } from './triangleLayout';
+import { getMaximumTextScale, layOutTriangle } from './triangleLayout';
 
 const WIDTH = 320;
 
@@ -23,17 +23,30 @@ test('both triangles are to scale', () => {
   ]);
 });
 
-describe.each([
+const CORRECTIONS = [
   [75, 25],
   [2, 1],
   [2000, 0],
   [2000, 1990],
   [33, 32],
-])('from %d to %d kvar', (initialKvar, correctedKvar) => {
-  const { labels, lineHeight, height } = layOutTriangle(
+];
+const TEXT_SCALES = [1, getMaximumTextScale(WIDTH)];
+
+describe.each(
+  CORRECTIONS.flatMap((correction) => TEXT_SCALES.map((textScale) => [...correction, textScale])),
+)('from %d to %d kvar at text scale %d', (initialKvar, correctedKvar, textScale) => {
+  const { areas, labels, lineHeight, height } = layOutTriangle(
     createFigure(initialKvar, correctedKvar),
     WIDTH,
+    textScale,
   );
+
+  test('the outer label ends above the hypotenuse', () => {
+    const [area] = areas;
+    const label = labels.find(({ role }) => role === 'initial');
+    const hypotenuseY = area.y + area.height * (1 - (label.x - area.x) / area.width);
+    expect(label.y + 2 * lineHeight).toBeLessThan(hypotenuseY - 4);
+  });
 
   test('the capacitor label ends above the remaining label', () => {
     const [capacitorLabel, remainingLabel] = labels.filter(({ anchor }) => anchor === 'start');

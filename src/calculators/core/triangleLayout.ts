@@ -26,14 +26,21 @@ export interface TriangleLayout {
   description: Message;
 }
 
-const LINE_HEIGHT = 17;
-const LABEL_HEIGHT = 2 * LINE_HEIGHT;
 const LABEL_GAP = 8;
-const SIDE_LABEL_WIDTH = 100;
 const MAXIMUM_PLOT_HEIGHT = 180;
 const MARGIN = 4;
+const LEGEND_LINE_LENGTH = 16;
+
+// These lengths are for a `textScale` of 1.
+const LINE_HEIGHT = 17;
+const SIDE_LABEL_WIDTH = 100;
+const OUTER_LABEL_WIDTH = 80;
 /** The smallest corrected triangle that has room for its label inside. */
 const INNER_LABEL_MINIMUM = { width: 180, height: 56 };
+/** The narrowest drawing that has room for the labels on both sides of the triangle. */
+const MINIMUM_WIDTH = 200;
+
+const MAXIMUM_TEXT_SCALE = 1.5;
 
 const describeKw = (value: number): DisplayValue => ({ value, unit: 'kW' });
 const describeKva = (value: number): DisplayValue => ({ value, unit: 'kVA' });
@@ -54,10 +61,21 @@ function describeTriangle({ activePowerKw, initial, corrected }: TriangleFigure)
     : createMessage('common.triangle.description', parameters);
 }
 
+/** The largest `textScale` at which the labels fit into `width`. */
+export function getMaximumTextScale(width: number): number {
+  return Math.min(width / MINIMUM_WIDTH, MAXIMUM_TEXT_SCALE);
+}
+
 /** Lays out the power triangle to scale within `width`, with labels that never overlap. */
-export function layOutTriangle(figure: TriangleFigure, width: number): TriangleLayout {
+export function layOutTriangle(
+  figure: TriangleFigure,
+  width: number,
+  textScale = 1,
+): TriangleLayout {
   const { activePowerKw, initial, corrected } = figure;
-  const right = width - SIDE_LABEL_WIDTH;
+  const lineHeight = LINE_HEIGHT * textScale;
+  const labelHeight = 2 * lineHeight;
+  const right = width - SIDE_LABEL_WIDTH * textScale;
   const scale = Math.min(
     (right - MARGIN) / activePowerKw,
     MAXIMUM_PLOT_HEIGHT / initial.reactivePowerKvar,
@@ -65,35 +83,35 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
   const baseWidth = activePowerKw * scale;
   const initialHeight = initial.reactivePowerKvar * scale;
   const correctedHeight = (corrected?.reactivePowerKvar ?? 0) * scale;
-  const baseline = Math.max(initialHeight, 2 * LABEL_HEIGHT) + MARGIN;
+  const centerX = right - baseWidth / 2;
+
+  // The bottom right corner of the outer label lies above and to the left of the hypotenuse.
+  const outerLabelX = Math.max(centerX - MARGIN, OUTER_LABEL_WIDTH * textScale);
+  const hypotenuseFraction = 1 - (right - outerLabelX - MARGIN) / baseWidth;
+  const outerLabelTop = hypotenuseFraction * initialHeight + LABEL_GAP + labelHeight;
+  const baseline = Math.max(initialHeight, outerLabelTop, 2 * labelHeight) + MARGIN;
 
   const origin = { x: right - baseWidth, y: baseline };
   const corner = { x: right, y: baseline };
   const initialApex = { x: right, y: baseline - initialHeight };
   const correctedApex = { x: right, y: baseline - correctedHeight };
-  const centerX = right - baseWidth / 2;
   const sideX = right + LABEL_GAP;
   const baseLabelY = baseline + LABEL_GAP;
+  const baseLines = corrected
+    ? [describeKw(activePowerKw)]
+    : [createMessage('common.triangle.active'), describeKw(activePowerKw)];
 
   const layout: TriangleLayout = {
     width,
-    height: baseLabelY + LINE_HEIGHT,
-    lineHeight: LINE_HEIGHT,
+    height: baseLabelY + baseLines.length * lineHeight,
+    lineHeight,
     description: describeTriangle(figure),
     areas: [],
     edges: [
       { from: origin, to: corner, thickness: 2, role: 'axis' },
       { from: corner, to: initialApex, thickness: 2, role: 'axis' },
     ],
-    labels: [
-      {
-        x: centerX,
-        y: baseLabelY,
-        anchor: 'middle',
-        role: 'axis',
-        lines: [describeKw(activePowerKw)],
-      },
-    ],
+    labels: [{ x: centerX, y: baseLabelY, anchor: 'middle', role: 'axis', lines: baseLines }],
   };
 
   function addHypotenuse(apex: Point, role: TriangleRole) {
@@ -110,8 +128,8 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
   const outerRole = corrected ? 'initial' : 'corrected';
   addHypotenuse(initialApex, outerRole);
   layout.labels.push({
-    x: centerX - MARGIN,
-    y: baseline - initialHeight / 2 - LABEL_HEIGHT - MARGIN,
+    x: outerLabelX,
+    y: baseline - outerLabelTop,
     anchor: 'end',
     role: outerRole,
     lines: [
@@ -122,8 +140,8 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
 
   const lowerHeight = corrected ? correctedHeight : initialHeight;
   const lowerLabelY = Math.max(
-    baseline - Math.max((lowerHeight + LABEL_HEIGHT) / 2, LABEL_HEIGHT),
-    corrected ? LABEL_HEIGHT + MARGIN : 0,
+    baseline - Math.max((lowerHeight + labelHeight) / 2, labelHeight),
+    corrected ? labelHeight + MARGIN : 0,
   );
   if (!corrected) {
     const lines = [
@@ -139,8 +157,8 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
 
   const capacitorLabelY = Math.max(
     Math.min(
-      (initialApex.y + correctedApex.y - LABEL_HEIGHT) / 2,
-      lowerLabelY - LABEL_HEIGHT - MARGIN,
+      (initialApex.y + correctedApex.y - labelHeight) / 2,
+      lowerLabelY - labelHeight - MARGIN,
     ),
     0,
   );
@@ -165,8 +183,11 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
   );
 
   const apparentLabel = describeKva(corrected.apparentPowerKva);
-  if (baseWidth >= INNER_LABEL_MINIMUM.width && correctedHeight >= INNER_LABEL_MINIMUM.height) {
-    const y = baseline - LINE_HEIGHT - MARGIN;
+  if (
+    baseWidth >= INNER_LABEL_MINIMUM.width * textScale &&
+    correctedHeight >= INNER_LABEL_MINIMUM.height * textScale
+  ) {
+    const y = baseline - lineHeight - MARGIN;
     layout.labels.push({
       x: right - LABEL_GAP,
       y,
@@ -176,14 +197,19 @@ export function layOutTriangle(figure: TriangleFigure, width: number): TriangleL
     });
   } else {
     const line = { items: [createMessage('common.triangle.after'), apparentLabel], separator: ' ' };
+    // As a legend: a sample of the corrected hypotenuse, then its label.
+    const y = layout.height + LABEL_GAP;
+    const from = { x: MARGIN, y: y + lineHeight / 2 };
+    const to = { x: MARGIN + LEGEND_LINE_LENGTH, y: from.y };
+    layout.edges.push({ from, to, thickness: 3, role: 'corrected' });
     layout.labels.push({
-      x: centerX,
-      y: layout.height,
-      anchor: 'middle',
+      x: to.x + LABEL_GAP,
+      y,
+      anchor: 'start',
       role: 'corrected',
       lines: [line],
     });
-    layout.height += LINE_HEIGHT;
+    layout.height = y + lineHeight;
   }
   return layout;
 }

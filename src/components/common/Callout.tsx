@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import type { IconName } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
 import { TONES, type Tone } from '@/theme/tones';
+import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -19,10 +21,17 @@ interface CalloutProps {
 export function Callout({ tone, icon, title, children }: CalloutProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const titleLineHeight = TEXT_VARIANTS.body.style.lineHeight * useWindowDimensions().fontScale;
+  // Large text needs the whole width, so the icon moves above it.
+  const isStacked = useIsTextLarge();
   return (
-    <View style={[styles.callout, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} />
-      <View style={styles.content}>
+    <View
+      style={[styles.callout, !isStacked && styles.row, { backgroundColor: colors[background] }]}
+    >
+      <View style={[styles.icon, !isStacked && { height: titleLineHeight }]}>
+        <Icon name={icon} size="medium" color={foreground} />
+      </View>
+      <View style={[styles.content, !isStacked && styles.rowContent]}>
         <ThemedText weight="semibold" color={foreground}>
           {title}
         </ThemedText>
@@ -33,6 +42,14 @@ export function Callout({ tone, icon, title, children }: CalloutProps) {
 }
 
 const styles = StyleSheet.create({
-  callout: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
-  content: { flex: 1, gap: spacing.xxs },
+  callout: {
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+  },
+  row: { flexDirection: 'row' },
+  icon: { justifyContent: 'center' },
+  content: { gap: spacing.xxs },
+  rowContent: { flex: 1 },
 });

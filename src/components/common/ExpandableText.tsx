@@ -8,11 +8,30 @@ import { spacing } from '@/theme/metrics';
 import { TextButton } from './TextButton';
 import { ThemedText } from './ThemedText';
 
-const COLLAPSED_LINE_COUNT = 2;
+export const COLLAPSED_LINE_COUNT = 2;
+
+interface ShowMoreButtonProps {
+  isExpanded: boolean;
+  color?: ColorName;
+  onPress: () => void;
+}
+
+/** Follows a text. Its touch target extends into the bottom padding of the enclosing card. */
+export function ShowMoreButton({ isExpanded, color, onPress }: ShowMoreButtonProps) {
+  const { t } = useFormatter();
+  return (
+    <TextButton
+      label={t(isExpanded ? 'common.showLess' : 'common.showMore')}
+      aria-expanded={isExpanded}
+      color={color}
+      onPress={onPress}
+      style={styles.toggle}
+    />
+  );
+}
 
 /** Two lines of text, with "Show more" only if there is more. */
 export function ExpandableText({ text, actionColor }: { text: string; actionColor?: ColorName }) {
-  const { t } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const [visibleHeight, setVisibleHeight] = useState<number>();
   const [fullHeight, setFullHeight] = useState<number>();
@@ -38,12 +57,10 @@ export function ExpandableText({ text, actionColor }: { text: string; actionColo
         </ThemedText>
       </View>
       {(isExpanded || isTextHidden) && (
-        <TextButton
-          label={t(isExpanded ? 'common.showLess' : 'common.showMore')}
-          aria-expanded={isExpanded}
+        <ShowMoreButton
+          isExpanded={isExpanded}
           color={actionColor}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.toggle}
         />
       )}
     </View>

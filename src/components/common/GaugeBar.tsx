@@ -6,6 +6,9 @@ import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { borderWidths, radii, sizes } from '@/theme/metrics';
 import { STATUS_APPEARANCES, TONES } from '@/theme/tones';
 
+/** The line and the gap on either side of it. */
+const MARK_WIDTH = 3 * borderWidths.thick;
+
 const toPercent = (fraction: number): DimensionValue => `${fraction * 100}%`;
 
 /** Decorative: the value and the limit beside it are its text equivalent. */
@@ -34,12 +37,15 @@ const useStyles = createStylesHook((colors) => ({
   gauge: { height: sizes.gaugeMark, justifyContent: 'center' },
   track: { borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colors.divider },
   fill: { height: sizes.gaugeTrack, minWidth: borderWidths.thick, borderRadius: radii.pill },
+  // The side borders cut a gap into the fill, on which the mark alone has too little contrast.
   mark: {
     position: 'absolute',
-    width: borderWidths.thick,
+    width: MARK_WIDTH,
     height: sizes.gaugeMark,
-    marginLeft: -borderWidths.thin,
-    borderRadius: radii.pill,
+    marginLeft: -MARK_WIDTH / 2,
+    borderLeftWidth: borderWidths.thick,
+    borderRightWidth: borderWidths.thick,
+    borderColor: colors.cardBackground,
     backgroundColor: colors.textPrimary,
   },
 }));

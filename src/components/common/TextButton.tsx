@@ -26,5 +26,11 @@ export function TextButton({ label, icon, color = 'accent', style, ...props }: T
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingVertical: spacing.sm,
+  },
 });

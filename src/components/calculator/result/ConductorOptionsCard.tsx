@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { ConductorOption } from '@/calculators/core/result';
 import { useDatabaseQuery } from '@/hooks/useDatabase';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import type { Database } from '@/services/database';
 import { listDeletedPackIds } from '@/storage/cablePackRepository';
 import { spacing } from '@/theme/metrics';
@@ -33,6 +34,7 @@ function useDeletedPackIds(options: ConductorOption[]): string[] {
 export function ConductorOptionsCard({ options }: { options: ConductorOption[] }) {
   const { formatValue, t } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const deletedPackIds = useDeletedPackIds(options);
   const unfoldedOptions = useMemo(() => options.filter(({ isFolded }) => !isFolded), [options]);
 
@@ -53,7 +55,7 @@ export function ConductorOptionsCard({ options }: { options: ConductorOption[] }
       {unfoldedOptions.length < options.length && (
         <Button
           variant="secondary"
-          icon="list-outline"
+          icon={isTextLarge ? undefined : 'list-outline'}
           label={t('cables.options.showAll', { total: formatValue(options.length) })}
           onPress={() => setIsSheetOpen(true)}
           style={styles.showAll}

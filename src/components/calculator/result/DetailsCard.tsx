@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DetailGroup } from '@/calculators/core/result';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import { spacing } from '@/theme/metrics';
 
 import { Card, DividedRows } from '../../common/Card';
@@ -14,21 +15,22 @@ export function DetailsCard({
   group: DetailGroup;
 }) {
   const { formatValue } = useFormatter();
+  const isStacked = useIsTextLarge();
   return (
     <Card title={formatValue(title)} style={styles.card}>
       <DividedRows>
         {entries.map(({ label, value }, index) => (
-          <View key={index} accessible style={styles.row}>
-            <ThemedText color="textSecondary" style={styles.label}>
+          <View key={index} accessible style={isStacked ? styles.stack : styles.row}>
+            <ThemedText color="textSecondary" style={!isStacked && styles.rowLabel}>
               {formatValue(label)}
             </ThemedText>
-            <ThemedText weight="semibold" isTabular align="right">
+            <ThemedText weight="semibold" isTabular style={!isStacked && styles.rowValue}>
               {formatValue(value)}
             </ThemedText>
           </View>
         ))}
         {conductorSource && (
-          <View style={styles.note}>
+          <View style={styles.stack}>
             <ThemedText weight="semibold">{formatValue(conductorSource.label)}</ThemedText>
             <ExpandableText text={formatValue(conductorSource.value)} />
           </View>
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  note: { gap: spacing.xxs, paddingVertical: spacing.sm },
-  label: { flexGrow: 1, flexBasis: '45%' },
+  stack: { gap: spacing.xxs, paddingVertical: spacing.sm },
+  rowLabel: { flexGrow: 1, flexBasis: '45%' },
+  rowValue: { marginLeft: 'auto', textAlign: 'right' },
 });

@@ -2,24 +2,26 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BarFigure, Figure } from '@/calculators/core/figures';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import { spacing } from '@/theme/metrics';
 
 import { Card } from '../../common/Card';
 import { GaugeBar } from '../../common/GaugeBar';
 import { SplitRow } from '../../common/SplitRow';
 import { ThemedText } from '../../common/ThemedText';
+import { LabeledRow } from './LabeledRow';
 import { TriangleDrawing } from './TriangleDrawing';
 
 function BarsCard({ figure: { title, bars, axisLabels, note } }: { figure: BarFigure }) {
   const { formatValue } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card title={formatValue(title)}>
       {bars.map(({ label, value, gauge, status }, index) => (
         <View key={index} accessible style={styles.bar}>
-          <SplitRow>
-            <ThemedText color="textSecondary">{formatValue(label)}</ThemedText>
+          <LabeledRow label={formatValue(label)} color="textSecondary" isStacked={isTextLarge}>
             <ThemedText weight="semibold">{formatValue(value)}</ThemedText>
-          </SplitRow>
+          </LabeledRow>
           <GaugeBar gauge={gauge} status={status} />
         </View>
       ))}

@@ -1,24 +1,27 @@
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import type { Table, TableCell } from '@/calculators/core/result';
+import { useCardContentWidth } from '@/hooks/useCardContentWidth';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { DisplayValue } from '@/i18n/displayValue';
-import type { Formatter } from '@/i18n/formatter';
+import { isQuantity } from '@/i18n/displayValue';
 import { sizes, spacing } from '@/theme/metrics';
 
-import { BadgeRow, CheckStatusBadge } from '../../common/Badge';
+import { CheckStatusBadge } from '../../common/Badge';
 import { Card, DividedRows } from '../../common/Card';
-import { SplitRow } from '../../common/SplitRow';
 import { ThemedText } from '../../common/ThemedText';
+import { LabeledRow } from './LabeledRow';
+import { estimateColumnWidths, type ColumnWidth } from './tableLayout';
+
+const COLUMN_GAP = spacing.sm;
 
 function CellContent({ cell, isRowName }: { cell: TableCell; isRowName: boolean }) {
   const { formatValue } = useFormatter();
   const text = formatValue(cell.value);
   if (cell.status) {
     return (
-      <BadgeRow>
+      <View style={styles.badge}>
         <CheckStatusBadge status={cell.status} label={text} />
-      </BadgeRow>
+      </View>
     );
   }
   return (
@@ -33,37 +36,61 @@ function CellContent({ cell, isRowName }: { cell: TableCell; isRowName: boolean 
   );
 }
 
-/** The room that a badge's icon and padding take, in characters. */
-const BADGE_CHARACTER_COUNT = 4;
-
-/** Gives each column a share of the width in proportion to its longest unbreakable text. */
-function getColumnStyles({ columns, rows }: Table, formatValue: Formatter['formatValue']) {
-  const measureText = (value: DisplayValue) =>
-    Math.max(
-      ...formatValue(value)
-        .split(' ')
-        .map((word) => word.length),
-    );
-  const measureCell = (cell?: TableCell) =>
-    cell ? measureText(cell.value) + (cell.status ? BADGE_CHARACTER_COUNT : 0) : 0;
-
-  return columns.map((header, index): ViewStyle => ({
-    flex: 1 + Math.max(measureText(header), ...rows.map((cells) => measureCell(cells[index]))),
+/** Spare width goes mostly to the columns whose texts would otherwise wrap. */
+function getColumnStyle({ minimum, preferred }: ColumnWidth, index: number): ViewStyle {
+  return {
+    flexBasis: minimum,
+    flexGrow: preferred - minimum / 2,
     alignItems: index > 0 ? 'flex-end' : 'stretch',
-  }));
+  };
 }
 
 export function TableCard({ table }: { table: Table }) {
   const { title, columns, rows, note } = table;
   const { t, formatValue } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const headers = columns.map(formatValue);
-  const columnStyles = getColumnStyles(table, formatValue);
-  // With large text the columns do not fit side by side, so each cell takes a line.
-  const isStacked = width / fontScale < columns.length * sizes.tableColumnMinimumWidth;
+  const columnWidths = estimateColumnWidths(table, formatValue, fontScale);
+  const columnStyles = columnWidths.map(getColumnStyle);
+  const minimumWidth = columnWidths.reduce(
+    (width, { minimum }) => width + minimum,
+    COLUMN_GAP * (columns.length - 1),
+  );
+  // Where the columns do not fit side by side, each cell takes a line.
+  const isStacked = useCardContentWidth() < minimumWidth;
 
   const describeCell = ({ value, status }: TableCell, index: number) =>
     [headers[index], formatValue(value), status && t(`common.status.${status}`)].join(' ').trim();
+
+  const renderCell = (cell: TableCell, index: number) => (
+    <View key={index} style={columnStyles[index]}>
+      <CellContent cell={cell} isRowName={index === 0} />
+    </View>
+  );
+
+  /** A number needs its column's header to serve as the heading of a stacked row. */
+  function formatRowName({ value }: TableCell): string {
+    const text = formatValue(value);
+    const isNumber = typeof value === 'number' || isQuantity(value);
+    return isNumber ? t('calculator.labeledText', { label: headers[0] ?? '', text }) : text;
+  }
+
+  const renderStackedCell = (cell: TableCell, index: number) =>
+    index === 0 ? (
+      <ThemedText key={index} weight="semibold">
+        {formatRowName(cell)}
+      </ThemedText>
+    ) : (
+      <LabeledRow
+        key={index}
+        label={headers[index] ?? ''}
+        variant="caption"
+        color="textTertiary"
+        isStacked={false}
+      >
+        <CellContent cell={cell} isRowName={false} />
+      </LabeledRow>
+    );
 
   return (
     <Card title={formatValue(title)} style={styles.card}>
@@ -91,20 +118,7 @@ export function TableCard({ table }: { table: Table }) {
             aria-label={cells.map(describeCell).join(', ')}
             style={isStacked ? styles.stackedRow : styles.row}
           >
-            {cells.map((cell, index) =>
-              isStacked ? (
-                <SplitRow key={index}>
-                  <ThemedText variant="caption" color="textTertiary">
-                    {headers[index]}
-                  </ThemedText>
-                  <CellContent cell={cell} isRowName={index === 0} />
-                </SplitRow>
-              ) : (
-                <View key={index} style={columnStyles[index]}>
-                  <CellContent cell={cell} isRowName={index === 0} />
-                </View>
-              ),
-            )}
+            {cells.map(isStacked ? renderStackedCell : renderCell)}
           </View>
         ))}
       </DividedRows>
@@ -123,10 +137,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.iconTile,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.xs,
+    gap: COLUMN_GAP,
+    paddingVertical: spacing.sm,
   },
   headerRow: { minHeight: 0, alignItems: 'flex-end' },
   stackedRow: { gap: spacing.xs, paddingVertical: spacing.sm },
+  // The badge overhangs by its padding, which aligns its digits with those of the column.
+  badge: { marginRight: -spacing.sm },
   note: { marginBottom: spacing.sm },
 });

@@ -7,16 +7,19 @@ import {
 } from 'react-native';
 
 import type { TriangleFigure } from '@/calculators/core/figures';
-import { layOutTriangle, type TriangleLayout } from '@/calculators/core/triangleLayout';
+import {
+  getMaximumTextScale,
+  layOutTriangle,
+  type TriangleLayout,
+} from '@/calculators/core/triangleLayout';
+import { useCardContentWidth } from '@/hooks/useCardContentWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, sizes, spacing } from '@/theme/metrics';
+import { radii, sizes } from '@/theme/metrics';
 import { TRIANGLE_COLORS } from '@/theme/tones';
+import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { ThemedText } from '../../common/ThemedText';
-
-/** The padding of the screen and of the card, on both sides. */
-const HORIZONTAL_PADDING = 4 * spacing.lg;
 
 /** A right triangle, drawn as the bottom border of an empty box. */
 function getAreaStyle(area: TriangleLayout['areas'][number], color: string): ViewStyle {
@@ -60,11 +63,15 @@ function getLabelStyle(
 export function TriangleDrawing({ figure }: { figure: TriangleFigure }) {
   const { colors } = useTheme();
   const { formatValue } = useFormatter();
-  const width = Math.min(
-    useWindowDimensions().width - HORIZONTAL_PADDING,
-    sizes.figureMaximumWidth,
+  const { fontScale } = useWindowDimensions();
+  const width = Math.min(useCardContentWidth(), sizes.figureMaximumWidth);
+  const textScale = Math.min(fontScale, getMaximumTextScale(width));
+  const { height, lineHeight, areas, edges, labels, description } = layOutTriangle(
+    figure,
+    width,
+    textScale,
   );
-  const { height, lineHeight, areas, edges, labels, description } = layOutTriangle(figure, width);
+  const labelFont = { fontSize: TEXT_VARIANTS.label.style.fontSize * textScale, lineHeight };
 
   return (
     <View
@@ -92,7 +99,7 @@ export function TriangleDrawing({ figure }: { figure: TriangleFigure }) {
           variant="label"
           color={TRIANGLE_COLORS[label.role].stroke}
           allowFontScaling={false}
-          style={[styles.shape, { lineHeight }, getLabelStyle(label, width)]}
+          style={[styles.shape, labelFont, getLabelStyle(label, width)]}
         >
           {label.lines.map(formatValue).join('\n')}
         </ThemedText>

@@ -55,6 +55,7 @@ export const common = {
   },
   triangle: {
     title: 'Power triangle',
+    active: 'Active',
     before: 'Before',
     after: 'After',
     capacitor: 'Capacitor',

@@ -57,6 +57,7 @@ export const common: typeof source = {
   },
   triangle: {
     title: 'Triángulo de potencias',
+    active: 'Activa',
     before: 'Antes',
     after: 'Después',
     capacitor: 'Capacitor',

@@ -57,6 +57,7 @@ export const common: typeof source = {
   },
   triangle: {
     title: '功率三角形',
+    active: '有功功率',
     before: '补偿前',
     after: '补偿后',
     capacitor: '电容器',
