@@ -35,6 +35,12 @@ describe('an empty form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^\W*Enter a value\.$/);
   });
 
+  test('names a paired field in an error that is too long for its column', async () => {
+    await fillFields({ [VOLTAGE_LABEL]: '480', Current: '1,250', 'Power factor': '0.9' });
+    await pressButton('Calculate');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Current: 1,250 can be read two ways/);
+  });
+
   test('shows no error while a value is still being typed', async () => {
     await enterText('Power factor', '0,');
     expect(screen.queryByRole('alert')).toBeNull();

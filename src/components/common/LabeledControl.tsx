@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme/metrics';
 
-import { SplitRow } from './SplitRow';
 import { ThemedText } from './ThemedText';
 
 interface LabeledControlProps {
@@ -31,10 +30,10 @@ export function LabeledControl({ label, isOptional, action, children, ref }: Lab
   return (
     <View ref={ref} style={styles.column}>
       {action ? (
-        <SplitRow style={styles.actionRow}>
+        <View style={styles.actionRow}>
           {labelText}
-          {action}
-        </SplitRow>
+          <View style={styles.action}>{action}</View>
+        </View>
       ) : (
         labelText
       )}
@@ -45,6 +44,12 @@ export function LabeledControl({ label, isOptional, action, children, ref }: Lab
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
+  actionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   // The button's touch target is taller than the label, and takes up the gaps around it.
-  actionRow: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  action: { marginVertical: -spacing.md },
 });

@@ -8,8 +8,10 @@ import {
   useFieldText,
 } from '@/hooks/calculator/useCalculatorController';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsWindowNarrow } from '@/hooks/useWindowClass';
 
 import { Chip, ChipGroup } from '../../common/Chip';
+import { IconButton } from '../../common/IconButton';
 import { LabeledControl } from '../../common/LabeledControl';
 import { OptionSheet } from '../../common/OptionSheet';
 import { PickerField } from '../../common/PickerField';
@@ -59,6 +61,7 @@ export function ChoiceControl({ field }: { field: ChoiceField }) {
   const label = useFieldLabel(field);
   const value = useFieldText(name);
   const hasError = useFieldError(name) !== undefined;
+  const SwapButton = useIsWindowNarrow() ? IconButton : TextButton;
   const Control = CONTROLS[field.control];
   const options = field.options.map((option) => ({
     value: option.value,
@@ -74,7 +77,8 @@ export function ChoiceControl({ field }: { field: ChoiceField }) {
   }
 
   const swapButton = swapWith !== undefined && (
-    <TextButton
+    <SwapButton
+      color="accent"
       icon="swap-vertical"
       label={t('calculator.swap')}
       onPress={() => changeValues({ [name]: form.getValues(swapWith), [swapWith]: value })}

@@ -7,7 +7,7 @@ export const packs: typeof source = {
   conductorCount_one: '{{total}} 种导线',
   conductorCount_other: '{{total}} 种导线',
   sizes: {
-    all: '全部',
+    all: '全部规格',
     AWG: 'AWG',
     kcmil: 'kcmil',
     awgAndKcmil: 'AWG + kcmil',
@@ -39,8 +39,8 @@ export const packs: typeof source = {
     chooseAnother: '选择其他文件',
     importedTitle: '电缆库已导入',
     openPack: '打开电缆库',
-    withoutAmpacity_one: '有 {{total}} 种导线缺少载流量，无法校核其载流量。',
-    withoutAmpacity_other: '有 {{total}} 种导线缺少载流量，无法校核其载流量。',
+    withoutAmpacity_one: '有 {{total}} 种导线缺少载流量，无法校核。',
+    withoutAmpacity_other: '有 {{total}} 种导线缺少载流量，无法校核。',
     withoutReactance_one: '有 {{total}} 种导线缺少电抗，功率因数小于 1 时算得的压降只是下限值。',
     withoutReactance_other: '有 {{total}} 种导线缺少电抗，功率因数小于 1 时算得的压降只是下限值。',
     implausible_one: '有 {{total}} 种导线的电阻需核对',
@@ -110,7 +110,7 @@ export const packs: typeof source = {
   },
   selector: {
     pack: '电缆库',
-    allMaterials: '全部',
+    allMaterials: '全部材质',
     enterConductor: '手动输入',
     defaultPackName: '我的电缆',
     targetPack: '将保存到“{{name}}”，并标记为未经核实。',
