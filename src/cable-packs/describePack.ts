@@ -1,4 +1,9 @@
-import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
+import {
+  createMessage,
+  FACT_SEPARATOR,
+  type DisplayValue,
+  type Message,
+} from '@/i18n/displayValue';
 import type { Formatter } from '@/i18n/formatter';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
@@ -39,7 +44,7 @@ export function describeImpedance(conductor: ConductorValues): DisplayValue {
     reactanceOhmPerKm === null
       ? createMessage('packs.row.noReactance')
       : describeValue('X', reactanceOhmPerKm);
-  return { items: [describeValue('R', resistanceOhmPerKm), reactance], separator: '\u00A0· ' };
+  return { items: [describeValue('R', resistanceOhmPerKm), reactance], separator: FACT_SEPARATOR };
 }
 
 export function describeAmpacity({ ampacityA }: ConductorValues): DisplayValue {
@@ -52,7 +57,7 @@ export function describeAmpacity({ ampacityA }: ConductorValues): DisplayValue {
 export function describeRowValues(conductor: ConductorValues, separator: string): DisplayValue {
   const rating = {
     items: [...describeArea(conductor), describeAmpacity(conductor)],
-    separator: '\u00A0· ',
+    separator: FACT_SEPARATOR,
   };
   return { items: [rating, describeImpedance(conductor)], separator };
 }

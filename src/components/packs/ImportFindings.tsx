@@ -6,7 +6,7 @@ import { createCountMessage } from '@/cable-packs/describePack';
 import type { ImportError } from '@/cable-packs/parseCablePack';
 import { summarizeImport } from '@/cable-packs/summarizeImport';
 import { useFormatter } from '@/hooks/useFormatter';
-import { createMessage, type DisplayValue } from '@/i18n/displayValue';
+import { createMessage, FACT_SEPARATOR, type DisplayValue } from '@/i18n/displayValue';
 import { spacing } from '@/theme/metrics';
 
 import { Callout } from '../common/Callout';
@@ -29,7 +29,7 @@ function FindingRow({ rowNumber, subject, message }: Finding) {
   const items = subject === null ? [location] : [location, subject];
   return (
     <View accessible style={styles.finding}>
-      <ThemedText weight="semibold">{formatValue({ items, separator: ' · ' })}</ThemedText>
+      <ThemedText weight="semibold">{formatValue({ items, separator: FACT_SEPARATOR })}</ThemedText>
       <ThemedText color="textSecondary">{formatValue(message)}</ThemedText>
     </View>
   );

@@ -5,6 +5,7 @@ import type { ConductorField } from '@/calculators/core/fields';
 import { useFieldError, useFieldLabel } from '@/hooks/calculator/useCalculatorController';
 import { useConductorField, type ConductorSelection } from '@/hooks/packs/useConductorField';
 import { useFormatter } from '@/hooks/useFormatter';
+import { FACT_SEPARATOR } from '@/i18n/displayValue';
 import type { Formatter } from '@/i18n/formatter';
 
 import { LabeledControl } from '../../common/LabeledControl';
@@ -30,7 +31,7 @@ function formatSelection(
     ];
     return {
       valueText: formatValue(describePackName(firstRow)),
-      description: items.join('\u00A0· '),
+      description: items.join(FACT_SEPARATOR),
     };
   }
   return {
