@@ -62,7 +62,7 @@ export function calculateCorrection({ inputs, builder }: LoadContext, load: Load
   });
   const lossReductionPercent = builder.addStep({
     label: createMessage('powerFactor.load.lossReduction'),
-    symbol: 'ΔP_loss',
+    symbol: 'ΔP',
     formula: '100 × (1 − (PF_1 ÷ PF_2)²)',
     operands: { PF_1: initial.powerFactor, PF_2: powerFactor },
     value: calculateLossReductionPercent(initial.powerFactor, powerFactor),
