@@ -10,7 +10,6 @@ export const sizes = {
   stepNumber: 24,
   illustration: 112,
   illustrationTile: 64,
-  sheetHandleWidth: 40,
   gaugeTrack: 8,
   gaugeMark: 16,
   highlightMinimumWidth: 72,

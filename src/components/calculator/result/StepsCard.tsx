@@ -15,6 +15,8 @@ import { ThemedText } from '../../common/ThemedText';
 
 const FOLDED_STEP_COUNT = 6;
 const MAXIMUM_NUMBER_SCALE = 1.25;
+/** Beyond this, a ten-digit conversion factor no longer fits on one line of a phone. */
+const MAXIMUM_FORMULA_SCALE = 1.75;
 
 /** Puts a zero-width space between nested calls: in large text, `tan(acos(0.78))` exceeds a line. */
 function allowBreaksInCalls(expression: string): string {
@@ -29,7 +31,7 @@ function getLongestTermLength(expression: string): number {
 function EquationLine({ symbol, expression }: { symbol?: string; expression: string }) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FORMULA_SCALE);
   const text = isTextLarge ? allowBreaksInCalls(expression) : expression;
   // Where the symbol leaves too little room for the longest term, the expression moves below it.
   const flexBasis = symbol
@@ -47,10 +49,14 @@ function EquationLine({ symbol, expression }: { symbol?: string; expression: str
     );
   return (
     <View style={styles.line}>
-      <ThemedText color="textSecondary">
+      <ThemedText maxFontSizeMultiplier={MAXIMUM_FORMULA_SCALE} color="textSecondary">
         {renderSubscripts(symbol ? `${symbol}\u00A0=\u00A0` : '=\u00A0')}
       </ThemedText>
-      <ThemedText color="textSecondary" style={[styles.expression, { flexBasis }]}>
+      <ThemedText
+        maxFontSizeMultiplier={MAXIMUM_FORMULA_SCALE}
+        color="textSecondary"
+        style={[styles.expression, { flexBasis }]}
+      >
         {renderSubscripts(text)}
       </ThemedText>
     </View>
@@ -79,7 +85,10 @@ function StepRow({ step, stepNumber }: { step: Step; stepNumber: number }) {
       <View style={[styles.working, !isTextLarge && { marginLeft: numberSize + spacing.sm }]}>
         <EquationLine symbol={step.symbol} expression={formula} />
         <EquationLine expression={substitution} />
-        <ThemedText weight="semibold">{`= ${value}`}</ThemedText>
+        <ThemedText
+          maxFontSizeMultiplier={MAXIMUM_FORMULA_SCALE}
+          weight="semibold"
+        >{`= ${value}`}</ThemedText>
       </View>
     </View>
   );
