@@ -11,8 +11,11 @@ import {
 } from './pageLayout';
 import { SCENES } from './scenes';
 
-// Spanish has the longest texts, and 320 is the narrowest phone.
-test.use({ locale: BROWSER_LOCALES.es, viewport: { width: 320, height: 640 } });
+const NARROWEST_PHONE = { width: 320, height: 640 };
+const TYPICAL_PHONE = { width: 390, height: 844 };
+
+// Spanish has the longest texts.
+test.use({ locale: BROWSER_LOCALES.es, viewport: NARROWEST_PHONE });
 
 async function listAxeViolations(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -26,6 +29,18 @@ async function listAxeViolations(page) {
   );
 }
 
+async function getLargeTextFaults(page) {
+  await page.evaluate(setFontScale, 2);
+  const overflowingLargeTexts = await page.evaluate(listOverflowingTexts);
+  // On the narrowest phone, a long word in 200 % text is wider than a whole line.
+  await page.setViewportSize(TYPICAL_PHONE);
+  await page.evaluate(waitForFrames);
+  const brokenLargeWords = await page.evaluate(listBrokenWords);
+  await page.setViewportSize(NARROWEST_PHONE);
+  await page.evaluate(setFontScale, 1);
+  return { overflowingLargeTexts, brokenLargeWords };
+}
+
 async function listLayoutFaults(page) {
   await page.evaluate(waitForFrames);
   const faults = {
@@ -34,12 +49,8 @@ async function listLayoutFaults(page) {
     smallTouchTargets: await page.evaluate(listSmallTouchTargets),
     axeViolations: await listAxeViolations(page),
   };
-  await page.evaluate(setFontScale, 2);
-  const overflowingLargeTexts = await page.evaluate(listOverflowingTexts);
-  await page.evaluate(setFontScale, 1);
-  return Object.entries({ ...faults, overflowingLargeTexts }).filter(
-    ([, items]) => items.length > 0,
-  );
+  const largeTextFaults = await getLargeTextFaults(page);
+  return Object.entries({ ...faults, ...largeTextFaults }).filter(([, items]) => items.length > 0);
 }
 
 for (const [sceneName, runScene] of Object.entries(SCENES)) {
