@@ -1,13 +1,10 @@
 import { CALCULATORS } from '@/calculators/registry';
 import { TRANSLATORS } from '@/i18n/translator';
 import { prepareDatabase } from '@/storage/prepareDatabase';
+import { readRecentCalculatorIds, recordCalculatorUse } from '@/storage/recentCalculatorRepository';
 
 import { openMemoryDatabase } from '../../dev/database/openMemoryDatabase';
-import {
-  listCalculatorShortcuts,
-  readRecentCalculatorIds,
-  recordCalculatorUse,
-} from './calculatorShortcuts';
+import { listCalculatorShortcuts } from './calculatorShortcuts';
 
 let database;
 beforeEach(async () => {

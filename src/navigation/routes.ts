@@ -5,8 +5,8 @@ import type { ReportSource } from '@/reports/report';
 // A type alias, because React Navigation needs the implicit index signature.
 export type RouteParameters = {
   Home: undefined;
-  Calculator: { calculatorId: string };
-  SavedCalculation: { recordId: string };
+  Calculator: { calculatorId: string; reportTitle?: string };
+  SavedCalculation: { recordId: string; reportTitle?: string };
   SavedWork: undefined;
   Project: { projectId: string };
   ReportPreview: { source: ReportSource };

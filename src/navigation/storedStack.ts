@@ -26,6 +26,7 @@ function createRouteSchema(database: Database): z.ZodType<StackRoute> {
   const recordId = createIdSchema((id) => findCalculationSummary(database, id));
   const projectId = createIdSchema((id) => findProject(database, id));
   const packId = createIdSchema((id) => findCablePack(database, id));
+  const reportTitle = z.string().optional();
 
   const source = z.discriminatedUnion('type', [
     z.object({
@@ -40,8 +41,8 @@ function createRouteSchema(database: Database): z.ZodType<StackRoute> {
 
   return z.discriminatedUnion('name', [
     z.object({ name: z.literal(['Home', 'SavedWork', 'CablePacks', 'Settings']) }),
-    z.object({ name: z.literal('Calculator'), params: z.object({ calculatorId }) }),
-    z.object({ name: z.literal('SavedCalculation'), params: z.object({ recordId }) }),
+    z.object({ name: z.literal('Calculator'), params: z.object({ calculatorId, reportTitle }) }),
+    z.object({ name: z.literal('SavedCalculation'), params: z.object({ recordId, reportTitle }) }),
     z.object({ name: z.literal('Project'), params: z.object({ projectId }) }),
     z.object({ name: z.literal('ReportPreview'), params: z.object({ source }) }),
     z.object({

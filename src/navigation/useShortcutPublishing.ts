@@ -2,12 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { useAppEnvironment } from '@/hooks/useAppEnvironment';
 import { useFormatter } from '@/hooks/useFormatter';
+import { readRecentCalculatorIds, recordCalculatorUse } from '@/storage/recentCalculatorRepository';
 
-import {
-  listCalculatorShortcuts,
-  readRecentCalculatorIds,
-  recordCalculatorUse,
-} from './calculatorShortcuts';
+import { listCalculatorShortcuts } from './calculatorShortcuts';
 
 /** The user has nothing to act on, and the next launch publishes again. */
 function logPublishError(error: unknown): void {

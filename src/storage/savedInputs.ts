@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { MATERIALS, SIZE_SYSTEMS, type ConductorSnapshot } from '@/calculators/core/conductor';
+import { conductorSchema } from '@/cable-packs/cablePack';
+import type { ConductorSnapshot } from '@/calculators/core/conductor';
 import type { FormValue, FormValues } from '@/calculators/core/fields';
 
 import { parseStoredJson } from './parseStoredJson';
@@ -12,19 +13,11 @@ const packSchema = z.object({
   verification: z.enum(['example', 'unverified']),
 });
 
-const conductorSchema = z.object({
-  id: z.string(),
-  sizeLabel: z.string(),
-  sizeSystem: z.enum(SIZE_SYSTEMS),
-  areaMm2: z.number(),
-  material: z.enum(MATERIALS),
-  resistanceOhmPerKm: z.number(),
-  reactanceOhmPerKm: z.number().nullable(),
-  ampacityA: z.number().nullable(),
-});
-
 /** Consecutive conductors of one pack, which share one copy of its name and source note. */
-const conductorGroupSchema = z.object({ pack: packSchema, conductors: z.array(conductorSchema) });
+const conductorGroupSchema = z.object({
+  pack: packSchema,
+  conductors: z.array(conductorSchema.omit({ packId: true })),
+});
 
 type ConductorGroup = z.infer<typeof conductorGroupSchema>;
 

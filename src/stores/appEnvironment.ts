@@ -4,6 +4,7 @@ import type { Services } from '@/services';
 import { prepareDatabase } from '@/storage/prepareDatabase';
 
 import { createDraftStore } from './draftStore';
+import { createRevisionStore } from './revisionStore';
 import { createSettingsStore } from './settingsStore';
 import { createToastStore } from './toastStore';
 
@@ -22,8 +23,7 @@ export function createAppEnvironment(services: Services) {
       toastStore: createToastStore(),
       /** The mounted sheets, of which only the first is presented. */
       sheetQueueStore: createStore<{ sheetIds: string[] }>(() => ({ sheetIds: [] })),
-      /** Counts writes to saved work and packs, so that screens read them again. */
-      revisionStore: createStore(() => ({ revision: 0 })),
+      revisionStore: createRevisionStore(),
     };
   } catch (error) {
     database.close();

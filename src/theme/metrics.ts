@@ -21,7 +21,7 @@ export const sizes = {
   footer: 76,
   emptyStateMaximumWidth: 440,
   figureMaximumWidth: 420,
-  sheetMaximumWidth: 560,
+  toastMaximumWidth: 560,
   contentMaximumWidth: 720,
   /** The narrowest window, at normal text size, in which two fields share a row. */
   twoColumnMinimumWidth: 350,

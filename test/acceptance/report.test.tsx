@@ -98,6 +98,19 @@ describe('a title given in the preview', () => {
     expect(getPreviewHtml()).toContain('>Main bank</h1>');
   });
 
+  test('is proposed when the result is saved', async () => {
+    await pressButton('Save');
+    expect(getInput('Title')).toHaveDisplayValue('Main bank');
+  });
+
+  test('gives way to the title under which the result is saved', async () => {
+    await pressButton('Save');
+    await enterText('Title', 'Bank 2');
+    await pressSheetButton('Save');
+    await pressButton('Export PDF');
+    expect(getPreviewHtml()).toContain('>Bank 2</h1>');
+  });
+
   test('is dropped when the calculator is closed', async () => {
     await pressButton('Back');
     await openCalculator('Power-factor correction');

@@ -9,6 +9,7 @@ import {
   getInput,
   openCalculator,
   pressButton,
+  pressSheetButton,
   relaunchApp,
   renderApp,
   selectOption,
@@ -173,6 +174,19 @@ describe('a result', () => {
     expect(getOtherProps().map((props, index) => props === previousProps[index])).not.toContain(
       false,
     );
+  });
+
+  test('is calculated without rendering the form again', async () => {
+    const previousProps = getInput('Power factor').props;
+    await pressButton('Calculate');
+    expect(getInput('Power factor').props).toBe(previousProps);
+  });
+
+  test('is saved without rendering the form again', async () => {
+    const previousProps = getInput('Power factor').props;
+    await pressButton('Save');
+    await pressSheetButton('Save');
+    expect(getInput('Power factor').props).toBe(previousProps);
   });
 });
 

@@ -92,7 +92,7 @@ const useStyles = createStylesHook((colors) => ({
   centered: { flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
   toast: {
     flexShrink: 1,
-    maxWidth: sizes.sheetMaximumWidth,
+    maxWidth: sizes.toastMaximumWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

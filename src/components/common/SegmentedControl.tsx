@@ -23,8 +23,9 @@ export interface SelectProps<Value extends string> {
 }
 
 /** Segments are equal unless a label needs more, and form a column if one line is too short. */
-function useSegmentLayout(labels: readonly string[]) {
-  const fontSize = TEXT_VARIANTS.body.style.fontSize * useWindowDimensions().fontScale;
+function useSegmentLayout(labels: readonly string[], maximumFontScale = Infinity) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, maximumFontScale);
+  const fontSize = TEXT_VARIANTS.body.style.fontSize * fontScale;
   const minimumWidths = labels.map((label) =>
     Math.max(estimateTextWidth(label, fontSize) + 2 * spacing.xs, sizes.touchTarget),
   );
@@ -41,9 +42,13 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   hasError = false,
-}: SelectProps<Value> & { hasError?: boolean }) {
+  maximumFontScale,
+}: SelectProps<Value> & { hasError?: boolean; maximumFontScale?: number }) {
   const styles = useStyles();
-  const { minimumWidths, isStacked } = useSegmentLayout(options.map((option) => option.label));
+  const { minimumWidths, isStacked } = useSegmentLayout(
+    options.map((option) => option.label),
+    maximumFontScale,
+  );
   const ruleStyle = isStacked ? styles.topRule : styles.leftRule;
   return (
     <View
@@ -71,6 +76,7 @@ export function SegmentedControl<Value extends string>({
               weight={isSelected ? 'semibold' : 'regular'}
               color={isSelected ? 'accent' : 'textSecondary'}
               align="center"
+              maxFontSizeMultiplier={maximumFontScale}
             >
               {option.label}
             </ThemedText>

@@ -5,6 +5,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme/metrics';
 
 import { useColumnStyle } from '../common/Screen';
+import { HEADER_MAXIMUM_FONT_SCALE } from '../common/ScreenHeader';
 import { SegmentedControl } from '../common/SegmentedControl';
 
 const SEGMENTS = ['history', 'favorites', 'projects'] as const;
@@ -24,6 +25,7 @@ export const SegmentBar = memo(function SegmentBar({ segment, onChange }: Segmen
         label={t('home.savedWork')}
         options={SEGMENTS.map((value) => ({ value, label: t(`savedWork.segments.${value}`) }))}
         value={segment}
+        maximumFontScale={HEADER_MAXIMUM_FONT_SCALE}
         onChange={onChange}
       />
     </View>

@@ -39,7 +39,7 @@ export function useCalculatorForm({ definition, draftId, savedInputs }: Calculat
   const { t, formatValue, separators } = useFormatter();
   const settings = useSettings();
   const writeAppState = useAppStateWrite();
-  const readSnapshots = useDatabaseQuery(createSnapshotReader);
+  const readSnapshots = useDatabaseQuery(createSnapshotReader, 'packs');
   const conductorSources = useMemo(
     () => ({ savedInputs, readSnapshots }),
     [savedInputs, readSnapshots],

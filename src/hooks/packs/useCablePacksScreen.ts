@@ -21,7 +21,7 @@ export function useCablePacksScreen() {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('packs');
   const packs = useDatabaseQuery(listCablePacks);
   const { duplicatePack, exportPack, isExporting } = usePackActions();
   const [deletion, setDeletion] = useState<PendingDeletion>();

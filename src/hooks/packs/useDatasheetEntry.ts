@@ -41,7 +41,7 @@ export function useDatasheetEntry(options: DatasheetEntryOptions) {
   const { database, services } = useAppEnvironment();
   const calculatorId = useCalculatorController().definition.id;
   const { t } = useFormatter();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('packs');
   const writeAppState = useAppStateWrite();
   const { unitSystem } = useSettings();
   const [isOpen, setIsOpen] = useState(restoredEntry !== undefined);

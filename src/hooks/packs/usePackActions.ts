@@ -19,7 +19,7 @@ export function usePackActions() {
   const { t } = formatter;
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('packs');
   const [isExporting, setIsExporting] = useState(false);
 
   function readContent(packId: string) {

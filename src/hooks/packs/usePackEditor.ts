@@ -31,7 +31,7 @@ export function usePackEditor(pack: CablePack | undefined) {
   const { t, formatValue } = formatter;
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('packs');
   const writeAppState = useAppStateWrite();
   const savedPack = pack ?? EMPTY_PACK;
   const savedId = pack?.id;

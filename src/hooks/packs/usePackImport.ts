@@ -24,7 +24,7 @@ export type ImportStep =
 export function usePackImport() {
   const { database, services } = useAppEnvironment();
   const { t } = useFormatter();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('packs');
   const [step, setStep] = useState<ImportStep>();
   const [isBusy, setIsBusy] = useState(false);
 

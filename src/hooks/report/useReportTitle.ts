@@ -6,7 +6,7 @@ import { useAppNavigation } from '../useAppNavigation';
 /** The title that the report preview left in the `params` of a calculator's route. */
 export function readReportTitle(params: object | undefined): string | undefined {
   const title = params && 'reportTitle' in params ? params.reportTitle : undefined;
-  return typeof title === 'string' ? title : undefined;
+  return typeof title === 'string' && title.trim() !== '' ? title : undefined;
 }
 
 /**

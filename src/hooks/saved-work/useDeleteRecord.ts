@@ -11,7 +11,7 @@ import { useFormatter } from '../useFormatter';
 export function useDeleteRecord(): (recordId: string) => void {
   const { t } = useFormatter();
   const showToast = useShowToast();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('savedWork');
 
   return useCallback(
     (recordId) => {

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { Database } from '@/services/database';
 import type { PageRange } from '@/storage/projectRepository';
+import { getRevision } from '@/stores/revisionStore';
 
 import { useAppEnvironment } from '../useAppEnvironment';
 
@@ -18,7 +19,7 @@ export type PageReader<Row> = (database: Database, range: PageRange) => Row[];
 export function usePagedQuery<Row>(readPage: PageReader<Row>) {
   const { database, revisionStore } = useAppEnvironment();
   const isFocused = useIsFocused();
-  const revision = useStore(revisionStore, (state) => (isFocused ? state.revision : undefined));
+  const revision = useStore(revisionStore, (state) => (isFocused ? getRevision(state) : undefined));
 
   function loadRows(limit: number) {
     const rows = readPage(database, { offset: 0, limit });

@@ -19,7 +19,7 @@ import { useFormatter } from '../useFormatter';
 export function useProjectForm(project: Project | undefined, onSaved: () => void) {
   const { database, services } = useAppEnvironment();
   const { t } = useFormatter();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('savedWork');
   const [projectId] = useState(() => project?.id ?? services.createId());
   const [errorText, setErrorText] = useState<string>();
   const form = useForm<ProjectFields>({

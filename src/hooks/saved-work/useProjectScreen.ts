@@ -15,7 +15,7 @@ export function useProjectScreen(projectId: string) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('savedWork');
   const [sheet, setSheet] = useState<ProjectSheet>();
   const project = useDatabaseQuery(
     useCallback((database: Database) => findProject(database, projectId), [projectId]),

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 
@@ -9,6 +10,7 @@ import { findProject } from '@/storage/projectRepository';
 import { appendTitleSuffix, proposeTitle, type RecordFields } from '@/storage/savedWorkFields';
 
 import { useCalculatorController } from '../calculator/useCalculatorController';
+import { readReportTitle } from '../report/useReportTitle';
 import { useAppEnvironment, useShowToast } from '../useAppEnvironment';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDatabaseWrite } from '../useDatabase';
@@ -29,8 +31,9 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
   const { t } = useFormatter();
   const { resultStore } = useCalculatorController();
   const navigation = useAppNavigation();
+  const reportTitle = readReportTitle(useRoute().params);
   const showToast = useShowToast();
-  const writeDatabase = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite('savedWork');
   const deleteDraft = useDeleteRecordDraft();
   const [errorText, setErrorText] = useState<string>();
 
@@ -44,7 +47,7 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
     const isFromToday = previous && isSameDay(previous.updatedAt, services.getCurrentTime());
     const calculatorName = t(getCalculator(calculatorId).nameKey);
     return {
-      title: proposeTitle(calculatorName, isFromToday ? previous.title : undefined),
+      title: reportTitle ?? proposeTitle(calculatorName, isFromToday ? previous.title : undefined),
       projectId: findProject(database, readLastProjectId(database) ?? '')?.id ?? null,
       isFavorite: false,
     };
@@ -81,6 +84,8 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
     services.haptics.signalSuccess();
     showToast({ text: describeSave(id) });
     onClose();
+    // The record has its own title now, and the next result must not inherit it.
+    if (reportTitle !== undefined) navigation.setParams({ reportTitle: undefined });
     if (isCopy) {
       deleteDraft(recordId);
       navigation.setParams({ recordId: id });

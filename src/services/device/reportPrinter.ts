@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { addPageRule, PAGE_MARGIN_PT, PAGE_SIZES_PT } from '@/reports/page';
 
 import type { ReportDocument, ReportPrinter } from '../reports';
+import { applyTimeout } from './applyTimeout';
 import { prepareExportFile } from './exportDirectory';
 
 const BASE_TIMEOUT_MS = 30_000;
@@ -27,17 +28,10 @@ function createPrintOptions({ html, paperSize }: ReportDocument): FilePrintOptio
 /** A native render cannot be aborted, so a file that arrives after the timeout is deleted. */
 function renderWithTimeout(report: ReportDocument): Promise<File> {
   const timeoutMs = Math.round(BASE_TIMEOUT_MS + report.html.length * TIMEOUT_MS_PER_CHARACTER);
-  return new Promise((resolve, reject) => {
-    let hasTimedOut = false;
-    const timer = setTimeout(() => {
-      hasTimedOut = true;
-      reject(new Error(`printToFileAsync timed out after ${timeoutMs} ms`));
-    }, timeoutMs);
-
-    printToFileAsync(createPrintOptions(report))
-      .then(({ uri }) => (hasTimedOut ? new File(uri).delete() : resolve(new File(uri))))
-      .finally(() => clearTimeout(timer))
-      .catch(reject);
+  const render = printToFileAsync(createPrintOptions(report)).then(({ uri }) => new File(uri));
+  return applyTimeout(render, timeoutMs, 'printToFileAsync').catch((error: unknown) => {
+    void Promise.allSettled([render.then((file) => file.delete())]);
+    throw error;
   });
 }
 
