@@ -42,7 +42,7 @@ export const packScenes = {
     await app.pressButton(t('packs.editor.addConductor'));
     await app.selectOption('AWG');
     await app.enterText(t('packs.row.size'), '6');
-    await app.enterText(t('packs.row.resistance'), '49');
+    await app.enterText(t('cables.resistance'), '49');
     await inspect('conductor-sheet');
     await app.pressButton(t('packs.row.add'));
     await inspect('filled');

@@ -17,11 +17,18 @@ export const IMPEDANCE_UNITS = ['ohmPerKm', 'ohmPerKft'] as const;
 export type ImpedanceUnit = (typeof IMPEDANCE_UNITS)[number];
 export type Validation<Value> = { ok: true; value: Value } | { ok: false; message: Message };
 
+export const ROW_LABEL_KEYS = {
+  size: 'packs.row.size',
+  resistance: 'cables.resistance',
+  reactance: 'cables.reactance',
+  ampacity: 'cables.ampacity',
+} as const;
+
 function defineNumber(
-  name: 'size' | 'resistance' | 'reactance' | 'ampacity',
+  name: keyof typeof ROW_LABEL_KEYS,
   rule: Pick<NumberField, 'range' | 'unit' | 'unitPicker'>,
 ): NumberField {
-  return { type: 'number', name, labelKey: `packs.row.${name}`, ...rule };
+  return { type: 'number', name, labelKey: ROW_LABEL_KEYS[name], ...rule };
 }
 
 const NUMBER_FIELDS = {

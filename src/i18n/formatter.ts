@@ -28,6 +28,8 @@ export interface Formatter {
   separators: NumberSeparators;
   t: Translate;
   formatValue: (value: DisplayValue) => string;
+  /** `label: value`, with the punctuation of the language. */
+  formatLabeledValue: (label: DisplayValue, value: DisplayValue) => string;
 }
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -106,5 +108,9 @@ export function createFormatter(language: Language, region: Region): Formatter {
     return appendUnit(formatAmount(value, separators), value.unit);
   }
 
-  return { language, region, separators, t, formatValue };
+  function formatLabeledValue(label: DisplayValue, value: DisplayValue): string {
+    return formatValue(label) + t('common.labelSeparator') + formatValue(value);
+  }
+
+  return { language, region, separators, t, formatValue, formatLabeledValue };
 }

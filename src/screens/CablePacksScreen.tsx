@@ -101,7 +101,7 @@ export function CablePacksScreen() {
       )}
       {deletion && (
         <ConfirmationSheet
-          title={t('packs.list.deleteTitle', { name: deletion.pack.name })}
+          title={t('common.deleteQuestion', { name: deletion.pack.name })}
           message={
             deletion.calculationCount === 0
               ? t('packs.list.deleteUnused')

@@ -82,7 +82,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
       {sheet?.type === 'edit' && <ProjectFormSheet project={project} onClose={closeSheet} />}
       {sheet?.type === 'delete' && (
         <ConfirmationSheet
-          title={t('savedWork.project.deleteTitle', { name: project.name })}
+          title={t('common.deleteQuestion', { name: project.name })}
           message={
             count > 0
               ? t('savedWork.project.deleteMessage', { count })

@@ -114,7 +114,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
         };
   const findings = [voltageWindow, powerRating].flatMap(({ finding }) => finding ?? []);
   const caption = {
-    items: [...findings, createMessage('batteryPcs.preCheck')],
+    items: [...findings, createMessage('common.preCheck')],
     separator: FACT_SEPARATOR,
   };
   return builder.build({ headline: { ...summary, caption }, highlights });

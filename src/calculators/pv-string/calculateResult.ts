@@ -33,7 +33,7 @@ export function calculateResult(inputs: CalculatorInputs): CalculationResult {
       label: createMessage('pvString.checks.coldVoltage'),
       value: coldVoltage.quantity,
       caption: {
-        items: [...findings, createMessage('pvString.preCheck')],
+        items: [...findings, createMessage('common.preCheck')],
         separator: FACT_SEPARATOR,
       },
     },

@@ -12,7 +12,7 @@ interface DiscardQuestionProps {
 /** Replaces the footer of a sheet that is being closed over typed text. */
 export function DiscardQuestion({ onDiscard, onKeepEditing }: DiscardQuestionProps) {
   const { t } = useFormatter();
-  const question = t('savedWork.form.discardQuestion');
+  const question = t('common.discardQuestion');
   useAnnouncement(question);
   return (
     <>

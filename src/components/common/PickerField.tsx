@@ -24,11 +24,11 @@ export function PickerField({
   hasError,
   onPress,
 }: PickerFieldProps) {
-  const { t } = useFormatter();
+  const { t, formatLabeledValue } = useFormatter();
   const text = valueText ?? t('calculator.choose');
   return (
     <Touchable
-      aria-label={t('calculator.labeledText', { label, text })}
+      aria-label={formatLabeledValue(label, text)}
       onPress={() => {
         Keyboard.dismiss();
         onPress();

@@ -40,7 +40,7 @@ export function UnitPicker<Unit extends UnitId>({
   onChange,
 }: UnitPickerProps<Unit>) {
   const styles = useStyles();
-  const { t } = useFormatter();
+  const { t, formatLabeledValue } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('calculator.unitOf', { label: fieldLabel });
   const { symbol } = UNITS[value];
@@ -49,7 +49,7 @@ export function UnitPicker<Unit extends UnitId>({
   return (
     <>
       <Touchable
-        aria-label={t('calculator.labeledText', { label, text: symbol })}
+        aria-label={formatLabeledValue(label, symbol)}
         style={styles.picker}
         onPress={() => {
           Keyboard.dismiss();

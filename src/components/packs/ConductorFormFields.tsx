@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ConductorEntry } from '@/cable-packs/conductorForm';
-import { IMPEDANCE_UNITS } from '@/cable-packs/conductorRules';
+import { IMPEDANCE_UNITS, ROW_LABEL_KEYS } from '@/cable-packs/conductorRules';
 import { MATERIALS, SIZE_SYSTEMS } from '@/calculators/core/conductor';
 import { UNITS, type UnitId } from '@/calculators/core/units';
 import type { ConductorFormController, TextFieldName } from '@/hooks/packs/useConductorForm';
@@ -45,7 +45,7 @@ function EntryInput({ controller, name, unit, isOptional, nextName, children }: 
         <View style={[styles.column, { flexBasis: sizes.labelMinimumWidth * fontScale }]}>
           <LabeledInput
             ref={ref}
-            label={t(`packs.row.${name}`)}
+            label={t(ROW_LABEL_KEYS[name])}
             isOptional={isOptional}
             value={value}
             hasError={error !== undefined}

@@ -12,6 +12,7 @@ import { isResistancePlausible } from '@/cable-packs/resistancePlausibility';
 import { describeConductor } from '@/calculators/core/conductor';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsTextLarge } from '@/hooks/useWindowClass';
+import { FACT_SEPARATOR } from '@/i18n/displayValue';
 import { spacing } from '@/theme/metrics';
 
 import { Badge } from '../common/Badge';
@@ -29,7 +30,9 @@ export function ConductorSummary({ conductor, leading, ...touchableProps }: Cond
   const { t, formatValue } = useFormatter();
   const name = formatValue(describeConductor(conductor));
   const warnings = isResistancePlausible(conductor) ? [] : [t('packs.plausibility.title')];
-  const label = formatValue({ items: [name, describeRowValues(conductor, ' · '), ...warnings] });
+  const label = formatValue({
+    items: [name, describeRowValues(conductor, FACT_SEPARATOR), ...warnings],
+  });
   const hasAmpacity = conductor.ampacityA !== null;
   // Large text leaves room for only the name and the ampacity on the first line.
   const isTextLarge = useIsTextLarge();

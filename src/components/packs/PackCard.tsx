@@ -42,8 +42,8 @@ export function PackCard({ pack, controller }: PackCardProps) {
       <View style={styles.actions}>
         <TextButton
           icon="copy-outline"
-          label={t('packs.list.duplicate')}
-          aria-label={nameAction(t('packs.list.duplicate'))}
+          label={t('common.duplicate')}
+          aria-label={nameAction(t('common.duplicate'))}
           onPress={() => controller.editCopy(pack.id)}
         />
         <TextButton

@@ -40,7 +40,7 @@ export function TitleAction({ title, onChange }: TitleActionProps) {
           <LabeledInput
             autoFocus
             selectTextOnFocus
-            label={t('report.preview.titleLabel')}
+            label={t('savedWork.form.title')}
             value={draftTitle}
             maxLength={MAXIMUM_NAME_LENGTH}
             returnKeyType="done"

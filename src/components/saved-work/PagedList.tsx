@@ -42,6 +42,7 @@ const CellList = memo(function CellList(props: CellListProps) {
     <FlatList
       ref={ref}
       testID="record-list"
+      tabIndex={cells.length === 0 ? 0 : undefined}
       data={cells}
       renderItem={({ item }) => item}
       ListHeaderComponent={header}

@@ -21,7 +21,7 @@ function listMenuItems({ isFavorite }: CalculationSummary, actions: RecordAction
     isFavorite
       ? ['savedWork.actions.removeFavorite', 'star', actions.toggleFavorite]
       : ['savedWork.actions.addFavorite', 'star-outline', actions.toggleFavorite],
-    ['savedWork.actions.duplicate', 'copy-outline', actions.duplicateRecord],
+    ['common.duplicate', 'copy-outline', actions.duplicateRecord],
     ['report.exportPdf', 'document-text-outline', actions.exportRecord],
   ];
 }

@@ -6,6 +6,7 @@ import { useDateLabels } from '@/hooks/saved-work/useDateLabels';
 import { useDeleteRecord } from '@/hooks/saved-work/useDeleteRecord';
 import { useOpenRecord } from '@/hooks/saved-work/useRecordDraft';
 import { useFormatter } from '@/hooks/useFormatter';
+import { FACT_SEPARATOR } from '@/i18n/displayValue';
 import { formatTime } from '@/i18n/formatDate';
 import type { ListedCalculation } from '@/storage/calculationSummaries';
 import { spacing } from '@/theme/metrics';
@@ -38,7 +39,7 @@ export function RecordList({ layout, ...listProps }: RecordListProps) {
       const { project, updatedAt } = record;
       if (layout === 'project') return formatDayAndTime(updatedAt);
       const date = layout === 'days' ? formatTime(updatedAt, formatter) : formatDay(updatedAt);
-      return `${project?.name ?? formatter.t('savedWork.noProject')}\u00A0· ${date}`;
+      return [project?.name ?? formatter.t('savedWork.noProject'), date].join(FACT_SEPARATOR);
     }
 
     function getDayLabel({ updatedAt }: ListedCalculation, previous?: ListedCalculation) {

@@ -20,7 +20,7 @@ import { useScrollToView } from './useScrollToView';
 export function useCalculatorScreen(options: CalculatorFormOptions) {
   const { definition, savedInputs } = options;
   const { services, toastStore } = useAppEnvironment();
-  const { t, formatValue } = useFormatter();
+  const { t, formatValue, formatLabeledValue } = useFormatter();
   const showToast = useShowToast();
   const { form, resultStore, conductorSources, changeValues, createDraft, refreshDraft } =
     useCalculatorForm(options);
@@ -92,10 +92,10 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
     if (!firstField) return;
     setFocusRequest({ name: firstField.name });
     AccessibilityInfo.announceForAccessibility(
-      t('calculator.labeledText', {
-        label: t(resolveDynamic(firstField.labelKey, form.getValues())),
-        text: errors[firstField.name]?.message ?? '',
-      }),
+      formatLabeledValue(
+        t(resolveDynamic(firstField.labelKey, form.getValues())),
+        errors[firstField.name]?.message ?? '',
+      ),
     );
   }
 

@@ -61,7 +61,7 @@ export function renderConductorOptions(
 
   const table = renderTable(
     [
-      t('report.columns.conductor'),
+      t('cables.conductor'),
       ...firstOption.metrics.map(({ label }) => formatValue(label)),
       t('report.columns.status'),
     ],
@@ -119,7 +119,7 @@ export function renderConductorData(
   const conductors = result.conductorOptions
     ? selectListedOptions(result.conductorOptions).map(({ conductor }) => conductor)
     : result.conductors;
-  const headers = DATA_COLUMNS.map((column) => t(`report.columns.${column}`));
+  const headers = DATA_COLUMNS.map((column) => t(`cables.${column}`));
   const oneConductorPerPack = new Map(conductors.map((conductor) => [conductor.packId, conductor]));
 
   const packs = [...oneConductorPerPack].map(([packId, packConductor]) => {

@@ -72,7 +72,7 @@ describe('watch link', () => {
     watchModule[functionName].mockReturnValue(new Promise(() => undefined));
     const outcome = deviceWatchLink.send(SUMMARY).catch((error) => error.message);
     await jest.advanceTimersByTimeAsync(5000);
-    await expect(outcome).resolves.toBe('sendSummary timed out after 5000 ms');
+    await expect(outcome).resolves.toBe(`${functionName} timed out after 5000 ms`);
   });
 
   test('a status that arrives after the timeout sends nothing', async () => {

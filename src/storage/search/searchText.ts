@@ -1,7 +1,6 @@
 import { describeHeadline, describeWarning } from '@/calculators/core/describeResult';
 import { findCalculator } from '@/calculators/registry';
 import type { CalculationSummary, SavedResult } from '@/calculators/savedCalculation';
-import type { DisplayValue } from '@/i18n/displayValue';
 import { formatNumber, STEP_SIGNIFICANT_DIGITS } from '@/i18n/formatNumber';
 import { appendUnit, createFormatter, type Formatter } from '@/i18n/formatter';
 import { LANGUAGES } from '@/i18n/languages';
@@ -22,24 +21,24 @@ export const INDEX_FORMATTERS = LANGUAGES.map((language) =>
 /** Yields the searchable content of `record` as readable lines, the most telling first. */
 export function* generateSearchLines(
   record: SearchableRecord,
-  { t, formatValue, separators }: Formatter,
+  { t, formatValue, formatLabeledValue, separators }: Formatter,
 ): Generator<string> {
   const { calculatorId, dataSource, headline, values, warnings, checks, steps } = record;
   const definition = findCalculator(calculatorId);
-  const formatLine = (label: DisplayValue, value: DisplayValue) =>
-    formatValue(label) + t('common.labelSeparator') + formatValue(value);
 
-  yield formatLine(headline.label, describeHeadline(headline));
+  yield formatLabeledValue(headline.label, describeHeadline(headline));
   if (definition) yield t(definition.nameKey);
   if (dataSource !== 'none') yield t(`common.dataSource.${dataSource}`);
-  for (const { title, body } of warnings.map(describeWarning)) yield formatLine(title, body);
-  for (const { label, value } of values) yield formatLine(label, value);
+  for (const { title, body } of warnings.map(describeWarning))
+    yield formatLabeledValue(title, body);
+  for (const { label, value } of values) yield formatLabeledValue(label, value);
   yield formatValue(headline.caption);
-  for (const { label, status } of checks) yield formatLine(label, t(`common.status.${status}`));
+  for (const { label, status } of checks)
+    yield formatLabeledValue(label, t(`common.status.${status}`));
   for (const { label, symbol, formula, value, unit } of steps) {
     const amount = appendUnit(formatNumber(value, separators, STEP_SIGNIFICANT_DIGITS), unit);
     // Subscripts are indexed as they read: `Q_c` as `Qc`.
-    yield formatLine(label, `${symbol} = ${formula} = ${amount}`.replace(/_/g, ''));
+    yield formatLabeledValue(label, `${symbol} = ${formula} = ${amount}`.replace(/_/g, ''));
   }
 }
 

@@ -40,18 +40,13 @@ export function ColumnError({ field }: { field: Field }) {
 
 /** Any other error, at the full width of the row. It names its field if the row has two. */
 export function RowError({ field, isSharingRow }: { field: Field; isSharingRow: boolean }) {
-  const { t } = useFormatter();
+  const { formatLabeledValue } = useFormatter();
   const label = useFieldLabel(field);
   const error = useErrorLayout(field);
   if (!error || (isSharingRow && error.isShort)) return null;
   const { text } = error;
   const needsLabel = isSharingRow && !text.startsWith(label);
-  return (
-    <FieldError
-      field={field}
-      text={needsLabel ? t('calculator.labeledText', { label, text }) : text}
-    />
-  );
+  return <FieldError field={field} text={needsLabel ? formatLabeledValue(label, text) : text} />;
 }
 
 const styles = StyleSheet.create({ error: { paddingTop: spacing.sm, gap: spacing.sm } });

@@ -2,6 +2,7 @@ import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import type { CalculationResult } from '@/calculators/core/result';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/useWindowClass';
 import type { IconName } from '@/theme/icons';
 import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 
@@ -29,6 +30,7 @@ export function ActionTile({ icon, label, isDisabled, isBusy = false, onPress }:
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isWindowNarrow = useIsWindowNarrow();
   return (
     <Touchable
       aria-label={label}
@@ -42,7 +44,7 @@ export function ActionTile({ icon, label, isDisabled, isBusy = false, onPress }:
       ) : (
         <Icon name={icon} color="accent" />
       )}
-      <ThemedText variant="caption" weight="semibold" align="center">
+      <ThemedText variant={isWindowNarrow ? 'label' : 'caption'} weight="semibold" align="center">
         {label}
       </ThemedText>
     </Touchable>

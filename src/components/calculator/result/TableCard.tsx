@@ -47,7 +47,7 @@ function getColumnStyle({ minimum, preferred }: ColumnWidth, index: number): Vie
 
 export function TableCard({ table }: { table: Table }) {
   const { title, columns, rows, note } = table;
-  const { t, formatValue } = useFormatter();
+  const { t, formatValue, formatLabeledValue } = useFormatter();
   const { fontScale } = useWindowDimensions();
   const headers = columns.map(formatValue);
   const columnWidths = estimateColumnWidths(table, formatValue, fontScale);
@@ -72,7 +72,7 @@ export function TableCard({ table }: { table: Table }) {
   function formatRowName({ value }: TableCell): string {
     const text = formatValue(value);
     const isNumber = typeof value === 'number' || isQuantity(value);
-    return isNumber ? t('calculator.labeledText', { label: headers[0] ?? '', text }) : text;
+    return isNumber ? formatLabeledValue(headers[0] ?? '', text) : text;
   }
 
   const renderStackedCell = (cell: TableCell, index: number) =>

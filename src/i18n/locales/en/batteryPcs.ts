@@ -1,7 +1,6 @@
 export const batteryPcs = {
   name: 'Battery and PCS',
   summary: 'Voltage window and power',
-  preCheck: 'Nameplate pre-check',
   usableWindow: 'Usable DC window',
   voltageWindow: 'Voltage window',
   mismatch: 'Mismatch',

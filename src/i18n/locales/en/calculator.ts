@@ -21,7 +21,6 @@ export const calculator = {
   unitOf: 'Unit of {{label}}',
   chooseUnit: 'Choose a unit',
   labelSuffix: ' {{text}}',
-  labeledText: '{{label}}: {{text}}',
   outdated: 'Out of date',
   outdatedMessage: 'The inputs have changed. Calculate again to update this result.',
   showAllSteps: 'Show all {{total}} steps',

@@ -1,7 +1,6 @@
 export const pvString = {
   name: 'PV string',
   summary: 'String voltage and inverter limits',
-  preCheck: 'Nameplate pre-check',
   layout_one: '{{count}} module',
   layout_other: '{{count}} modules in series',
   fields: {

@@ -64,7 +64,6 @@ export const savedWork = {
     nameRequired: 'Enter a name for the project.',
     nameTaken: 'Another project has this name.',
     tooLong: 'Use at most {{maximum}} characters.',
-    discardQuestion: 'Discard what you typed?',
   },
   save: {
     title: 'Save calculation',
@@ -83,7 +82,6 @@ export const savedWork = {
     confirmMove: 'Move',
     addFavorite: 'Add to favorites',
     removeFavorite: 'Remove from favorites',
-    duplicate: 'Duplicate',
     copySuffix: ' (copy)',
     renamed: 'Renamed',
     moved: 'Moved',
@@ -141,7 +139,6 @@ export const savedWork = {
     },
     exportAll: 'Export all as one PDF',
     delete: 'Delete project',
-    deleteTitle: 'Delete “{{name}}”?',
     deleteEmptyMessage: 'This deletes the project and its notes. It has no calculations.',
     deleteMessage_one:
       'This deletes the project and its notes. Its {{count}} calculation stays in History.',

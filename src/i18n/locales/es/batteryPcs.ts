@@ -3,7 +3,6 @@ import type { batteryPcs as source } from '../en/batteryPcs';
 export const batteryPcs: typeof source = {
   name: 'Batería y PCS',
   summary: 'Rango de tensión y potencia',
-  preCheck: 'Comprobación previa según placa',
   usableWindow: 'Rango CC útil',
   voltageWindow: 'Rango de tensión',
   mismatch: 'Incompatible',

@@ -23,7 +23,6 @@ export const calculator: typeof source = {
   unitOf: 'Unidad ({{label}})',
   chooseUnit: 'Elija la unidad',
   labelSuffix: ' {{text}}',
-  labeledText: '{{label}}: {{text}}',
   outdated: 'Desactualizado',
   outdatedMessage: 'Los datos han cambiado. Vuelva a calcular para actualizar el resultado.',
   showAllSteps: 'Ver los {{total}} pasos',

@@ -3,7 +3,6 @@ import type { pvString as source } from '../en/pvString';
 export const pvString: typeof source = {
   name: 'Cadena fotovoltaica',
   summary: 'Módulos y límites del inversor',
-  preCheck: 'Comprobación previa según placa',
   layout_one: '{{count}} módulo',
   layout_other: '{{count}} módulos en serie',
   fields: {

@@ -66,7 +66,6 @@ export const savedWork: typeof source = {
     nameRequired: 'Introduzca un nombre para el proyecto.',
     nameTaken: 'Ya hay otro proyecto con este nombre.',
     tooLong: 'Use como máximo {{maximum}} caracteres.',
-    discardQuestion: '¿Descartar lo escrito?',
   },
   save: {
     title: 'Guardar cálculo',
@@ -85,7 +84,6 @@ export const savedWork: typeof source = {
     confirmMove: 'Mover',
     addFavorite: 'Añadir a favoritos',
     removeFavorite: 'Quitar de favoritos',
-    duplicate: 'Duplicar',
     copySuffix: ' (copia)',
     renamed: 'Título cambiado',
     moved: 'Cálculo movido',
@@ -143,7 +141,6 @@ export const savedWork: typeof source = {
     },
     exportAll: 'Exportar todo en un PDF',
     delete: 'Eliminar proyecto',
-    deleteTitle: '¿Eliminar «{{name}}»?',
     deleteEmptyMessage: 'El proyecto no tiene cálculos. Se eliminará junto con sus notas.',
     deleteMessage_one:
       'Se eliminarán el proyecto y sus notas. Quedará {{count}} cálculo en el historial, sin proyecto.',

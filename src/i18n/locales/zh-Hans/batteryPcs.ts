@@ -3,7 +3,6 @@ import type { batteryPcs as source } from '../en/batteryPcs';
 export const batteryPcs: typeof source = {
   name: '电池与储能变流器',
   summary: '核对电池与 PCS 的电压和功率',
-  preCheck: '铭牌参数预校核',
   usableWindow: '可用直流电压范围',
   voltageWindow: '电压范围',
   mismatch: '不匹配',

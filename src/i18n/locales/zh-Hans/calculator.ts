@@ -23,7 +23,6 @@ export const calculator: typeof source = {
   unitOf: '{{label}}的单位',
   chooseUnit: '选择单位',
   labelSuffix: '{{text}}',
-  labeledText: '{{label}}：{{text}}',
   outdated: '结果待更新',
   outdatedMessage: '输入已修改，请重新计算以更新结果。',
   showAllSteps: '显示全部 {{total}} 步',

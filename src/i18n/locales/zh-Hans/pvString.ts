@@ -3,7 +3,6 @@ import type { pvString as source } from '../en/pvString';
 export const pvString: typeof source = {
   name: '光伏组串',
   summary: '核对组件与逆变器限值',
-  preCheck: '铭牌参数预校核',
   layout_one: '{{count}} 块组件',
   layout_other: '{{count}} 块组件串联',
   fields: {

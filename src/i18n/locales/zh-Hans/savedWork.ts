@@ -66,7 +66,6 @@ export const savedWork: typeof source = {
     nameRequired: '请输入项目名称。',
     nameTaken: '已有同名项目。',
     tooLong: '最多 {{maximum}} 个字符。',
-    discardQuestion: '放弃已输入的内容？',
   },
   save: {
     title: '保存计算',
@@ -85,7 +84,6 @@ export const savedWork: typeof source = {
     confirmMove: '移动',
     addFavorite: '加入收藏',
     removeFavorite: '取消收藏',
-    duplicate: '创建副本',
     copySuffix: '（副本）',
     renamed: '已重命名',
     moved: '已移动',
@@ -141,7 +139,6 @@ export const savedWork: typeof source = {
     },
     exportAll: '导出项目报告',
     delete: '删除项目',
-    deleteTitle: '删除“{{name}}”？',
     deleteEmptyMessage: '此项目没有计算。项目名称和备注将被删除。',
     deleteMessage_one:
       '项目名称和备注将被删除。其中 {{count}} 项计算仍保留在历史记录中，不属于任何项目。',
