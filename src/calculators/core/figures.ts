@@ -21,8 +21,6 @@ export interface BarFigure {
   type: 'bars';
   title: Message;
   bars: Bar[];
-  /** Labels for the two ends of the axis that the bars share. */
-  axisLabels?: [DisplayValue, DisplayValue];
   note?: Message;
 }
 

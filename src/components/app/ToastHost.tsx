@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useAppEnvironment } from '@/hooks/useAppEnvironment';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useIsTextLarge } from '@/hooks/useWindowClass';
 import type { Services } from '@/services';
 import type { Toast } from '@/stores/toastStore';
 import { durationsMs, radii, shadows, sizes, spacing } from '@/theme/metrics';
@@ -27,6 +28,7 @@ function ToastView({ toast, hideToast }: { toast: Toast; hideToast: () => void }
   const { services } = useAppEnvironment();
   const entranceStyle = useEntranceStyle(spacing.sm);
   const { text, status = 'pass', action } = toast;
+  const isStacked = useIsTextLarge() && action !== undefined;
 
   useEffect(() => {
     const spokenText = toast.action ? `${toast.text}. ${toast.action.label}` : toast.text;
@@ -48,9 +50,16 @@ function ToastView({ toast, hideToast }: { toast: Toast; hideToast: () => void }
   return (
     <Animated.View
       role="status"
-      style={[styles.toast, !action && styles.nonInteractive, entranceStyle]}
+      style={[
+        styles.toast,
+        isStacked && styles.stacked,
+        !action && styles.nonInteractive,
+        entranceStyle,
+      ]}
     >
-      <Icon name={STATUS_APPEARANCES[status].icon} size="medium" color="toastText" />
+      {!isStacked && (
+        <Icon name={STATUS_APPEARANCES[status].icon} size="medium" color="toastText" />
+      )}
       <ThemedText weight="semibold" color="toastText" style={styles.text}>
         {text}
       </ThemedText>
@@ -58,7 +67,7 @@ function ToastView({ toast, hideToast }: { toast: Toast; hideToast: () => void }
         <TextButton
           label={action.label}
           color="toastAction"
-          style={styles.action}
+          style={!isStacked && styles.action}
           onPress={() => {
             hideToast();
             action.onPress();
@@ -101,6 +110,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.toastBackground,
     boxShadow: shadows.raised,
   },
+  stacked: { flexDirection: 'column', gap: 0 },
   nonInteractive: { pointerEvents: 'none' },
   text: { paddingVertical: spacing.md },
   action: { marginLeft: spacing.sm },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -51,13 +51,13 @@ interface ScreenHeaderProps extends Omit<HeaderPanelProps, 'leading'> {
 /** The header is pinned, so it grows less than the content does when text is enlarged. */
 export const HEADER_MAXIMUM_FONT_SCALE = 1.3;
 
-const BackButton = memo(function BackButton() {
+function BackButton() {
   const navigation = useNavigation();
   const { t } = useFormatter();
   return (
     <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
   );
-});
+}
 
 export function ScreenHeader({ title, overline, ...panelProps }: ScreenHeaderProps) {
   const styles = useStyles();

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
@@ -22,6 +23,8 @@ interface SearchFieldProps {
 export function SearchField({ label, placeholder, value, onChangeText }: SearchFieldProps) {
   const styles = useStyles();
   const { t } = useFormatter();
+  // The results of the first keystroke are painted before its clear button.
+  const isClearable = useDeferredValue(value !== '');
   return (
     <View style={styles.field}>
       <Icon name="search-outline" color="textTertiary" />
@@ -38,7 +41,7 @@ export function SearchField({ label, placeholder, value, onChangeText }: SearchF
         enterKeyHint="search"
         style={styles.input}
       />
-      {value !== '' && (
+      {isClearable && (
         <IconButton
           icon="close-circle"
           label={t('common.clearSearch')}

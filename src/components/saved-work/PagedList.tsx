@@ -1,8 +1,12 @@
-import { memo, useEffect, useMemo, useRef, type ReactElement, type RefObject } from 'react';
+import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
-import { LatestCellsContext, useDeferredCells } from '@/hooks/saved-work/useDeferredCells';
-import { usePagedQuery, type PageReader } from '@/hooks/saved-work/usePagedQuery';
+import {
+  UrgentCellsContext,
+  usePagedCells,
+  type RowRenderer,
+} from '@/hooks/saved-work/usePagedCells';
+import type { PageReader } from '@/hooks/saved-work/usePagedQuery';
 import { spacing } from '@/theme/metrics';
 
 import { useListContentStyle } from '../common/Screen';
@@ -16,18 +20,6 @@ export interface PagedListProps<Row> {
 /** About one screen of cards is rendered at first, and one more on either side after that. */
 const INITIAL_ROW_COUNT = 8;
 const WINDOW_SCREEN_COUNT = 3;
-
-type RowRenderer<Row> = (row: Row, previousRow?: Row) => ReactElement;
-
-interface CellProps<Row> {
-  row: Row;
-  previousRow: Row | undefined;
-  renderRow: RowRenderer<Row>;
-}
-
-function Cell<Row>({ row, previousRow, renderRow }: CellProps<Row>) {
-  return <View style={styles.cell}>{renderRow(row, previousRow)}</View>;
-}
 
 interface CellListProps extends Partial<Omit<PagedListProps<ReactElement>, 'readPage'>> {
   ref: RefObject<FlatList<ReactElement> | null>;
@@ -44,7 +36,7 @@ const CellList = memo(function CellList(props: CellListProps) {
       testID="record-list"
       tabIndex={cells.length === 0 ? 0 : undefined}
       data={cells}
-      renderItem={({ item }) => item}
+      renderItem={({ item }) => <View style={styles.cell}>{item}</View>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
       ListEmptyComponent={emptyState}
@@ -68,16 +60,7 @@ export function PagedList<Row>({
   emptyState,
   renderRow,
 }: PagedListProps<Row> & { renderRow: RowRenderer<Row> }) {
-  const { rows, loadNextPage } = usePagedQuery(readPage);
-  // Cells are keyed by position, so that a new query updates the mounted ones.
-  const cells = useMemo(
-    () =>
-      rows.map((row, index) => (
-        <Cell key={index} row={row} previousRow={rows[index - 1]} renderRow={renderRow} />
-      )),
-    [rows, renderRow],
-  );
-  const deferredCells = useDeferredCells(readPage, cells);
+  const { cells, urgentCells, loadNextPage } = usePagedCells(readPage, renderRow);
   const listRef = useRef<FlatList<ReactElement>>(null);
   const isScrolledRef = useRef(false);
 
@@ -86,16 +69,16 @@ export function PagedList<Row>({
   }, [readPage]);
 
   return (
-    <LatestCellsContext value={cells}>
+    <UrgentCellsContext value={urgentCells}>
       <CellList
         ref={listRef}
-        cells={deferredCells}
+        cells={cells}
         header={header}
-        emptyState={rows.length === 0 ? emptyState : undefined}
+        emptyState={cells.length === 0 ? emptyState : undefined}
         isScrolledRef={isScrolledRef}
         onEndReached={loadNextPage}
       />
-    </LatestCellsContext>
+    </UrgentCellsContext>
   );
 }
 

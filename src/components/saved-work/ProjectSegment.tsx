@@ -67,6 +67,10 @@ export function ProjectSegment({
     (database: Database, range: PageRange) => listProjects(database, query, range),
     [query],
   );
+  const renderRow = useCallback(
+    (project: Project) => <ProjectCard project={project} query={query} />,
+    [query],
+  );
   const emptyState = query ? (
     <NoMatchState segment="projects" onClearQuery={onClearQuery} />
   ) : (
@@ -79,11 +83,7 @@ export function ProjectSegment({
 
   return (
     <>
-      <PagedList
-        readPage={readPage}
-        emptyState={emptyState}
-        renderRow={(project) => <ProjectCard project={project} query={query} />}
-      />
+      <PagedList readPage={readPage} emptyState={emptyState} renderRow={renderRow} />
       {!query && (
         <ScreenFooter>
           <Button

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
@@ -17,7 +16,7 @@ interface SegmentBarProps {
   onChange: (segment: Segment) => void;
 }
 
-export const SegmentBar = memo(function SegmentBar({ segment, onChange }: SegmentBarProps) {
+export function SegmentBar({ segment, onChange }: SegmentBarProps) {
   const { t } = useFormatter();
   return (
     <View style={[useColumnStyle(), styles.bar]}>
@@ -30,6 +29,6 @@ export const SegmentBar = memo(function SegmentBar({ segment, onChange }: Segmen
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ bar: { paddingTop: spacing.lg, paddingBottom: spacing.xs } });

@@ -36,7 +36,7 @@ function renderTriangle(figure: TriangleFigure, { formatValue }: Formatter): Mar
       aria-label="${formatValue(layout.description)}">${areas}${edges}${labels}</svg>`;
 }
 
-function renderBars({ bars, axisLabels, note }: BarFigure, { formatValue }: Formatter): Markup {
+function renderBars({ bars, note }: BarFigure, { formatValue }: Formatter): Markup {
   const rows = bars.map(
     ({ label, value, status, gauge }) => markup`
       <div class="bar">
@@ -47,10 +47,8 @@ function renderBars({ bars, axisLabels, note }: BarFigure, { formatValue }: Form
         ${renderGauge(gauge, status)}
       </div>`,
   );
-  const axis = axisLabels?.map((label) => markup`<span>${formatValue(label)}</span>`);
   return markup`
     ${rows}
-    ${axis && markup`<div class="split note">${axis}</div>`}
     ${note && renderNote(formatValue(note))}`;
 }
 

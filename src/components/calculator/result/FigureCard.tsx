@@ -7,12 +7,11 @@ import { spacing } from '@/theme/metrics';
 
 import { Card } from '../../common/Card';
 import { GaugeBar } from '../../common/GaugeBar';
-import { SplitRow } from '../../common/SplitRow';
 import { ThemedText } from '../../common/ThemedText';
 import { LabeledRow } from './LabeledRow';
 import { TriangleDrawing } from './TriangleDrawing';
 
-function BarsCard({ figure: { title, bars, axisLabels, note } }: { figure: BarFigure }) {
+function BarsCard({ figure: { title, bars, note } }: { figure: BarFigure }) {
   const { formatValue } = useFormatter();
   const isTextLarge = useIsTextLarge();
   return (
@@ -25,15 +24,6 @@ function BarsCard({ figure: { title, bars, axisLabels, note } }: { figure: BarFi
           <GaugeBar gauge={gauge} status={status} />
         </View>
       ))}
-      {axisLabels && (
-        <SplitRow style={styles.axis}>
-          {axisLabels.map((label, index) => (
-            <ThemedText key={index} variant="caption" color="textTertiary">
-              {formatValue(label)}
-            </ThemedText>
-          ))}
-        </SplitRow>
-      )}
       {note && (
         <ThemedText variant="caption" color="textTertiary">
           {formatValue(note)}
@@ -53,4 +43,4 @@ export function FigureCard({ figure }: { figure: Figure }) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { gap: spacing.xs }, axis: { marginTop: -spacing.sm } });
+const styles = StyleSheet.create({ bar: { gap: spacing.xs } });

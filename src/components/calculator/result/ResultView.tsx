@@ -51,7 +51,7 @@ export function ResultView({ recordId }: { recordId?: string }) {
   // The answer is painted first; its actions and long explanation follow.
   const hasActions = useDeferredValue(result !== undefined);
   // Checks that passed for earlier inputs must not be read as passing for the edited ones.
-  const explainedResult = useDeferredValue(isOutdated ? undefined : result);
+  const explainedResult = useDeferredValue(isOutdated ? null : result, null);
   const { height: windowHeight } = useWindowDimensions();
   if (!result) return null;
 
