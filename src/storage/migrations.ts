@@ -74,7 +74,9 @@ export const MIGRATIONS: readonly string[] = [
   CREATE VIRTUAL TABLE calculation_search USING fts5 (
     title, project, search_text, tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2'
   );
-  CREATE VIRTUAL TABLE title_search USING fts5 (title, tokenize = 'unicode61 remove_diacritics 2');
+  CREATE VIRTUAL TABLE title_search USING fts5 (
+    title, tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2'
+  );
   CREATE VIRTUAL TABLE project_search USING fts5 (
     name, notes, tokenize = 'unicode61 remove_diacritics 2'
   );

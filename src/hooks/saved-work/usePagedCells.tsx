@@ -6,7 +6,7 @@ import { usePagedQuery, type PageReader } from './usePagedQuery';
 export type RowRenderer<Row> = (row: Row, previousRow?: Row) => ReactElement;
 
 /** The rows above the keyboard, which a new query updates in the frame of its keystroke. */
-const URGENT_ROW_COUNT = 3;
+const URGENT_ROW_COUNT = 2;
 
 /** Carries the urgent cells past the list, so that the list itself need not render. */
 export const UrgentCellsContext = createContext<ReactElement[]>([]);
