@@ -11,6 +11,7 @@ export const savedWorkScenes = {
     await inspect('project-sheet');
     await app.enterText(t('savedWork.form.projectName'), 'Depot');
     await app.pressButton(t('savedWork.project.create'));
+    await app.pressRow('Depot');
     await inspect('project');
   },
 
