@@ -113,6 +113,6 @@ const useStyles = createStylesHook((colors) => ({
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flexGrow: 1, flexBasis: sizes.labelMinimumWidth },
   stackedTitle: { width: '100%' },
-  details: { gap: spacing.sm, paddingRight: spacing.xxl },
+  details: { gap: spacing.sm, paddingRight: spacing.xl },
   actionsButton: { position: 'absolute', right: spacing.xs, bottom: 0 },
 }));
