@@ -2,6 +2,8 @@ const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx', '**/src/services/device/**/*.test.ts'],
+  // A list's batch timer would otherwise update it between two steps of a test, outside act().
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
 });

@@ -62,3 +62,12 @@ test('a reload reopens the same calculator with its inputs', async ({ page }) =>
   await page.reload();
   await expect(page.getByRole('textbox', { name: 'Active power' })).toHaveValue('437');
 });
+
+test('a toast stays above the footer', async ({ page }) => {
+  const app = createAppPage(page);
+  await app.launch();
+  await app.calculateExample('three-phase-power');
+  const toast = await page.getByRole('status').boundingBox();
+  const calculateButton = await page.getByRole('button', { name: 'Calculate' }).boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(calculateButton.y);
+});

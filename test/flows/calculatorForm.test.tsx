@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createTestServices } from '../createTestServices';
@@ -196,6 +196,24 @@ test('the example is filled in with the decimal separator of the phone', async (
   );
   await calculateExample(CALCULATOR_NAME);
   expect(getInput('Power factor')).toHaveDisplayValue('0,9');
+});
+
+describe('Undo, on a phone that asks for 30 s to respond', () => {
+  beforeEach(async () => {
+    await renderApp(await createTestServices({ getResponseTimeoutMs: async () => 30_000 }));
+    await calculateExample(CALCULATOR_NAME);
+    await pressButton('Reset');
+  });
+
+  test('is still offered after 29 s', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(29_000));
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  test('is gone after 30 s', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
 });
 
 describe('settings', () => {
