@@ -17,8 +17,6 @@ export interface Quantity {
    * groups; `operand` has the digits of a step; `money` has two decimals.
    */
   style?: (typeof QUANTITY_STYLES)[number];
-  /** Replaces the significant digits and keeps trailing zeros, so that a table's values align. */
-  fractionDigitCount?: number;
 }
 
 /** A translatable text. A numeric `count` parameter selects the plural form. */

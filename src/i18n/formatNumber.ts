@@ -27,41 +27,19 @@ function formatMagnitude(value: number, fractionDigitCount: number): string {
     : magnitude.toFixed(fractionDigitCount);
 }
 
-function getFractionDigitCount(value: number, significantDigits: number): number {
-  const exponent = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
-  return Math.min(Math.max(significantDigits - 1 - exponent, 0), MAXIMUM_FRACTION_DIGITS);
-}
-
 /** Rounds to `significantDigits`, keeps every whole digit and drops trailing fraction zeros. */
 export function formatNumber(
   value: number,
   separators: NumberSeparators,
   significantDigits = RESULT_SIGNIFICANT_DIGITS,
 ): string {
-  const fractionDigitCount = getFractionDigitCount(value, significantDigits);
+  const exponent = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
+  const fractionDigitCount = Math.min(
+    Math.max(significantDigits - 1 - exponent, 0),
+    MAXIMUM_FRACTION_DIGITS,
+  );
   const digits = formatMagnitude(value, fractionDigitCount);
   return joinDigits(value, fractionDigitCount > 0 ? digits.replace(/0+$/, '') : digits, separators);
-}
-
-/** Rounds to `fractionDigitCount` decimals and keeps trailing zeros. */
-export function formatFixed(
-  value: number,
-  separators: NumberSeparators,
-  fractionDigitCount: number,
-): string {
-  return joinDigits(value, formatMagnitude(value, fractionDigitCount), separators);
-}
-
-/**
- * The decimals that `values` share in a table: those of the largest as a result and at least one,
- * less those that are zero in every value.
- */
-export function selectSharedFractionDigitCount(values: readonly number[]): number {
-  const largest = Math.max(...values.map(Math.abs));
-  const limit = Math.max(getFractionDigitCount(largest, RESULT_SIGNIFICANT_DIGITS), 1);
-  const countDigits = (value: number) =>
-    formatMagnitude(value, limit).split('.')[1]?.replace(/0+$/, '').length ?? 0;
-  return Math.max(...values.map(countDigits));
 }
 
 /** Formats an amount of money with two decimals, or none for a whole amount. */

@@ -3,7 +3,6 @@ import { UNITS } from '@/calculators/core/units';
 
 import type { DisplayValue, Message, Quantity } from './displayValue';
 import {
-  formatFixed,
   formatInputNumber,
   formatMoney,
   formatNumber,
@@ -35,23 +34,22 @@ export interface Formatter {
 const NO_BREAK_SPACE = '\u00A0';
 const BOUND_SYMBOLS = { atLeast: '≥', atMost: '≤' };
 
-/** Rounds to `initialDigitCount`, or to as many more digits as tell `value` from its `limits`. */
-function formatRounded(
-  { value, limits = [] }: Quantity,
-  initialDigitCount: number,
-  format: (value: number, digitCount: number) => string,
-): string {
+/** Rounds as a result, or to as many more digits as tell `value` from its `limits`. */
+function formatRounded({ value, limits = [] }: Quantity, separators: NumberSeparators): string {
   const distinctLimits = limits.filter((limit) => !isNearlyEqual(value, limit));
   const hidesDifference = (digitCount: number) =>
-    distinctLimits.some((limit) => format(limit, digitCount) === format(value, digitCount));
+    distinctLimits.some(
+      (limit) =>
+        formatNumber(limit, separators, digitCount) === formatNumber(value, separators, digitCount),
+    );
 
-  let digitCount = initialDigitCount;
+  let digitCount = RESULT_SIGNIFICANT_DIGITS;
   while (hidesDifference(digitCount)) digitCount += 1;
-  return format(value, digitCount);
+  return formatNumber(value, separators, digitCount);
 }
 
 function formatDigits(quantity: Quantity, separators: NumberSeparators): string {
-  const { value, style, fractionDigitCount } = quantity;
+  const { value, style } = quantity;
   switch (style) {
     case 'money':
       return formatMoney(value, separators);
@@ -61,14 +59,8 @@ function formatDigits(quantity: Quantity, separators: NumberSeparators): string 
       return formatInputNumber(value, separators.decimalSeparator);
     case 'operand':
       return formatNumber(value, separators, STEP_SIGNIFICANT_DIGITS);
-    default: {
-      const format = fractionDigitCount === undefined ? formatNumber : formatFixed;
-      return formatRounded(
-        quantity,
-        fractionDigitCount ?? RESULT_SIGNIFICANT_DIGITS,
-        (amount, digitCount) => format(amount, separators, digitCount),
-      );
-    }
+    default:
+      return formatRounded(quantity, separators);
   }
 }
 

@@ -25,7 +25,11 @@ export function LaunchErrorScreen({
           title={t(`common.launchErrors.${code}.title`)}
           message={t(`common.launchErrors.${code}.message`)}
         >
-          {code === 'databaseUnavailable' && <Button label={t('common.retry')} onPress={onRetry} />}
+          <Button
+            variant={code === 'newerDatabase' ? 'secondary' : 'primary'}
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
         </EmptyState>
       </ScreenScrollView>
     </Screen>

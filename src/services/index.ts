@@ -17,7 +17,7 @@ export interface Services {
   getLocale: () => DeviceLocale;
   /** Sets the appearance of system sheets, menus and bars. */
   setNativeTheme: (theme: 'system' | 'light' | 'dark') => void;
-  /** How long a passing control, such as Undo, must stay for this user's accessibility settings. */
+  /** How long a transient control, such as Undo, must stay for this user's accessibility settings. */
   getResponseTimeoutMs: (defaultMs: number) => Promise<number>;
   haptics: Haptics;
   filePicker: FilePicker;

@@ -32,25 +32,26 @@ export function deletePackDraft(database: Database, packId: string | undefined):
   deleteAppState(database, getKey(packId));
 }
 
-function getDatasheetKey(calculatorId: string): string {
-  return `datasheetDraft:${calculatorId}`;
+/** `formDraftId` names the draft of the calculator form that the conductor is typed for. */
+function getDatasheetKey(formDraftId: string): string {
+  return `datasheetDraft:${formDraftId}`;
 }
 
 export function readDatasheetDraft(
   database: Database,
-  calculatorId: string,
+  formDraftId: string,
 ): DatasheetDraft | undefined {
-  return readAppState(database, getDatasheetKey(calculatorId), datasheetDraftSchema);
+  return readAppState(database, getDatasheetKey(formDraftId), datasheetDraftSchema);
 }
 
 export function writeDatasheetDraft(
   database: Database,
-  calculatorId: string,
+  formDraftId: string,
   draft: DatasheetDraft,
 ): void {
-  writeAppState(database, getDatasheetKey(calculatorId), draft);
+  writeAppState(database, getDatasheetKey(formDraftId), draft);
 }
 
-export function deleteDatasheetDraft(database: Database, calculatorId: string): void {
-  deleteAppState(database, getDatasheetKey(calculatorId));
+export function deleteDatasheetDraft(database: Database, formDraftId: string): void {
+  deleteAppState(database, getDatasheetKey(formDraftId));
 }

@@ -3,6 +3,7 @@ const CHARACTER_WIDTHS = [
   { pattern: /[\u2E80-\uFFEF]/, width: 1 },
   { pattern: /[mwMW]/, width: 0.92 },
   { pattern: /[A-ZΩ]/, width: 0.74 },
+  { pattern: /\d/, width: 0.65 },
   { pattern: /[ iíjl.,]/, width: 0.27 },
   { pattern: /[frt/²-]/, width: 0.4 },
 ];

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getCalculator } from '@/calculators/registry';
+import { writeStoredStack } from '@/navigation/storedStack';
 import { findCablePack, listCablePacks, saveCablePack } from '@/storage/cablePackRepository';
 import { prepareDatabase } from '@/storage/prepareDatabase';
 
@@ -15,6 +17,7 @@ import {
   renderApp,
   selectOption,
 } from '../renderApp';
+import { saveRecord } from '../savedWork';
 
 const SIX_AWG = /^6\sAWG Cu/;
 const RUN_INPUTS = { Voltage: '240', Current: '40', 'Length, one way': '100', 'Power factor': '1' };
@@ -254,6 +257,19 @@ describe('a half-typed conductor in a calculator', () => {
     await enterText('Resistance', '0.31');
     await pressButton('Add to pack');
     expect(readRows(services).map(({ sizeLabel }) => sizeLabel)).toEqual(['6', '4']);
+  });
+
+  test('does not open over a saved record of the same calculator', async () => {
+    const { database } = services;
+    saveRecord(database, {
+      title: 'Feeder',
+      calculatorId: 'voltage-drop',
+      inputs: getCalculator('voltage-drop').exampleValues,
+    });
+    writeStoredStack(database, [{ name: 'Home' }]);
+    await relaunchApp(services);
+    await pressButton(/^Last saved, Feeder/);
+    expect(screen.queryByText('New conductor')).toBeNull();
   });
 
   test('does not return once it is added', async () => {

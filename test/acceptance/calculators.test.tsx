@@ -60,6 +60,13 @@ test('check 7: the CT warning is collapsed until Show more is pressed', async ()
   expect(getWarning()).not.toHaveProp('numberOfLines');
 });
 
+test('the CT warning stays while the result is out of date', async () => {
+  await renderApp();
+  await calculateExample('CT ratio');
+  await fillFields({ 'Primary current': '300' });
+  expect(screen.getByText('Never open an energized CT secondary')).toBeOnTheScreen();
+});
+
 test('the ± key enters the negative values of a PV string', async () => {
   await renderApp();
   await openCalculator('PV string');

@@ -14,6 +14,7 @@ import {
   openCalculator,
   pressButton,
   pressSheetButton,
+  relaunchApp,
   renderApp,
 } from '../renderApp';
 import { createCalculation, extractText } from '../reportFixtures';
@@ -83,8 +84,10 @@ test('a title given in the preview heads the report and names its file', async (
 });
 
 describe('a title given in the preview', () => {
+  let services;
+
   beforeEach(async () => {
-    await openPowerFactorReport();
+    services = await openPowerFactorReport();
     await pressButton('Change the title');
     await enterText('Title', 'Main bank');
     await pressButton('Done');
@@ -109,6 +112,21 @@ describe('a title given in the preview', () => {
     await pressSheetButton('Save');
     await pressButton('Export PDF');
     expect(getPreviewHtml()).toContain('>Bank 2</h1>');
+  });
+
+  test('is dropped by Reset', async () => {
+    await pressButton('Reset');
+    await pressButton('Fill in an example');
+    await pressButton('Calculate');
+    await pressButton('Export PDF');
+    expect(getPreviewHtml()).toContain('>Power-factor correction</h1>');
+  });
+
+  test('survives a force-quit', async () => {
+    await relaunchApp(services);
+    await pressButton('Calculate');
+    await pressButton('Export PDF');
+    expect(getPreviewHtml()).toContain('>Main bank</h1>');
   });
 
   test('is dropped when the calculator is closed', async () => {
@@ -178,4 +196,30 @@ test('a report that fails to load can be retried', async () => {
   database.execute('ALTER TABLE unavailable_contents RENAME TO calculation_contents');
   await pressButton('Retry');
   expect(await screen.findByTestId('report-preview')).toHaveTextContent(/1\. CT-01/);
+});
+
+test('a title given in the preview of a reopened record names its copy', async () => {
+  await renderApp();
+  await calculateExample('Three-phase power');
+  await pressButton('Save');
+  await pressSheetButton('Save');
+  await pressButton('Back');
+  await pressButton(/^Last saved/);
+  await enterText('Current', '120');
+  await pressButton('Calculate');
+  await pressButton('Export PDF');
+  await pressButton('Change the title');
+  await enterText('Title', 'Pump rev B');
+  await pressButton('Done');
+  await pressButton('Back');
+  await pressButton('Save');
+  await pressButton('Save as new');
+  expect(screen.getByRole('button', { name: /^Saved, Pump rev B,/ })).toBeOnTheScreen();
+});
+
+test('the time of a report follows the 12-hour clock of the phone', async () => {
+  await renderApp(await createTestServices({ locale: { uses12HourClock: true } }));
+  await calculateExample('Three-phase power');
+  await pressButton('Export PDF');
+  expect(getPreviewHtml()).toContain('January 11, 2027, 9:12\u00A0AM');
 });

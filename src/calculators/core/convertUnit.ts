@@ -47,8 +47,7 @@ export function explainConversion(value: number, fromUnit: UnitId, toUnit: UnitI
     return { formula: temperatureFormula, operands: { T: value }, ...converted };
   }
   // A symbol such as `Ω/km` or `mm²` would read as an operation.
-  const { symbol } = UNITS[fromUnit];
-  const operandName = /^[A-Za-z]+$/.test(symbol) ? symbol : 'a';
+  const operandName = /^[A-Za-z]+(?=$|\()/.exec(UNITS[fromUnit].symbol)?.[0] ?? 'a';
   return {
     formula: `${operandName} ${formatScaling(fromUnit, toUnit)}`,
     operands: { [operandName]: value },

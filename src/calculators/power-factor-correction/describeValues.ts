@@ -1,5 +1,4 @@
-import { createMessage, type DisplayValue, type Message, type Quantity } from '@/i18n/displayValue';
-import { selectSharedFractionDigitCount } from '@/i18n/formatNumber';
+import { createMessage, type DisplayValue, type Message } from '@/i18n/displayValue';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
 import { UNITS, type UnitId } from '../core/units';
@@ -9,12 +8,6 @@ import type { OperatingPoint } from './types';
 export function describeTableHeading(key: TranslationKey, unit: UnitId): Message {
   const parameters = { label: createMessage(key), unit: UNITS[unit].symbol };
   return createMessage('powerFactor.tableHeading', parameters);
-}
-
-/** Gives the values of one quantity in a table the same number of decimals. */
-export function alignDecimals(values: number[]): Quantity[] {
-  const fractionDigitCount = selectSharedFractionDigitCount(values);
-  return values.map((value) => ({ value, fractionDigitCount }));
 }
 
 export function describeStageCount(count: number): Message {
@@ -29,16 +22,10 @@ export function isLeading(point: Pick<OperatingPoint, 'reactivePowerKvar'>): boo
 export function describePowerFactor(
   point: Pick<OperatingPoint, 'powerFactor' | 'reactivePowerKvar'>,
   targetPowerFactor: number,
-  fractionDigitCount?: number,
 ): DisplayValue {
   const value = point.powerFactor;
   if (isLeading(point)) {
-    const powerFactor = { value, limits: [1], fractionDigitCount };
-    return createMessage('powerFactor.bank.leading', { powerFactor });
+    return createMessage('powerFactor.bank.leading', { powerFactor: { value, limits: [1] } });
   }
-  return {
-    value,
-    limits: value < targetPowerFactor ? [targetPowerFactor] : [],
-    fractionDigitCount,
-  };
+  return { value, limits: value < targetPowerFactor ? [targetPowerFactor] : [] };
 }

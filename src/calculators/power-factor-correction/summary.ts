@@ -2,7 +2,7 @@ import { createMessage, type DisplayValue } from '@/i18n/displayValue';
 import type { TranslationKey } from '@/i18n/translationKeys';
 
 import type { LabeledValue, TableCell } from '../core/result';
-import { alignDecimals, describePowerFactor, describeTableHeading } from './describeValues';
+import { describePowerFactor, describeTableHeading } from './describeValues';
 import type { LineCurrents } from './supply/addSupplyResults';
 import type { Bank, Correction, OperatingPoint, SectionContext } from './types';
 
@@ -38,16 +38,16 @@ export function addComparison(
     ),
     createRow(
       describeTableHeading('common.triangle.reactive', 'kvar'),
-      alignDecimals(columns.map((point) => point.reactivePowerKvar)),
+      columns.map((point) => point.reactivePowerKvar),
     ),
     createRow(
       describeTableHeading('common.triangle.apparent', 'kVA'),
-      alignDecimals(columns.map((point) => point.apparentPowerKva)),
+      columns.map((point) => point.apparentPowerKva),
     ),
   ];
   if (currents) {
     const currentsA = columns.flatMap(({ currentA }) => currentA ?? []);
-    rows.push(createRow(describeTableHeading('form.current', 'A'), alignDecimals(currentsA)));
+    rows.push(createRow(describeTableHeading('form.current', 'A'), currentsA));
   }
 
   builder.addTable({

@@ -84,13 +84,13 @@ export function ToastHost() {
   const { toast, footerHeight, hideToast } = useStore(useAppEnvironment().toastStore);
   // A toast follows the change that it confirms, and never delays it.
   const deferredToast = useDeferredValue(toast);
-  if (!toast || !deferredToast) return null;
+  if (!toast || deferredToast !== toast) return null;
   return (
     <KeyboardStickyView
       style={[styles.host, { bottom: insets.bottom + footerHeight + spacing.md }]}
     >
       <View style={styles.centered}>
-        <ToastView toast={deferredToast} hideToast={hideToast} />
+        <ToastView toast={toast} hideToast={hideToast} />
       </View>
     </KeyboardStickyView>
   );

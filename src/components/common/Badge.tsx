@@ -58,8 +58,19 @@ export function BadgeRow({ children, style }: { children: ReactNode; style?: Vie
   return <View style={[styles.row, style]}>{children}</View>;
 }
 
+export function BadgeList({ badges }: { badges: BadgeProps[] }) {
+  if (badges.length === 0) return null;
+  return (
+    <BadgeRow>
+      {badges.map((badge, index) => (
+        <Badge key={index} {...badge} />
+      ))}
+    </BadgeRow>
+  );
+}
+
 /** The dark theme's tints would vanish into a result card, which is dark in both themes. */
-export function OnResultCard({ children }: { children: ReactNode }) {
+export function ResultCardColorScheme({ children }: { children: ReactNode }) {
   return <ColorSchemeContext value="light">{children}</ColorSchemeContext>;
 }
 

@@ -70,11 +70,11 @@ export function ScreenScrollView({ children, ref }: ScreenScrollViewProps) {
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const recordHeight = useToastClearance();
+  const onFooterLayout = useToastClearance();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <View style={[useColumnStyle(), styles.footerRow]} onLayout={recordHeight}>
+        <View style={[useColumnStyle(), styles.footerRow]} onLayout={onFooterLayout}>
           {children}
         </View>
       </View>

@@ -1,11 +1,11 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { useCardContentWidth } from '@/hooks/useCardContentWidth';
+import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { createStylesHook } from '@/hooks/useTheme';
-import { estimateTextWidth } from '@/theme/estimateTextWidth';
-import { borderWidths, radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { borderWidths, radii, shadows, spacing } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
+import { getSegmentSizes } from './segmentLayout';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
@@ -22,18 +22,11 @@ export interface SelectProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Segments are equal unless a label needs more, and form a column if one line is too short. */
-function useSegmentLayout(labels: readonly string[], maximumFontScale = Infinity) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, maximumFontScale);
-  const fontSize = TEXT_VARIANTS.body.style.fontSize * fontScale;
-  const minimumWidths = labels.map((label) =>
-    Math.max(estimateTextWidth(label, fontSize) + 2 * spacing.xs, sizes.touchTarget),
-  );
-  const lineWidth = minimumWidths.reduce(
-    (total, width) => total + width + spacing.xxs,
-    2 * (spacing.xxs + borderWidths.thick),
-  );
-  return { minimumWidths, isStacked: lineWidth > useCardContentWidth() };
+interface SegmentedControlProps<Value extends string> extends SelectProps<Value> {
+  hasError?: boolean;
+  maximumFontScale?: number;
+  /** The width of the control, if it is not in a card. */
+  width?: number;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -43,12 +36,17 @@ export function SegmentedControl<Value extends string>({
   onChange,
   hasError = false,
   maximumFontScale,
-}: SelectProps<Value> & { hasError?: boolean; maximumFontScale?: number }) {
+  width,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const { minimumWidths, isStacked } = useSegmentLayout(
+  const cardWidth = useCardContentWidth();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maximumFontScale ?? Infinity);
+  const segmentSizes = getSegmentSizes(
     options.map((option) => option.label),
-    maximumFontScale,
+    TEXT_VARIANTS.body.style.fontSize * fontScale,
+    width ?? cardWidth,
   );
+  const isStacked = segmentSizes === undefined;
   const ruleStyle = isStacked ? styles.topRule : styles.leftRule;
   return (
     <View
@@ -67,7 +65,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              !isStacked && { flex: 1, minWidth: minimumWidths[index] },
+              segmentSizes && [styles.flexible, segmentSizes[index]],
               value === undefined && index > 0 && [styles.noSelection, ruleStyle],
               isSelected && styles.selected,
             ]}
@@ -97,6 +95,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.insetBackground,
   },
   row: { flexDirection: 'row' },
+  flexible: { flexGrow: 1, flexShrink: 1 },
   invalid: { borderColor: colors.danger },
   segment: {
     paddingHorizontal: spacing.xxs,

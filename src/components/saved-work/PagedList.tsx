@@ -1,15 +1,11 @@
 import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
-import {
-  UrgentCellsContext,
-  usePagedCells,
-  type RowRenderer,
-} from '@/hooks/saved-work/usePagedCells';
 import type { PageReader } from '@/hooks/saved-work/usePagedQuery';
 import { spacing } from '@/theme/metrics';
 
 import { useListContentStyle } from '../common/Screen';
+import { UrgentCellsContext, usePagedCells, type RowRenderer } from './usePagedCells';
 
 export interface PagedListProps<Row> {
   readPage: PageReader<Row>;

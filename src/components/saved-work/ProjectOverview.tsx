@@ -23,11 +23,11 @@ interface StatisticProps {
 
 function Statistic({ name, count, alert }: StatisticProps) {
   const styles = useStyles();
-  const { t, formatValue } = useFormatter();
+  const { t, formatValue, formatLabeledValue } = useFormatter();
   const label = t(`savedWork.project.counts.${name}`, { count });
   const activeAlert = count > 0 ? alert : undefined;
   return (
-    <View accessible aria-label={`${label}: ${count}`} style={styles.statistic}>
+    <View accessible aria-label={formatLabeledValue(label, count)} style={styles.statistic}>
       <View style={styles.count}>
         <ThemedText variant="title" color={activeAlert?.color ?? 'resultText'}>
           {formatValue(count)}

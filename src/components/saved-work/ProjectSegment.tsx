@@ -9,6 +9,7 @@ import { listProjects, type PageRange, type Project } from '@/storage/projectRep
 import { findNotesMatch } from '@/storage/search/matchingLine';
 import { radii, shadows, spacing } from '@/theme/metrics';
 
+import { BadgeList } from '../common/Badge';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
@@ -20,7 +21,7 @@ import { MatchText } from './MatchText';
 import { NoMatchState } from './NoMatchState';
 import { PagedList } from './PagedList';
 import { ProjectFormSheet } from './ProjectFormSheet';
-import { BadgeList, listFindingBadges } from './RecordBadges';
+import { listFindingBadges } from './recordBadges';
 
 function ProjectCard({ project, query }: { project: Project; query: string }) {
   const styles = useStyles();

@@ -12,13 +12,13 @@ import type { ListedCalculation } from '@/storage/calculationSummaries';
 import { findRecordMatch } from '@/storage/search/matchingLine';
 import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 
-import type { BadgeProps } from '../common/Badge';
+import { BadgeList, type BadgeProps } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { MatchText } from './MatchText';
-import { BadgeList, listRecordBadges } from './RecordBadges';
+import { listRecordBadges } from './recordBadges';
 
 /** Only the matching line reads the query, so a keystroke leaves the rest of a card alone. */
 export const SearchQueryContext = createContext('');

@@ -8,12 +8,12 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { useIsWindowNarrow } from '@/hooks/useWindowClass';
 import { radii, sizes, spacing } from '@/theme/metrics';
 
-import { OnResultCard } from '../common/Badge';
+import { BadgeList, ResultCardColorScheme } from '../common/Badge';
 import { HeadlineAmount } from '../common/HeadlineAmount';
 import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
-import { BadgeList, listRecordBadges } from './RecordBadges';
+import { listRecordBadges } from './recordBadges';
 
 interface RecordHeroProps {
   overline: string;
@@ -67,9 +67,9 @@ export function RecordHero({ overline, record, hint, onPress }: RecordHeroProps)
         </View>
         <HeadlineAmount headline={record.headline} color="resultText" suffixColor={captionColor} />
       </SplitRow>
-      <OnResultCard>
+      <ResultCardColorScheme>
         <BadgeList badges={badges} />
-      </OnResultCard>
+      </ResultCardColorScheme>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useColumnWidth } from '@/hooks/useContentWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme/metrics';
 
@@ -25,6 +26,7 @@ export function SegmentBar({ segment, onChange }: SegmentBarProps) {
         options={SEGMENTS.map((value) => ({ value, label: t(`savedWork.segments.${value}`) }))}
         value={segment}
         maximumFontScale={HEADER_MAXIMUM_FONT_SCALE}
+        width={useColumnWidth()}
         onChange={onChange}
       />
     </View>

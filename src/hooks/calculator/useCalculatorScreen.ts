@@ -11,6 +11,7 @@ import type { CalculationResult } from '@/calculators/core/result';
 import type { Draft } from '@/stores/draftStore';
 import { getDraftFingerprint } from '@/stores/draftValues';
 
+import { useTypedReportTitle } from '../report/useReportTitle';
 import { useAppEnvironment, useShowToast } from '../useAppEnvironment';
 import { useFormatter } from '../useFormatter';
 import { useCalculatorForm, type CalculatorFormOptions } from './useCalculatorForm';
@@ -18,12 +19,13 @@ import { useFieldFocus } from './useFieldFocus';
 import { useScrollToView } from './useScrollToView';
 
 export function useCalculatorScreen(options: CalculatorFormOptions) {
-  const { definition, savedInputs } = options;
+  const { definition, draftId, savedInputs } = options;
   const { services, toastStore } = useAppEnvironment();
   const { t, formatValue, formatLabeledValue } = useFormatter();
   const showToast = useShowToast();
   const { form, resultStore, conductorSources, changeValues, createDraft, refreshDraft } =
     useCalculatorForm(options);
+  const { clearReportTitle } = useTypedReportTitle();
   const fieldFocus = useFieldFocus();
   const { scrollViewRef, contentRef, scrollToView } = useScrollToView();
   const resultRef = useRef<View>(null);
@@ -102,6 +104,7 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
   function replaceDraft(draft: Draft) {
     form.reset(refreshDraft(draft));
     resultStore.getState().clearResult();
+    clearReportTitle();
     setOpenSections([]);
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
@@ -117,6 +120,7 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
 
   return {
     definition,
+    draftId,
     form,
     resultStore,
     conductorSources,

@@ -33,12 +33,12 @@ interface OpenSheet {
 
 /** The selection of a conductor field, and the sheet that changes it. */
 export function useConductorField(field: ConductorField) {
-  const { definition, form, conductorSources } = useCalculatorController();
+  const { draftId, form, conductorSources } = useCalculatorController();
   const { database } = useAppEnvironment();
   const navigation = useAppNavigation();
   const draftValue = useFieldText(field.name);
   const [sheet, setSheet] = useState((): OpenSheet | undefined => {
-    const draft = readDatasheetDraft(database, definition.id);
+    const draft = readDatasheetDraft(database, draftId);
     return draft && { initialPackId: draft.packId, restoredEntry: draft.entry };
   });
   const [packIdsBeforeEditor, setPackIdsBeforeEditor] = useState<string[]>();

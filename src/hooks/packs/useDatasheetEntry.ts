@@ -39,7 +39,7 @@ interface DatasheetEntryOptions {
 export function useDatasheetEntry(options: DatasheetEntryOptions) {
   const { packs, shownPack, restoredEntry, onAdded } = options;
   const { database, services } = useAppEnvironment();
-  const calculatorId = useCalculatorController().definition.id;
+  const { draftId } = useCalculatorController();
   const { t } = useFormatter();
   const writeDatabase = useDatabaseWrite('packs');
   const writeAppState = useAppStateWrite();
@@ -60,7 +60,7 @@ export function useDatasheetEntry(options: DatasheetEntryOptions) {
     const conductor = { ...values, id: services.createId(), packId: pack.id };
     const conductors = [...pack.conductors, conductor];
     saveCablePack(database, { ...pack, conductors }, services.getCurrentTime());
-    deleteDatasheetDraft(database, calculatorId);
+    deleteDatasheetDraft(database, draftId);
     return createSnapshots({ ...pack, conductors: [conductor] });
   }
 
@@ -80,7 +80,7 @@ export function useDatasheetEntry(options: DatasheetEntryOptions) {
     restoredEntry,
     onSubmit: addConductor,
     onClose() {
-      writeAppState(() => deleteDatasheetDraft(database, calculatorId));
+      writeAppState(() => deleteDatasheetDraft(database, draftId));
       setIsOpen(false);
     },
   });
@@ -92,9 +92,9 @@ export function useDatasheetEntry(options: DatasheetEntryOptions) {
     return form.subscribe({
       formState: { values: true },
       callback: ({ values }) =>
-        writeAppState(() => writeDatasheetDraft(database, calculatorId, { packId, entry: values })),
+        writeAppState(() => writeDatasheetDraft(database, draftId, { packId, entry: values })),
     });
-  }, [isOpen, form, database, calculatorId, packId, writeAppState]);
+  }, [isOpen, form, database, draftId, packId, writeAppState]);
 
   return {
     isOpen,

@@ -1,10 +1,10 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAppNavigation } from '../useAppNavigation';
 
 /** The title that the report preview left in the `params` of a calculator's route. */
-export function readReportTitle(params: object | undefined): string | undefined {
+function readReportTitle(params: object | undefined): string | undefined {
   const title = params && 'reportTitle' in params ? params.reportTitle : undefined;
   return typeof title === 'string' && title.trim() !== '' ? title : undefined;
 }
@@ -24,4 +24,16 @@ export function useReportTitle() {
   }
 
   return { customTitle, changeTitle };
+}
+
+/** The title that was typed in a preview opened from this screen. */
+export function useTypedReportTitle() {
+  const navigation = useAppNavigation();
+  const reportTitle = readReportTitle(useRoute().params);
+
+  function clearReportTitle() {
+    if (reportTitle !== undefined) navigation.setParams({ reportTitle: undefined });
+  }
+
+  return { reportTitle, clearReportTitle };
 }

@@ -1,5 +1,7 @@
 import { useCallback } from 'react';
 
+import { deleteDatasheetDraft } from '@/storage/packDraftRepository';
+
 import { useAppEnvironment } from '../useAppEnvironment';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAppStateWrite } from '../useDatabase';
@@ -10,12 +12,16 @@ export function getRecordDraftId(recordId: string): string {
 }
 
 export function useDeleteRecordDraft(): (recordId: string) => void {
-  const { draftStore } = useAppEnvironment();
+  const { database, draftStore } = useAppEnvironment();
   const writeAppState = useAppStateWrite();
   return useCallback(
     (recordId) =>
-      writeAppState(() => draftStore.getState().setDraft(getRecordDraftId(recordId), undefined)),
-    [draftStore, writeAppState],
+      writeAppState(() => {
+        const draftId = getRecordDraftId(recordId);
+        draftStore.getState().setDraft(draftId, undefined);
+        deleteDatasheetDraft(database, draftId);
+      }),
+    [database, draftStore, writeAppState],
   );
 }
 

@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 
@@ -10,7 +9,7 @@ import { findProject } from '@/storage/projectRepository';
 import { appendTitleSuffix, proposeTitle, type RecordFields } from '@/storage/savedWorkFields';
 
 import { useCalculatorController } from '../calculator/useCalculatorController';
-import { readReportTitle } from '../report/useReportTitle';
+import { useTypedReportTitle } from '../report/useReportTitle';
 import { useAppEnvironment, useShowToast } from '../useAppEnvironment';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDatabaseWrite } from '../useDatabase';
@@ -31,7 +30,7 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
   const { t } = useFormatter();
   const { resultStore } = useCalculatorController();
   const navigation = useAppNavigation();
-  const reportTitle = readReportTitle(useRoute().params);
+  const { reportTitle, clearReportTitle } = useTypedReportTitle();
   const showToast = useShowToast();
   const writeDatabase = useDatabaseWrite('savedWork');
   const deleteDraft = useDeleteRecordDraft();
@@ -41,7 +40,7 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
     const record = recordId === undefined ? undefined : findCalculationSummary(database, recordId);
     if (record?.isReadable) {
       const { title, project, isFavorite } = record;
-      return { title, projectId: project?.id ?? null, isFavorite };
+      return { title: reportTitle ?? title, projectId: project?.id ?? null, isFavorite };
     }
     const previous = findLastCalculation(database, calculatorId);
     const isFromToday = previous && isSameDay(previous.updatedAt, services.getCurrentTime());
@@ -67,7 +66,7 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
   function saveRecord(id: string, fields: RecordFields) {
     const isCopy = recordId !== undefined && id !== recordId;
     const title =
-      isCopy && fields.title === initialFields.title
+      isCopy && fields.title === findCalculationSummary(database, recordId)?.title
         ? appendTitleSuffix(fields.title, t('savedWork.actions.copySuffix'))
         : fields.title;
     const project = getProjectChoice(fields);
@@ -85,7 +84,7 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
     showToast({ text: describeSave(id) });
     onClose();
     // The record has its own title now, and the next result must not inherit it.
-    if (reportTitle !== undefined) navigation.setParams({ reportTitle: undefined });
+    clearReportTitle();
     if (isCopy) {
       deleteDraft(recordId);
       navigation.setParams({ recordId: id });

@@ -1,5 +1,4 @@
 import { createMessage, type DisplayValue } from '@/i18n/displayValue';
-import { selectSharedFractionDigitCount } from '@/i18n/formatNumber';
 
 import type { TableCell } from '../../core/result';
 import { describePowerFactor, describeTableHeading, isLeading } from '../describeValues';
@@ -9,36 +8,23 @@ import type { Stage } from './listStages';
 /** Above this stage count, repeating four formulas for every row would bury the other steps. */
 const MAXIMUM_FULLY_EXPLAINED_STAGE_COUNT = 6;
 
-function createRows(stages: Stage[], targetPowerFactor: number): TableCell[][] {
-  const countDecimals = (name: 'kvar' | 'powerFactor' | 'currentA' | 'resonanceOrder') =>
-    selectSharedFractionDigitCount(stages.map((stage) => stage[name] ?? 0));
-  const decimals = {
-    kvar: countDecimals('kvar'),
-    powerFactor: countDecimals('powerFactor'),
-    currentA: countDecimals('currentA'),
-    resonanceOrder: countDecimals('resonanceOrder'),
-  };
-
-  return stages.map((stage) => {
-    const { kvar, currentA, resonanceOrder, nearbyHarmonic } = stage;
-    const cells: TableCell[] = [
-      { value: { value: kvar, fractionDigitCount: decimals.kvar } },
-      {
-        value: describePowerFactor(stage, targetPowerFactor, decimals.powerFactor),
-        status: isLeading(stage) ? 'warning' : undefined,
-      },
-    ];
-    if (currentA !== undefined) {
-      cells.push({ value: { value: currentA, fractionDigitCount: decimals.currentA } });
-    }
-    if (resonanceOrder !== undefined) {
-      cells.push({
-        value: { value: resonanceOrder, fractionDigitCount: decimals.resonanceOrder },
-        status: nearbyHarmonic === undefined ? undefined : 'warning',
-      });
-    }
-    return cells;
-  });
+function createRow(stage: Stage, targetPowerFactor: number): TableCell[] {
+  const { kvar, currentA, resonanceOrder, nearbyHarmonic } = stage;
+  const cells: TableCell[] = [
+    { value: kvar },
+    {
+      value: describePowerFactor(stage, targetPowerFactor),
+      status: isLeading(stage) ? 'warning' : undefined,
+    },
+  ];
+  if (currentA !== undefined) cells.push({ value: currentA });
+  if (resonanceOrder !== undefined) {
+    cells.push({
+      value: resonanceOrder,
+      status: nearbyHarmonic === undefined ? undefined : 'warning',
+    });
+  }
+  return cells;
 }
 
 /** Adds the table and the steps of its rows. The last row is the full bank, explained earlier. */
@@ -66,7 +52,7 @@ export function addStageTable(
   builder.addTable({
     title: createMessage('powerFactor.stageTable.title'),
     columns,
-    rows: createRows(stages, correction.target.powerFactor),
+    rows: stages.map((stage) => createRow(stage, correction.target.powerFactor)),
     note: isFullyExplained ? undefined : createMessage('powerFactor.stageTable.note'),
   });
 }

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Field } from '@/calculators/core/fields';
 import { useFieldError, useFieldLabel } from '@/hooks/calculator/useCalculatorController';
-import { useCardContentWidth } from '@/hooks/useCardContentWidth';
+import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { estimateTextWidth } from '@/theme/estimateTextWidth';
 import { spacing } from '@/theme/metrics';

@@ -6,7 +6,12 @@ import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { borderWidths, radii, sizes, spacing } from '@/theme/metrics';
 
-import { BadgeRow, CheckStatusBadge, DataSourceBadge, OnResultCard } from '../../common/Badge';
+import {
+  BadgeRow,
+  CheckStatusBadge,
+  DataSourceBadge,
+  ResultCardColorScheme,
+} from '../../common/Badge';
 import { HeadlineAmount } from '../../common/HeadlineAmount';
 import { ThemedText } from '../../common/ThemedText';
 
@@ -77,12 +82,12 @@ export function HeadlineCard({
         {formatValue(headline.caption)}
       </ThemedText>
       {(status !== undefined || dataSource !== 'none') && (
-        <OnResultCard>
+        <ResultCardColorScheme>
           <BadgeRow style={styles.badges}>
             {status && <CheckStatusBadge status={status} />}
             <DataSourceBadge dataSource={dataSource} />
           </BadgeRow>
-        </OnResultCard>
+        </ResultCardColorScheme>
       )}
       {highlights.length > 0 && (
         <View style={[styles.highlights, { borderTopColor: colors[palette.divider] }]}>

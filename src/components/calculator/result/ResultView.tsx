@@ -72,6 +72,9 @@ export function ResultView({ recordId }: { recordId?: string }) {
           <WatchAction {...actionProps} />
         </View>
       )}
+      {isOutdated && !explainedResult && (
+        <WarningList warnings={result.warnings.filter((warning) => warning.isUnconditional)} />
+      )}
       {explainedResult && <Explanation result={explainedResult} />}
     </View>
   );

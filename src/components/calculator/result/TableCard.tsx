@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import type { Table, TableCell } from '@/calculators/core/result';
-import { useCardContentWidth } from '@/hooks/useCardContentWidth';
+import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isQuantity } from '@/i18n/displayValue';
 import { sizes, spacing } from '@/theme/metrics';

@@ -12,7 +12,7 @@ import {
   layOutTriangle,
   type TriangleLayout,
 } from '@/calculators/core/triangleLayout';
-import { useCardContentWidth } from '@/hooks/useCardContentWidth';
+import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, sizes } from '@/theme/metrics';

@@ -1,5 +1,8 @@
 import type { Table } from '@/calculators/core/result';
 import type { Formatter } from '@/i18n/formatter';
+import { estimateTextWidth } from '@/theme/estimateTextWidth';
+import { iconSizes, spacing } from '@/theme/metrics';
+import { TEXT_VARIANTS } from '@/theme/typography';
 
 export interface ColumnWidth {
   /** The width of the column's longest word or number. */
@@ -8,32 +11,20 @@ export interface ColumnWidth {
   preferred: number;
 }
 
-// Average widths at normal text size, in points.
-const DIGIT_WIDTH = 8.5;
-const CHINESE_CHARACTER_WIDTH = 13;
-const OTHER_CHARACTER_WIDTH = 6.6;
 /** What a badge's icon and padding add to its text. */
-const BADGE_WIDTH = 26;
+const BADGE_WIDTH = iconSizes.small + spacing.xs + spacing.sm;
 
-const CHINESE_CHARACTER_PATTERN = /[\u2E80-\uFFEF]/;
 const WORD_BOUNDARY_PATTERN = / |(?=（)/;
 
-function getCharacterWidth(character: string): number {
-  if (/\d/.test(character)) return DIGIT_WIDTH;
-  return CHINESE_CHARACTER_PATTERN.test(character)
-    ? CHINESE_CHARACTER_WIDTH
-    : OTHER_CHARACTER_WIDTH;
-}
-
-function estimateTextWidth(text: string): number {
-  return Array.from(text).reduce((width, character) => width + getCharacterWidth(character), 0);
+function estimateWidth(text: string): number {
+  return Math.ceil(estimateTextWidth(text, TEXT_VARIANTS.caption.style.fontSize));
 }
 
 function estimateCellWidth(text: string, hasBadge: boolean): ColumnWidth {
   const badgeWidth = hasBadge ? BADGE_WIDTH : 0;
   return {
-    minimum: badgeWidth + Math.max(...text.split(WORD_BOUNDARY_PATTERN).map(estimateTextWidth)),
-    preferred: badgeWidth + estimateTextWidth(text),
+    minimum: badgeWidth + Math.max(...text.split(WORD_BOUNDARY_PATTERN).map(estimateWidth)),
+    preferred: badgeWidth + estimateWidth(text),
   };
 }
 

@@ -104,7 +104,7 @@ export const powerFactor = {
     title: 'Bank, stage by stage',
     inService: 'In service',
     order: 'Resonant order',
-    orderAtMost: 'Max. order',
+    orderAtMost: 'Order, at most',
     output: 'Output',
     stepLabel: '{{quantity}} with {{stages}} in',
     note: 'The steps below work through the first row, the last and any near resonance. The other rows use the same formulas.',

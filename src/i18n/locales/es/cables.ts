@@ -15,7 +15,7 @@ export const cables: typeof source = {
     loadVoltage: 'Tensión en la carga',
     powerLoss: 'Pérdidas',
     longestRun: 'Longitud máxima',
-    longestRunWithinLimits: 'Longitud máxima admisible',
+    longestRunWithinLimits: 'Longitud máx. dentro de límites',
   },
   cableSizing: {
     name: 'Selección de cable',

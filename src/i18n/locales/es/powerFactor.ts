@@ -108,7 +108,7 @@ export const powerFactor: typeof source = {
     title: 'El banco, escalón por escalón',
     inService: 'En servicio',
     order: 'Orden reson.',
-    orderAtMost: 'Orden máx.',
+    orderAtMost: 'Orden, a lo sumo',
     output: 'Potencia entregada',
     stepLabel: '{{quantity}} con {{stages}}',
     note: 'Más abajo se desarrolla el cálculo de la primera fila, la última y las cercanas a una resonancia. Las demás usan las mismas fórmulas.',

@@ -14,8 +14,8 @@ export const cables: typeof source = {
     atLoad: '负荷端电压',
     loadVoltage: '负荷端电压',
     powerLoss: '功率损耗',
-    longestRun: '最大允许长度',
-    longestRunWithinLimits: '最大允许长度',
+    longestRun: '最大长度',
+    longestRunWithinLimits: '限值内最大长度',
   },
   cableSizing: {
     name: '电缆选型',

@@ -103,7 +103,7 @@ export const powerFactor: typeof source = {
     title: '逐级投入情况',
     inService: '投入容量',
     order: '谐振次数',
-    orderAtMost: '谐振次数上限',
+    orderAtMost: '谐振次数（至多）',
     output: '输出容量',
     stepLabel: '投入 {{stages}}时的{{quantity}}',
     note: '下方计算过程列出首行、末行及接近谐振的各行，其余各行公式相同。',

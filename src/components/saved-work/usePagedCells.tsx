@@ -1,7 +1,7 @@
 import { createContext, use, useDeferredValue, useMemo, type ReactElement } from 'react';
 
-import { useAppEnvironment } from '../useAppEnvironment';
-import { usePagedQuery, type PageReader } from './usePagedQuery';
+import { usePagedQuery, type PageReader } from '@/hooks/saved-work/usePagedQuery';
+import { useAppEnvironment } from '@/hooks/useAppEnvironment';
 
 export type RowRenderer<Row> = (row: Row, previousRow?: Row) => ReactElement;
 

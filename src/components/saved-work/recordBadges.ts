@@ -3,13 +3,7 @@ import type { CalculationSummary } from '@/calculators/savedCalculation';
 import type { Translate } from '@/i18n/translator';
 import { STATUS_APPEARANCES } from '@/theme/tones';
 
-import {
-  Badge,
-  BadgeRow,
-  DATA_SOURCE_APPEARANCES,
-  PACK_DELETED_APPEARANCE,
-  type BadgeProps,
-} from '../common/Badge';
+import { DATA_SOURCE_APPEARANCES, PACK_DELETED_APPEARANCE, type BadgeProps } from '../common/Badge';
 
 type Findings = Pick<CalculationSummary, 'failedCheckCount' | 'warningCount'>;
 
@@ -41,15 +35,4 @@ export function listRecordBadges(record: CalculationSummary, t: Translate): Badg
     },
   ];
   return badges.filter((badge) => badge !== false);
-}
-
-export function BadgeList({ badges }: { badges: BadgeProps[] }) {
-  if (badges.length === 0) return null;
-  return (
-    <BadgeRow>
-      {badges.map((badge, index) => (
-        <Badge key={index} {...badge} />
-      ))}
-    </BadgeRow>
-  );
 }
