@@ -53,3 +53,10 @@ test('a record of every calculator reopens unedited, and its card scrolls to the
     await app.pressButton('Back');
   }
 });
+
+test('a search keeps its focus while a scrolled list returns to the top', async ({ page }) => {
+  await openHistory(page, 60);
+  await getRow(page, 'Roof string A4').evaluate((row) => row.scrollIntoView());
+  await page.getByRole('searchbox').pressSequentially('pump', { delay: 200 });
+  await expect(page.getByRole('searchbox')).toHaveValue('pump');
+});

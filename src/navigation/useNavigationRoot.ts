@@ -7,6 +7,7 @@ import { getLinkedStack } from './calculatorLinks';
 import { HOME_ROUTE, type RouteParameters, type StackRoute } from './routes';
 import { readStoredStack, writeStoredStack } from './storedStack';
 import { useShortcutPublishing } from './useShortcutPublishing';
+import { useUndoWithdrawal } from './useUndoWithdrawal';
 
 /** Chooses the first screen, follows links, and stores the stack for the next launch. */
 export function useNavigationRoot() {
@@ -19,6 +20,7 @@ export function useNavigationRoot() {
     const launchUrl = incomingLinks.takePendingUrl();
     return { routes: launchUrl === null ? readStoredStack(database) : getLinkedStack(launchUrl) };
   });
+  const updateRouteCount = useUndoWithdrawal(initialState.routes.length);
 
   useEffect(() => {
     function openPendingUrl() {
@@ -43,6 +45,7 @@ export function useNavigationRoot() {
   function storeNavigation() {
     const routes = navigationRef.isReady() ? navigationRef.getRootState()?.routes : undefined;
     if (!routes) return;
+    updateRouteCount(routes.length);
     const hasFailedScreen = routes.some(({ key }) => failedRouteKeys.has(key));
     const currentRoute = navigationRef.getCurrentRoute();
     try {

@@ -32,15 +32,29 @@ export function appendTitleSuffix(title: string, suffix: string): string {
 }
 
 /**
+ * Each pattern splits a title into stem, counter and tail. A number after a separator (`2.5`,
+ * `4/0`), before a unit (`CT 5 A`) or of three digits alone (`Feeder 480`) is a value instead.
+ */
+const COUNTER_PATTERNS = [
+  // `Panel 7`, `CT 007`
+  /^(.*[^\d.,/:]|)(0?\d{1,2})()$/,
+  // `CT-101`
+  /^(.*[-#])(\d{3})()$/,
+  // `1号互感器`
+  /^(.*[^\d.,/:]|)(\d{1,3})([号#]\D*)$/,
+  // `CT1 phase A`
+  /^([A-Z]{2,4}[- ]?)(\d{1,2})( (?!k?[VW]A?\b|A\b|AWG|hp|kvar|mm)\D.*)$/,
+];
+
+/**
  * Continues a numbered series (`CT-07` gives `CT-08`), and otherwise proposes the calculator's
  * name. `previousTitle` is that of the calculator's last record of the day.
  */
-export function proposeTitle(calculatorName: string, previousTitle: string | undefined): string {
+export function proposeTitle(calculatorName: string, previousTitle = ''): string {
   if (previousTitle === calculatorName) return `${calculatorName} 2`;
-  // A number after a separator, as in `2.5` or `4/0`, is a value and not a counter.
-  // Chinese puts the counter before 号 or #, anywhere in the title.
-  const [, stem, counter, tail = ''] =
-    /^(.*[^\d.,/:]|)(\d{1,3})([号#]\D*)?$/.exec(previousTitle ?? '') ?? [];
-  if (stem === undefined || counter === undefined) return calculatorName;
-  return appendTitleSuffix(stem, String(Number(counter) + 1).padStart(counter.length, '0') + tail);
+  const match = COUNTER_PATTERNS.map((pattern) => pattern.exec(previousTitle)).find(Boolean);
+  if (!match) return calculatorName;
+  const [, stem = '', counter = '', tail = ''] = match;
+  const nextCounter = String(Number(counter) + 1).padStart(counter.length, '0');
+  return appendTitleSuffix(stem, nextCounter + tail);
 }

@@ -94,11 +94,16 @@ describe('a title given in the preview', () => {
     await pressButton('Back');
   });
 
-  test('is kept after an input is corrected', async () => {
+  test('is kept for the same result', async () => {
+    await pressButton('Export PDF');
+    expect(getPreviewHtml()).toContain('>Main bank</h1>');
+  });
+
+  test('does not head the report of other inputs', async () => {
     await enterText('Active power', '520');
     await pressButton('Calculate');
     await pressButton('Export PDF');
-    expect(getPreviewHtml()).toContain('>Main bank</h1>');
+    expect(getPreviewHtml()).toContain('>Power-factor correction</h1>');
   });
 
   test('is proposed when the result is saved', async () => {
@@ -122,10 +127,9 @@ describe('a title given in the preview', () => {
     expect(getPreviewHtml()).toContain('>Power-factor correction</h1>');
   });
 
-  test('survives a force-quit', async () => {
-    await relaunchApp(services);
-    await pressButton('Calculate');
+  test('survives a force-quit in the preview', async () => {
     await pressButton('Export PDF');
+    await relaunchApp(services);
     expect(getPreviewHtml()).toContain('>Main bank</h1>');
   });
 

@@ -118,7 +118,7 @@ describe('saving', () => {
   test('the sheet says when the same inputs are already saved', async () => {
     await renderApp(await createServicesWith({ title: 'Compressor' }));
     await openSaveSheet('Three-phase power');
-    expect(screen.getByText('These inputs are already saved as “Compressor”.')).toBeOnTheScreen();
+    expect(screen.getByText('“Compressor” has the same inputs.')).toBeOnTheScreen();
   });
 
   test('a full disk is reported and keeps what was typed', async () => {
@@ -231,6 +231,14 @@ describe('History', () => {
     expect(queryRow('Main bank')).toBeNull();
     await pressButton('Undo');
     expect(queryRow('Main bank')).toBeOnTheScreen();
+  });
+
+  test('Undo is withdrawn when another screen opens', async () => {
+    await openHistoryWith(BANK, { ...BANK, title: 'Spare bank' });
+    await pressButton('Actions for Main bank');
+    await pressButton('Delete');
+    await openRow('Spare bank');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   test('a long press leads to renaming', async () => {

@@ -89,9 +89,10 @@ function getVerdictCaptionKey({ status, ampacity }: Screening) {
   return ampacity ? 'cables.verdict.reactanceMissing' : 'cables.verdict.ampacityMissing';
 }
 
-function createHeadline({ circuit, reported, captionFacts }: Comparison): Headline {
+function createHeadline({ circuit, screenings, reported, captionFacts }: Comparison): Headline {
   const { conductor, status } = reported;
-  const label = createMessage('cables.smallestToPass');
+  // With one conductor, nothing smaller has been tried.
+  const label = createMessage(screenings.length > 1 ? 'cables.smallestToPass' : 'cables.conductor');
   if (status === 'pass') {
     const caption = joinFacts([...captionFacts, ...listCircuitFacts(circuit)]);
     return { label, value: describeSize(conductor), suffix: conductor.material, caption };

@@ -25,6 +25,10 @@ test('a 48 A charger fails a 55 A row by 5 A', () => {
   expect(screenOption({ ampacityA: 55 })).toMatchObject({ status: 'fail', ampacityMarginA: -5 });
 });
 
+test('a single conductor is not called the smallest to pass', () => {
+  expect(formatText(calculateFeeder().headline.label)).toBe('Conductor');
+});
+
 test('a 48 A charger passes a 60 A row', () => {
   expect(screenOption({ ampacityA: 60 })).toMatchObject({ status: 'pass', ampacityMarginA: 0 });
 });

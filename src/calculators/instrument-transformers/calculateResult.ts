@@ -63,8 +63,15 @@ function describeNameplate({ primary, secondary }: SideValues): DisplayValue {
   return describeRatio({ value: primary, style: 'exact' }, { value: secondary, style: 'exact' });
 }
 
-/** Adds the figure and the warnings that concern the ratings, and returns the share in use. */
-function compareWithRatings({ kind, builder, ratings }: Context, values: SideValues): LabeledValue {
+/**
+ * Adds the figure and the warnings that concern the ratings, and returns the share in use.
+ * `expectedSide` is the calculated side, if a measured value could be mistaken for it.
+ */
+function compareWithRatings(
+  { kind, builder, ratings }: Context,
+  values: SideValues,
+  expectedSide: keyof SideValues | undefined,
+): LabeledValue {
   const { name, symbol } = kind;
   const { unit } = kind.baseField;
   const label = createMessage('instrumentTransformer.shareOfRating');
@@ -85,7 +92,11 @@ function compareWithRatings({ kind, builder, ratings }: Context, values: SideVal
     type: 'bars',
     title: createMessage('instrumentTransformer.figureTitle'),
     bars: SIDES.map((side) => ({
-      label: createMessage(`instrumentTransformer.${side}`),
+      label: createMessage(
+        side === expectedSide
+          ? `instrumentTransformer.expectedSide.${side}`
+          : `instrumentTransformer.${side}`,
+      ),
       value: createMessage('instrumentTransformer.valueOfRating', describeSide(side)),
       status: isAboveRating ? 'warning' : undefined,
       gauge: createGauge(values[side], [ratings[side]]),
@@ -147,7 +158,7 @@ export function calculateResult(
           expected: values.secondary,
           tolerancePercent: inputs.getNumber(fields.tolerancePercent),
         });
-  const shareOfRating = compareWithRatings(context, values);
+  const shareOfRating = compareWithRatings(context, values, ratioError && solveFor);
 
   const { unit } = kind.baseField;
   const knownSide = solveFor === 'secondary' ? 'primary' : 'secondary';

@@ -140,3 +140,10 @@ describe('warnings', () => {
     expect(getWarningCodes(result).includes('ratingsSwapped')).toBe(isSwapped);
   });
 });
+
+test.each([
+  [{}, 'Secondary'],
+  [{ measuredSecondary: '2.9' }, 'Secondary, expected'],
+])('with %j, the bar of the calculated current is labeled "%s"', (changes, expectedLabel) => {
+  expect(formatText(calculateCt(changes).figures[0].bars[1].label)).toBe(expectedLabel);
+});

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import type { PageReader } from '@/hooks/saved-work/usePagedQuery';
 import { spacing } from '@/theme/metrics';
@@ -43,7 +43,7 @@ const CellList = memo(function CellList(props: CellListProps) {
       }}
       onEndReached={onEndReached}
       automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useListContentStyle()}
     />

@@ -64,10 +64,7 @@ export function SaveSheet({ duplicateTitle, ...options }: SaveSheetProps) {
       <Button variant="secondary" label={t('savedWork.save.saveAsNew')} onPress={saveAsNew} />
     </>
   ) : (
-    <Button
-      label={t(isDuplicate ? 'savedWork.save.saveAgain' : 'common.save')}
-      onPress={saveAsNew}
-    />
+    <Button label={t('common.save')} onPress={saveAsNew} />
   );
 
   return (

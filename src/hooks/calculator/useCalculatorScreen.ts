@@ -58,6 +58,9 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
   }
 
   function showResult(result: CalculationResult) {
+    // A title names one result, and must not head the report of another.
+    const previous = resultStore.getState();
+    if (!previous.result || previous.isOutdated) clearReportTitle();
     resultStore
       .getState()
       .setResult(result, getDraftFingerprint(definition.sections, form.getValues()));
@@ -104,7 +107,6 @@ export function useCalculatorScreen(options: CalculatorFormOptions) {
   function replaceDraft(draft: Draft) {
     form.reset(refreshDraft(draft));
     resultStore.getState().clearResult();
-    clearReportTitle();
     setOpenSections([]);
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }

@@ -11,7 +11,7 @@ function readReportTitle(params: object | undefined): string | undefined {
 
 /**
  * The title typed in the preview. It is kept in the route of the screen that opened the preview,
- * so it lasts as long as that screen.
+ * so it outlasts the preview.
  */
 export function useReportTitle() {
   const navigation = useAppNavigation();

@@ -83,7 +83,7 @@ export function useSaveSheet({ calculatorId, result, recordId, onClose }: SaveSh
     services.haptics.signalSuccess();
     showToast({ text: describeSave(id) });
     onClose();
-    // The record has its own title now, and the next result must not inherit it.
+    // From now on, reports take the title of the record.
     clearReportTitle();
     if (isCopy) {
       deleteDraft(recordId);

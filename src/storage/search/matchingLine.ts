@@ -79,7 +79,7 @@ function selectLine(lines: Iterable<string>, patterns: RegExp[]): MatchingLine |
 
 /**
  * Explains why `record` matches `query`, preferably in the language of `formatter`. Returns
- * undefined where its title and project already show the reason.
+ * undefined where its title, project and data source already show the reason.
  */
 export function findRecordMatch(
   database: Database,
@@ -87,7 +87,9 @@ export function findRecordMatch(
   query: string,
   formatter: Formatter,
 ): MatchingLine | undefined {
-  const patterns = listUnmatchedPatterns(query, `${record.title}\n${record.project?.name ?? ''}`);
+  const { title, project, dataSource } = record;
+  const badgeText = dataSource === 'none' ? '' : formatter.t(`common.dataSource.${dataSource}`);
+  const patterns = listUnmatchedPatterns(query, [title, project?.name, badgeText].join('\n'));
   const result = patterns.length > 0 ? findSavedResult(database, record.id) : undefined;
   if (!result) return undefined;
 

@@ -129,6 +129,10 @@ describe('the matching line', () => {
     expect(findLine(POWER, 'bay anas')).toBeUndefined();
   });
 
+  test('is omitted where the data-source badge shows the reason', () => {
+    expect(findLine(CABLE, 'unverified')).toBeUndefined();
+  });
+
   test('marks the whole word of a warning', () => {
     expect(findLine(CT, 'energi')).toContain('[energized]');
   });

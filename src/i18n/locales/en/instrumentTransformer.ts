@@ -5,6 +5,7 @@ export const instrumentTransformer = {
   ratedSecondary: 'Rated secondary',
   measuredSecondary: 'Measured secondary',
   expected: 'Expected',
+  expectedSide: { primary: 'Primary, expected', secondary: 'Secondary, expected' },
   measured: 'Measured',
   tolerance: 'Tolerance',
   ratio: 'Ratio',

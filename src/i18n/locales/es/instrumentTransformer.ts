@@ -7,6 +7,7 @@ export const instrumentTransformer: typeof source = {
   ratedSecondary: 'Secundario nominal',
   measuredSecondary: 'Secundario medido',
   expected: 'Esperado',
+  expectedSide: { primary: 'Primario esperado', secondary: 'Secundario esperado' },
   measured: 'Medido',
   tolerance: 'Tolerancia',
   ratio: 'Relación',

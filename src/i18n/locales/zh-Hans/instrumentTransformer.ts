@@ -7,6 +7,7 @@ export const instrumentTransformer: typeof source = {
   ratedSecondary: '二次额定值',
   measuredSecondary: '二次实测值',
   expected: '理论值',
+  expectedSide: { primary: '一次侧理论值', secondary: '二次侧理论值' },
   measured: '实测值',
   tolerance: '允许误差',
   ratio: '变比',
