@@ -14,7 +14,7 @@ export interface PagedListProps<Row> {
 }
 
 /** About one screen of cards is rendered at first, and one more on either side after that. */
-const INITIAL_ROW_COUNT = 8;
+const INITIAL_ROW_COUNT = 6;
 const WINDOW_SCREEN_COUNT = 3;
 
 interface CellListProps extends Partial<Omit<PagedListProps<ReactElement>, 'readPage'>> {
