@@ -19,7 +19,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
-    { name: 'tests', testIgnore: 'screenshots.spec.ts' },
+    // A reused context is emptied between tests, and keeps the compiled bundle.
+    { name: 'tests', testIgnore: 'screenshots.spec.ts', use: { reuseContext: true } },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
   ],
   webServer: { command: `npm run serve:preview -- --port ${port}`, port },

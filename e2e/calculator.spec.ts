@@ -51,7 +51,7 @@ test('Show more is absent where the text fits', async ({ page }) => {
   await app.calculateExample('three-phase-power');
   await app.selectOption('277 V');
   await app.pressButton('Calculate');
-  const warning = page.getByText('277 V is usually line to neutral').locator('..');
+  const warning = page.getByText('277 V is usually line to neutral', { exact: true }).locator('..');
   await expect(warning).toBeVisible();
   await expect(warning.getByRole('button', { name: 'Show more' })).toHaveCount(0);
 });
