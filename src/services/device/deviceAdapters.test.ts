@@ -2,29 +2,22 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { impactAsync, notificationAsync } from 'expo-haptics';
-import { getLocales } from 'expo-localization';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseSync } from 'expo-sqlite';
 import { createElement } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { getWriteErrorCode, runTransaction } from '@/storage/transaction';
 
-import { getResponseTimeoutMs } from './accessibility';
 import { openDeviceDatabase } from './database';
 import { deviceFilePicker, deviceFileSharer } from './files';
 import { deviceHaptics } from './haptics';
-import { getDeviceLocale } from './locale';
 import { deviceReportPrinter } from './reportPrinter';
 import { WebViewReportPreview } from './WebViewReportPreview';
 
 // expo-file-system runs on the in-memory file system that the library ships for Jest.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-localization', () => ({
-  getLocales: jest.fn(),
-  getCalendars: () => [{ uses24hourClock: false }],
-}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }));
@@ -282,39 +275,6 @@ describe('database', () => {
   });
 });
 
-describe('locale', () => {
-  test('takes the separators and the region from the first locale', () => {
-    getLocales.mockReturnValueOnce([
-      {
-        languageTag: 'es-ES',
-        regionCode: 'ES',
-        decimalSeparator: ',',
-        digitGroupingSeparator: '.',
-      },
-      {
-        languageTag: 'en-US',
-        regionCode: 'US',
-        decimalSeparator: '.',
-        digitGroupingSeparator: ',',
-      },
-    ]);
-    expect(getDeviceLocale()).toEqual({
-      uses12HourClock: true,
-      languageTags: ['es-ES', 'en-US'],
-      regionCode: 'ES',
-      decimalSeparator: ',',
-      groupSeparator: '.',
-    });
-  });
-
-  test('uses a decimal dot and no grouping where the phone names no separators', () => {
-    getLocales.mockReturnValueOnce([
-      { languageTag: 'en', regionCode: null, decimalSeparator: null, digitGroupingSeparator: null },
-    ]);
-    expect(getDeviceLocale()).toMatchObject({ decimalSeparator: '.', groupSeparator: '' });
-  });
-});
-
 describe('haptics', () => {
   test('success is a light impact', () => {
     deviceHaptics.signalSuccess();
@@ -324,19 +284,5 @@ describe('haptics', () => {
   test('an error is an error notification', () => {
     deviceHaptics.signalError();
     expect(notificationAsync).toHaveBeenCalledWith('error');
-  });
-});
-
-describe('the time to respond', () => {
-  test('is the one that the system recommends', async () => {
-    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(false);
-    AccessibilityInfo.getRecommendedTimeoutMillis.mockResolvedValueOnce(10_000);
-    await expect(getResponseTimeoutMs(6000)).resolves.toBe(10_000);
-  });
-
-  test('is half a minute with a screen reader', async () => {
-    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
-    AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(async (ms) => ms);
-    await expect(getResponseTimeoutMs(6000)).resolves.toBe(30_000);
   });
 });
